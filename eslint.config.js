@@ -1,0 +1,54 @@
+import js from "@eslint/js";
+import imports from "eslint-plugin-import";
+import react from "eslint-plugin-react";
+import hooks from "eslint-plugin-react-hooks";
+import globals from "globals";
+
+const LAYERS = ["app", "components", "store", "database", "services", "lib"];
+const MAY_IMPORT = {app: ["components", "store"], store: ["database", "services"]};
+
+const zones = LAYERS.map((layer) => ({
+    target: layer,
+    from: LAYERS.filter((other) => ![layer, "lib", ...(MAY_IMPORT[layer] ?? [])].includes(other)),
+}));
+
+export default [
+    {ignores: ["dist", "dist-native", ".expo", "test-results", "android", "ios"]},
+    js.configs.recommended,
+    react.configs.flat.recommended,
+    react.configs.flat["jsx-runtime"],
+    {
+        languageOptions: {ecmaVersion: "latest", globals: {...globals["shared-node-browser"], require: "readonly"}},
+        plugins: {import: imports, "react-hooks": hooks},
+        settings: {react: {version: "detect"}, "import/ignore": ["node_modules"]},
+        rules: {
+            eqeqeq: "error",
+            "no-unused-vars": ["error", {ignoreRestSiblings: true}],
+            "import/default": "error",
+            "import/named": "error",
+            "import/no-extraneous-dependencies": "error",
+            "import/no-restricted-paths": ["error", {zones}],
+            "react/prop-types": "off",
+            "react-hooks/exhaustive-deps": "error",
+            "react-hooks/rules-of-hooks": "error",
+        },
+    },
+    {
+        files: ["lib/**"],
+        rules: {"no-restricted-imports": ["error", {patterns: ["react*", "@react*", "expo*", "@expo/*", "zustand"]}]},
+    },
+    {
+        // The phone's JavaScript engine, Hermes, lacks these; the browser would hide that.
+        files: LAYERS.map((layer) => `${layer}/**`),
+        rules: {
+            "no-restricted-properties": [
+                "error",
+                ...["toSorted", "groupBy", "Segmenter", "toWellFormed"].map((property) => ({property})),
+            ],
+        },
+    },
+    {files: ["**/*.web.js", "e2e/**", "scripts/**"], languageOptions: {globals: globals.browser}},
+    {files: ["*.js", "*.cjs", "e2e/**", "scripts/**", "tests/**"], languageOptions: {globals: globals.node}},
+    {files: ["tests/**"], languageOptions: {globals: globals.jest}},
+    {files: ["e2e/**"], rules: {"react-hooks/rules-of-hooks": "off"}},
+];

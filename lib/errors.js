@@ -1,0 +1,20 @@
+/** A refusal whose message is written for the student. */
+export class RuleError extends Error {
+    name = "RuleError";
+}
+
+/** `kind` is "read" or "write", or why the database did not open: "newer", "in-use" or "unreadable". */
+export class DatabaseError extends Error {
+    name = "DatabaseError";
+
+    constructor(kind, cause) {
+        super(`Database failure: ${kind}`, {cause});
+        this.kind = kind;
+    }
+}
+
+export function refuseIf(problem) {
+    if (problem) {
+        throw new RuleError(problem);
+    }
+}

@@ -1,0 +1,65 @@
+import {uniqBy} from "es-toolkit/array";
+import {memoizeByIdentity} from "../memoize.js";
+import {nameKey} from "../text.js";
+
+// A gradebook is {settings, years}. Years hold semesters, semesters subjects, and subjects assessments.
+// A "place" is a record together with the records above it, such as {year, semester, subject}.
+
+/** Every semester's place, by year order and then semester order. */
+export const timeline = memoizeByIdentity((years) =>
+    years.flatMap((year) => year.semesters.map((semester) => ({year, semester}))),
+);
+
+const subjectPlaces = memoizeByIdentity(
+    (years) =>
+        new Map(
+            timeline(years).flatMap((place) =>
+                place.semester.subjects.map((subject) => [subject.id, {...place, subject}]),
+            ),
+        ),
+);
+
+export const findYear = (years, id) => years.find((year) => year.id === id);
+export const semesterIndex = (years, id) => timeline(years).findIndex(({semester}) => semester.id === id);
+export const findSemester = (years, id) => timeline(years)[semesterIndex(years, id)];
+export const findSubject = (years, id) => subjectPlaces(years).get(id);
+
+export function findAssessment(years, id) {
+    for (const place of subjectPlaces(years).values()) {
+        const assessment = place.subject.assessments.find((candidate) => candidate.id === id);
+        if (assessment) {
+            return {...place, assessment};
+        }
+    }
+    return undefined;
+}
+
+export const semesterTitle = ({year, semester}) => `${year.name} · ${semester.name}`;
+
+export const semesterChoices = (places) =>
+    places.map((place) => ({value: place.semester.id, label: semesterTitle(place)}));
+
+/** The timeline index that a semester gets when it is put at `order` in a year. */
+export function timelineIndexAt(years, yearOrder, order) {
+    return timeline(years).filter(({year}) => year.order < yearOrder).length + order - 1;
+}
+
+/** The nearest earlier semester that has subjects, across years too. */
+export function copySource(years, semesterId) {
+    return timeline(years)
+        .slice(0, semesterIndex(years, semesterId))
+        .findLast(({semester}) => semester.subjects.length > 0);
+}
+
+export const subjectKey = memoizeByIdentity((subject) => nameKey(subject.name));
+
+/** One subject per name: `preferredId`'s, else the current semester's, else the latest. */
+export function distinctSubjects({years, settings}, preferredId) {
+    const current = findSemester(years, settings.currentSemesterId);
+    const preferred = findSubject(years, preferredId)?.subject;
+    const semesters = [...timeline(years), ...(current ? [current] : [])].reverse();
+    const subjects = semesters.flatMap(({semester}) => semester.subjects);
+    return uniqBy(subjects, subjectKey).map((subject) =>
+        preferred && subjectKey(subject) === subjectKey(preferred) ? preferred : subject,
+    );
+}

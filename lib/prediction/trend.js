@@ -1,0 +1,54 @@
+import {clamp} from "es-toolkit/math";
+import {linearRegression, linearRegressionLine} from "simple-statistics";
+import {snap} from "../numbers.js";
+import {likelyRange} from "./range.js";
+
+/** A slope under 0.5% of the scale per semester is steady. */
+export const steadyLimit = (maxMark) => snap(0.005 * maxMark);
+
+function clampedSide(raw, maxMark) {
+    if (snap(raw) > maxMark) {
+        return "max";
+    }
+    return snap(raw) < 0 ? "min" : null;
+}
+
+function directionOf(slope, maxMark) {
+    if (snap(Math.abs(slope)) < steadyLimit(maxMark)) {
+        return "steady";
+    }
+    return slope > 0 ? "rising" : "falling";
+}
+
+/**
+ * The least-squares line through `points` ({index, average}, in order), read at `index` and clamped to the scale:
+ * 70, 75, 80 → 85. The line through a single point is flat.
+ */
+export function predict(points, maxMark, index = points.at(-1).index + 1) {
+    const fit = linearRegression(points.map((point) => [point.index, point.average]));
+    const lineAt = linearRegressionLine(fit);
+    const raw = lineAt(index);
+    const value = clamp(raw, 0, maxMark);
+    const averages = points.map((point) => point.average);
+    return {
+        points,
+        index,
+        lineAt,
+        slope: fit.m,
+        direction: directionOf(fit.m, maxMark),
+        raw,
+        value,
+        clamped: clampedSide(raw, maxMark),
+        basis: points.length === 1 ? "one-semester" : "trend",
+        ...likelyRange(averages, value, maxMark),
+    };
+}
+
+/** The two ends of the part of the fitted line that lies within the scale. */
+export function trendSegment({points, index, lineAt, slope}, maxMark) {
+    return [points[0].index, index].map((end) => {
+        const value = clamp(lineAt(end), 0, maxMark);
+        const overshoot = snap(lineAt(end) - value);
+        return {index: overshoot === 0 ? end : end - overshoot / slope, value};
+    });
+}

@@ -1,0 +1,69 @@
+import {countGraphemes} from "unicode-segmenter/grapheme";
+import {z} from "zod";
+import {LIMITS} from "../limits.js";
+import {formatCount, cleanLine} from "../text.js";
+import {formatPlain, roundDown} from "../numbers.js";
+import {isBlank, readNumber} from "../typed.js";
+
+/** A check from a rule that gives a message or nothing. */
+export const obeys = (problemWith) => (value, context) => {
+    const message = problemWith(value);
+    if (message) {
+        context.addIssue({code: "custom", message});
+    }
+};
+
+/** Counts what a reader sees, so an emoji is one character. */
+export function lengthProblem(label, text, limit) {
+    const length = text.length > limit ? countGraphemes(text) : 0;
+    return length > limit
+        ? `${label} can have at most ${formatCount(limit)} characters. This one has ${formatCount(length)}.`
+        : null;
+}
+
+/** One line of text. An optional one becomes null when it is empty. */
+export function textField(label, {limit = LIMITS.nameLength, optional = false} = {}) {
+    const problemWith = (text) => (!text && !optional ? `${label} is required.` : lengthProblem(label, text, limit));
+    return z
+        .string()
+        .transform(cleanLine)
+        .superRefine(obeys(problemWith))
+        .transform((text) => text || null);
+}
+
+/**
+ * A number as people type it. An optional one becomes null when it is empty. The `stored` value is always accepted,
+ * as a change of scale can give it one decimal more than may be typed.
+ */
+export function numberField(label, {min, max, example, optional, percent, whole, stored}) {
+    const range = `from ${formatPlain(min)} to ${formatPlain(max)}`;
+
+    function problemWith(text) {
+        if (isBlank(text)) {
+            return optional ? null : `${label} is required. Type a number ${range}.`;
+        }
+        const number = readNumber(text, {percent});
+        if (!number) {
+            return `Type one number ${range}, like ${example}.`;
+        }
+        if (number.value < min || number.value > max) {
+            return `${label} must be ${range}.`;
+        }
+        if (whole && number.decimals > 0) {
+            return `${label} must be a whole number ${range}.`;
+        }
+        const tooFine = number.decimals > LIMITS.decimals && number.value !== stored;
+        return tooFine ? `${label} can have at most ${LIMITS.decimals} decimals.` : null;
+    }
+
+    return z
+        .string()
+        .superRefine(obeys(problemWith))
+        .transform((text) => readNumber(text, {percent})?.value ?? null);
+}
+
+export function markField(label, maxMark, stored) {
+    return numberField(label, {min: 0, max: maxMark, example: roundDown(maxMark * 0.725), optional: true, stored});
+}
+
+export const dayField = z.iso.date("Pick a date.");
