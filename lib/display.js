@@ -1,6 +1,6 @@
 import {BAND_FLOORS, subjectMark, toFourPoint, toPercent} from "./grades.js";
 import {formatFigure, formatPlain, NO_FIGURE, roundDown, roundHalfUp, roundUp, snap} from "./numbers.js";
-import {pendingWeight, targetOutlook} from "./targets.js";
+import {isOffTarget, pendingWeight, targetOutlook} from "./targets.js";
 
 export const BARELY = "by less than 0.01";
 
@@ -20,7 +20,7 @@ export function averageDisplay(average, {maxMark, gpaDisplay}) {
     return unit ? {main: figure, unit, beside: `${formatFigure(toPercent(average, maxMark))}%`} : {main: figure};
 }
 
-export const displayText = ({main, unit = "", beside}) => `${main}${unit}${beside ? ` (${beside})` : ""}`;
+const displayText = ({main, unit = "", beside}) => `${main}${unit}${beside ? ` (${beside})` : ""}`;
 
 /** An average inside a sentence: "3.20 (82.00)". */
 export const averageText = (average, settings) => displayText(averageDisplay(average, settings));
@@ -34,25 +34,33 @@ export function nearMissNote(mark, maxMark) {
 }
 
 /** How far an off-target subject is behind: "by 15.00". */
-export function shortfallText(subject) {
+function shortfallText(subject) {
     const mark = subjectMark(subject);
     const gap = snap(subject.targetMark - mark);
     return gap < 0.01 || roundsUpTo(mark, subject.targetMark) ? BARELY : `by ${formatFigure(gap)}`;
 }
 
-const LIST_STATUS = {secured: "met", met: "met", reachable: "reachable", unreachable: "unreachable"};
+const LIST_STATUS = {
+    secured: "met",
+    met: "met",
+    reachable: "reachable",
+    unreachable: "unreachable",
+    missed: "unreachable",
+};
 
 /** The coarse status that lists show. */
-export function targetSummary(subject, maxMark) {
-    const {status} = targetOutlook(subject, maxMark);
-    if (status === "no-target") {
-        return "No target";
-    }
-    const target = `Target ${formatPlain(subject.targetMark)}`;
-    if (status === "missed") {
-        return `${target}: unreachable${shortfallText(subject) === BARELY ? `, missed ${BARELY}` : ""}`;
-    }
-    return `${target}: ${LIST_STATUS[status]}`;
+function targetSummary(subject, maxMark) {
+    const status = LIST_STATUS[targetOutlook(subject, maxMark).status];
+    return status ? `Target ${formatPlain(subject.targetMark)}: ${status}` : "No target";
+}
+
+export const offTargetSummary = (subject, maxMark) =>
+    `${targetSummary(subject, maxMark)} · Behind ${shortfallText(subject)}`;
+
+export function subjectSummary(subject, maxMark) {
+    const barelyBehind = isOffTarget(subject) && shortfallText(subject) === BARELY;
+    const target = (barelyBehind ? offTargetSummary : targetSummary)(subject, maxMark);
+    return `Coefficient ${formatPlain(subject.coefficient)} · ${target}`;
 }
 
 /** The finer words of Subject detail. Its two figures round so that neither promises too much. */

@@ -33,3 +33,5 @@ export function countOf(count, noun) {
 export function listOf(items) {
     return items.length < 2 ? items.join("") : `${items.slice(0, -1).join(", ")} and ${items.at(-1)}`;
 }
+
+export const capitalized = (text) => text.replace(/^[a-z]/, (letter) => letter.toUpperCase());

@@ -33,7 +33,8 @@ function renumber(records, move = (record, order) => ({...record, order})) {
     return records.map((record, index) => (record.order === index + 1 ? record : move(record, index + 1)));
 }
 
-function moveSemester(semester, order) {
+/** A default name follows the position. */
+export function moveSemester(semester, order) {
     const followsPosition = semester.name === defaultSemesterName(semester.order);
     return {...semester, order, name: followsPosition ? defaultSemesterName(order) : semester.name};
 }

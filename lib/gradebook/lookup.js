@@ -53,13 +53,15 @@ export function copySource(years, semesterId) {
 
 export const subjectKey = memoizeByIdentity((subject) => nameKey(subject.name));
 
-/** One subject per name: `preferredId`'s, else the current semester's, else the latest. */
-export function distinctSubjects({years, settings}, preferredId) {
+/** One choice per subject name. It stands for `preferredId`'s subject, else the current semester's, else the latest. */
+export function subjectChoices({years, settings}, preferredId) {
     const current = findSemester(years, settings.currentSemesterId);
     const preferred = findSubject(years, preferredId)?.subject;
     const semesters = [...timeline(years), ...(current ? [current] : [])].reverse();
     const subjects = semesters.flatMap(({semester}) => semester.subjects);
-    return uniqBy(subjects, subjectKey).map((subject) =>
-        preferred && subjectKey(subject) === subjectKey(preferred) ? preferred : subject,
-    );
+    return uniqBy(subjects, subjectKey)
+        .map((subject) => (preferred && subjectKey(subject) === subjectKey(preferred) ? preferred : subject))
+        .map(({id, name}) => ({value: id, label: name}));
 }
+
+export const hasSubjects = (years) => subjectPlaces(years).size > 0;

@@ -1,0 +1,43 @@
+import {z} from "zod";
+import {LIMITS} from "../limits.js";
+import {cleanNoteHtml, visibleCharacters} from "../noteHtml.js";
+import {lengthProblem, obeys, textField} from "./fields.js";
+
+function urlProblem(url) {
+    if (url === null || /^https?:\/\/[^\s/?#]+\S*$/i.test(url)) {
+        return null;
+    }
+    if (/^https?:\/\//i.test(url)) {
+        return "A link needs an address after the //, with no spaces in it.";
+    }
+    return /^[^\s:/]+\.[^\s:/]+/.test(url)
+        ? "Add https:// at the start of the link."
+        : "A link must start with http:// or https://.";
+}
+
+const titleField = textField("Title", {limit: LIMITS.titleLength});
+
+const referenceSchema = z.object({
+    title: titleField,
+    url: textField("A link", {limit: LIMITS.urlLength, optional: true})
+        .superRefine(obeys(urlProblem))
+        // Android finds a browser only for a lower-case scheme.
+        .transform((url) => url && url.replace(/^https?/i, (scheme) => scheme.toLowerCase())),
+    source: textField("Source", {limit: LIMITS.titleLength, optional: true}),
+});
+
+export const urlSchema = referenceSchema.shape.url;
+
+const isEmpty = ({title, url, source}) => `${title}${url}${source}`.trim() === "";
+
+export const noteSchema = z.object({
+    title: titleField,
+    subjectId: z.string("Choose a subject."),
+    bodyHtml: z
+        .string()
+        .transform(cleanNoteHtml)
+        .superRefine(obeys((html) => lengthProblem("A note", visibleCharacters(html), LIMITS.noteLength))),
+    references: z
+        .array(z.preprocess((reference) => (isEmpty(reference) ? null : reference), referenceSchema.nullable()))
+        .transform((references) => references.filter(Boolean)),
+});
