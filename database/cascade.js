@@ -1,0 +1,31 @@
+import {saveChanges} from "./gradebook.js";
+import {remove} from "./tables.js";
+
+const CHILDREN = {
+    years: {column: "yearId", tables: ["semesters"]},
+    semesters: {column: "semesterId", tables: ["subjects"]},
+    subjects: {column: "subjectId", tables: ["assessments", "sessions", "notes"]},
+    notes: {column: "noteId", tables: ["references"]},
+};
+
+function countsBelow(table, ids) {
+    const {column, tables = []} = CHILDREN[table] ?? {};
+    return tables.flatMap((child) => {
+        const rows = `FROM "${child}" WHERE ${column} IN (${ids})`;
+        return [`(SELECT count(*) ${rows}) AS "${child}"`, ...countsBelow(child, `SELECT id ${rows}`)];
+    });
+}
+
+/** How many records of each kind lie below one: {assessments: 4, sessions: 0, …}. */
+export async function countCascade(db, table, id) {
+    const counts = countsBelow(table, "SELECT id FROM root");
+    return counts.length > 0 ? db.getFirstAsync(`WITH root (id) AS (SELECT ?) SELECT ${counts.join()}`, [id]) : {};
+}
+
+/** Deletes a record with all below it, saves the `changes` that close its gap, and gives the counts. */
+export async function deleteCascade(db, table, id, changes) {
+    const counts = await countCascade(db, table, id);
+    await remove(db, table, [id]);
+    await saveChanges(db, changes);
+    return counts;
+}

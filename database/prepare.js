@@ -1,0 +1,14 @@
+import {DatabaseError} from "../lib/errors.js";
+import {MIGRATIONS} from "./migrations.js";
+
+/** Sets up a new connection and brings its database to the latest format. A newer database is left untouched. */
+export async function prepareConnection(db, migrations = MIGRATIONS) {
+    const {user_version: format} = await db.getFirstAsync("PRAGMA user_version");
+    if (format > migrations.length) {
+        throw new DatabaseError("newer");
+    }
+    await db.execAsync("PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON");
+    for (let from = format; from < migrations.length; from++) {
+        await db.withTransactionAsync(() => db.execAsync(`${migrations[from]}; PRAGMA user_version = ${from + 1}`));
+    }
+}

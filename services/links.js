@@ -1,0 +1,3 @@
+import {openURL} from "expo-linking";
+
+export const openInBrowser = (url) => openURL(url);

@@ -1,0 +1,39 @@
+import {changedRecords} from "../lib/gradebook/changes";
+import * as edits from "../lib/gradebook/edits";
+import * as reportCard from "../lib/gradebook/reportCard";
+import {syncReminders} from "./reminders";
+import {action, revised, useApp} from "./state";
+import {editing} from "./editing";
+
+/** For changes that can reach sessions and notes, through a subject's name or a cascade. */
+function showEverywhere(book) {
+    useApp.setState({book, ...revised("sessionsRevision"), ...revised("notesRevision")});
+    syncReminders();
+}
+
+export const finishFirstRun = editing(edits.finishFirstRun);
+export const changeSettings = editing(edits.changeSettings);
+export const saveYear = editing(edits.saveYear);
+export const saveSemester = editing(edits.saveSemester);
+export const saveSubject = editing(edits.saveSubject, showEverywhere);
+export const copySubjects = editing(edits.copySubjects);
+export const saveAssessment = editing(edits.saveAssessment);
+export const saveReportCard = editing(reportCard.saveReportCard);
+
+/** `kind` is a table's name, such as "years". */
+const countCascade = action(({repository}, kind, id) => repository.countCascade(kind, id));
+
+const deleteRecord = action(async ({repository, book}, kind, id) => {
+    const next = edits.removeRecord(book, kind, id);
+    const counts = await repository.deleteCascade(kind, id, changedRecords(book, next));
+    showEverywhere(next);
+    return counts;
+});
+
+export const changeScale = action(async ({repository}, maxMark) => {
+    useApp.setState({book: await repository.rescale(maxMark)});
+});
+
+export const eraseAll = action(async ({repository}) => showEverywhere(await repository.eraseAll()));
+
+export const deletion = {countCascade, deleteRecord};

@@ -1,0 +1,14 @@
+import {action, revised, useApp} from "./state";
+import {useQuery} from "./useQuery";
+
+export {openInBrowser as openReference} from "../services/links";
+
+export const useNotes = () => useQuery("listNotes", null, "notesRevision");
+export const useNote = (id) => useQuery("getNote", id, "notesRevision");
+
+export const saveNote = action(async ({repository, newId, now}, values) => {
+    const id = values.id ?? newId();
+    const references = values.references.map((reference) => ({...reference, id: newId(), noteId: id}));
+    await repository.saveNote({...values, id, references, updatedAt: now.toISOString()});
+    useApp.setState(revised("notesRevision"));
+});

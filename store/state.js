@@ -1,0 +1,35 @@
+import {randomUUID} from "expo-crypto";
+import pLimit from "p-limit";
+import {create} from "zustand";
+
+/**
+ * `book` is the gradebook, once it has been read; `problem` says why it could not be.
+ * Sessions and notes stay in the database, and their counters tell the screens when to read them again.
+ */
+export const useApp = create(() => ({
+    repository: null,
+    book: null,
+    problem: null,
+    sessionsRevision: 0,
+    notesRevision: 0,
+    reminders: {permission: null, wanted: false},
+}));
+
+export const useBook = () => useApp((state) => state.book);
+export const useReminders = () => useApp((state) => state.reminders);
+
+export const revised = (revision) => ({[revision]: useApp.getState()[revision] + 1});
+
+const inTurn = pLimit(1);
+
+/**
+ * Makes an action from `work(tools, ...args)`. Actions take turns, so each checks its rules against the result of the
+ * one before. They set state only after their write has succeeded.
+ */
+export const action =
+    (work) =>
+    (...args) =>
+        inTurn(() => {
+            const {repository, book} = useApp.getState();
+            return work({repository, book, newId: randomUUID, now: new Date()}, ...args);
+        });

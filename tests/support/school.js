@@ -1,0 +1,80 @@
+import {saveChanges} from "../../database/gradebook.js";
+import {prepareConnection} from "../../database/prepare.js";
+import {save} from "../../database/tables.js";
+import {addDays} from "../../lib/dates.js";
+import {changedRecords} from "../../lib/gradebook/changes.js";
+import {DEFAULT_SETTINGS, SUBJECT_COLOURS} from "../../lib/gradebook/defaults.js";
+import {createConnection} from "./sqlite.js";
+
+/** `marks` are [mark, weight] pairs, with null for a pending mark. */
+export const subject = (name, marks = [], more = {}) => ({name, marks, coefficient: 1, targetMark: null, ...more});
+
+function toSubject({marks, ...rest}, id, semester, position) {
+    const assessments = marks.map(([mark, weight, name], index) => ({
+        id: `${id}a${index + 1}`,
+        subjectId: id,
+        name: name ?? `Test ${index + 1}`,
+        weight,
+        mark,
+        date: addDays(semester.startDate, 7 + 3 * index),
+    }));
+    return {id, semesterId: semester.id, colour: SUBJECT_COLOURS[position % 10].value, ...rest, assessments};
+}
+
+function toSemester(content, yearId, order, firstDay) {
+    const subjects = typeof content === "number" ? [subject("Math", [[content, 100]])] : (content ?? []);
+    const startDate = addDays(firstDay, 120 * (order - 1));
+    const id = `${yearId}s${order}`;
+    const semester = {id, yearId, name: `Semester ${order}`, order, startDate, endDate: addDays(startDate, 119)};
+    return {...semester, subjects: subjects.map((one, index) => toSubject(one, `${id}j${index + 1}`, semester, index))};
+}
+
+/**
+ * A gradebook from years of semesters. A semester is a list of subjects, a number for one fully graded subject, or
+ * null. Ids read like "y1s2j3a4", and the last semester is the current one.
+ */
+export function gradebook(yearContents, settings = {}) {
+    const years = yearContents.map((semesters, index) => {
+        const id = `y${index + 1}`;
+        const first = 2027 - yearContents.length + index;
+        return {
+            id,
+            name: `${first}–${first - 1999}`,
+            order: index + 1,
+            createdAt: `${first}-09-01T08:00:00.000Z`,
+            semesters: semesters.map((content, place) => toSemester(content, id, place + 1, `${first}-09-01`)),
+        };
+    });
+    const currentSemesterId = years.flatMap((year) => year.semesters).at(-1)?.id ?? null;
+    return {settings: {...DEFAULT_SETTINGS, onboarded: true, currentSemesterId, ...settings}, years};
+}
+
+export const session = (id, subjectId, start, more = {}) => ({
+    id,
+    subjectId,
+    start,
+    durationMin: 45,
+    status: "planned",
+    reminderMin: null,
+    planId: null,
+    ...more,
+});
+
+export const note = (id, subjectId, title, bodyHtml = "<div>Text</div>") => ({
+    id,
+    subjectId,
+    title,
+    bodyHtml,
+    updatedAt: "2027-01-05T12:00:00.000Z",
+});
+
+/** A database's bytes. `rows` holds further records by table, and `sql` runs last. */
+export async function databaseOf(book, {sql = "", ...rows} = {}) {
+    const db = createConnection();
+    await prepareConnection(db);
+    await saveChanges(db, changedRecords({years: []}, book));
+    for (const [table, records] of Object.entries(rows)) {
+        await save(db, table, records);
+    }
+    return db.raw.exec(sql).serialize();
+}
