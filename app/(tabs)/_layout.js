@@ -1,0 +1,43 @@
+import {Tabs} from "expo-router";
+import Icon from "../../components/Icon";
+import {colours, headerOptions} from "../../components/theme";
+import {useReminderUpkeep} from "../../store/reminders";
+
+export const unstable_settings = {anchor: "(home)"};
+
+const TABS = [
+    {name: "(home)", title: "Home", icon: "home", headerShown: false},
+    {name: "(grades)", title: "Grades", icon: "school", headerShown: false},
+    {name: "plan", title: "Plan", icon: "calendar"},
+    {name: "notes", title: "Notes", icon: "document-text"},
+    {name: "settings", title: "Settings", icon: "settings"},
+];
+
+const OPTIONS = {
+    ...headerOptions,
+    tabBarActiveTintColor: colours.accent,
+    tabBarInactiveTintColor: colours.quiet,
+    tabBarLabelPosition: "below-icon",
+    // The bar has a fixed height on both platforms, so larger labels would be clipped.
+    tabBarAllowFontScaling: false,
+};
+
+const tabIcon = (icon) =>
+    function renderIcon({focused, color}) {
+        return <Icon name={focused ? icon : `${icon}-outline`} colour={color} />;
+    };
+
+export default function TabsLayout() {
+    useReminderUpkeep();
+    return (
+        <Tabs screenOptions={OPTIONS}>
+            {TABS.map(({name, icon, ...options}) => (
+                <Tabs.Screen
+                    key={name}
+                    name={name}
+                    options={{...options, tabBarAccessibilityLabel: options.title, tabBarIcon: tabIcon(icon)}}
+                />
+            ))}
+        </Tabs>
+    );
+}

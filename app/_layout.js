@@ -1,0 +1,72 @@
+import {DefaultTheme, ThemeProvider} from "@react-navigation/native";
+import {SplashScreen, Stack} from "expo-router";
+import {useEffect} from "react";
+import AppFrame from "../components/AppFrame";
+import StartFailure from "../components/StartFailure";
+import {colours, headerOptions} from "../components/theme";
+import {start} from "../store/start";
+import {useApp} from "../store/state";
+
+SplashScreen.preventAutoHideAsync();
+
+export const unstable_settings = {anchor: "(tabs)"};
+
+const THEME = {...DefaultTheme, colors: {...DefaultTheme.colors, background: colours.ground, primary: colours.accent}};
+
+const TITLES = {
+    "year/create": "Add year",
+    "year/[id]/edit": "Edit year",
+    "semester/create": "Add semester",
+    "semester/[id]/edit": "Edit semester",
+    "subject/create": "Add subject",
+    "subject/[id]/edit": "Edit subject",
+    "subject/[id]/notes": "Notes",
+    "assessment/create": "Add assessment",
+    "assessment/[id]/edit": "Edit assessment",
+    "report-card": "Past report card",
+    "plan/create": "Study plan",
+    "session/create": "Add session",
+    "session/[id]/edit": "Edit session",
+    "note/create": "Add note",
+    "note/[id]/edit": "Note",
+    erase: "Erase all data",
+    "+not-found": "Not found",
+};
+
+export default function RootLayout() {
+    const problem = useApp((state) => state.problem);
+    const onboarded = useApp((state) => state.book?.settings.onboarded);
+    const loading = onboarded === undefined && !problem;
+
+    useEffect(() => {
+        if (loading) {
+            start();
+        } else {
+            SplashScreen.hideAsync();
+        }
+    }, [loading]);
+
+    if (loading) {
+        return null;
+    }
+    if (problem) {
+        return <StartFailure problem={problem} />;
+    }
+    return (
+        <ThemeProvider value={THEME}>
+            <AppFrame>
+                <Stack screenOptions={headerOptions}>
+                    <Stack.Protected guard={onboarded}>
+                        <Stack.Screen name="(tabs)" options={{headerShown: false, title: "Home"}} />
+                        {Object.entries(TITLES).map(([name, title]) => (
+                            <Stack.Screen key={name} name={name} options={{title}} />
+                        ))}
+                    </Stack.Protected>
+                    <Stack.Protected guard={!onboarded}>
+                        <Stack.Screen name="welcome" options={{title: "Welcome"}} />
+                    </Stack.Protected>
+                </Stack>
+            </AppFrame>
+        </ThemeProvider>
+    );
+}

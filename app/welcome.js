@@ -1,0 +1,6 @@
+import FirstRunForm from "../components/settings/FirstRunForm";
+import {finishFirstRun} from "../store/gradebook";
+
+export default function Welcome() {
+    return <FirstRunForm onSave={finishFirstRun} />;
+}

@@ -1,0 +1,7 @@
+import YearForm from "../../components/grades/YearForm";
+import {saveYear} from "../../store/gradebook";
+import {useBook} from "../../store/state";
+
+export default function CreateYear() {
+    return <YearForm years={useBook().years} onSave={saveYear} />;
+}

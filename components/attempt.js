@@ -1,0 +1,13 @@
+import {RuleError} from "../lib/errors";
+import {showToast} from "./overlays/overlays";
+
+/** Runs something that writes. Gives whether it worked, and tells the student if it did not. */
+export async function attempt(write) {
+    try {
+        await write();
+        return true;
+    } catch (error) {
+        showToast(error instanceof RuleError ? error.message : "Could not save, try again");
+        return false;
+    }
+}

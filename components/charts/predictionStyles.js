@@ -1,0 +1,9 @@
+import {colours} from "../theme";
+
+export const PREDICTION_STYLES = {
+    range: {stroke: colours.secondary, strokeWidth: 18},
+    trend: {stroke: colours.outline, strokeWidth: 1},
+    dashed: {stroke: colours.accent, strokeWidth: 2.5, strokeDasharray: "6 5"},
+    predicted: {stroke: colours.accent, strokeWidth: 2, strokeDasharray: "3.5 2", fill: colours.surface},
+    supposed: {fill: colours.whatIf},
+};

@@ -1,0 +1,75 @@
+import {useRef} from "react";
+import {FormProvider, useFormState} from "react-hook-form";
+import {StyleSheet, View} from "react-native";
+import {useSafeAreaInsets} from "react-native-safe-area-context";
+import AppText from "../AppText";
+import {attempt} from "../attempt";
+import Button from "../inputs/Button";
+import KeyboardScroll from "../KeyboardScroll";
+import {colours, space} from "../theme";
+import {SubmitContext} from "./SubmitContext";
+import {useLeaveGuard} from "./useLeaveGuard";
+
+/**
+ * A question, the fields and a pinned button. It goes back once `onSave` or `onDelete` has worked, unless the save
+ * itself `replacesScreen`. A failed save keeps the form as it is.
+ */
+export default function FormScreen({form, question, saveLabel = "Save", replacesScreen, children, ...handlers}) {
+    const {beforeSave, onSave, onDelete} = handlers;
+    const {bottom} = useSafeAreaInsets();
+    const {isDirty} = useFormState({control: form.control});
+    const leave = useLeaveGuard(isDirty && !replacesScreen);
+    const busy = useRef(false);
+
+    // Stays busy after a save, so that the second of two taps finds nothing to do.
+    async function submit() {
+        if (busy.current) {
+            return;
+        }
+        busy.current = true;
+        let saved = false;
+        await beforeSave?.();
+        await form.handleSubmit(async (values) => {
+            saved = await attempt(() => onSave(values));
+        })();
+        busy.current = saved;
+        if (saved && !replacesScreen) {
+            leave();
+        }
+    }
+
+    async function handleDelete() {
+        if (await onDelete()) {
+            leave();
+        }
+    }
+
+    const latestSubmit = useRef(null);
+    latestSubmit.current = submit;
+
+    const footer = (
+        <View style={[styles.footer, {paddingBottom: bottom + space.small}]}>
+            <Button label={saveLabel} onPress={submit} />
+        </View>
+    );
+
+    return (
+        <KeyboardScroll footer={footer} footerInset={bottom} contentStyle={styles.content}>
+            <AppText variant="question">{question}</AppText>
+            <FormProvider {...form}>
+                <SubmitContext value={latestSubmit}>{children}</SubmitContext>
+            </FormProvider>
+            {onDelete ? <Button secondary label="Delete" onPress={handleDelete} /> : null}
+        </KeyboardScroll>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: {padding: space.normal, gap: space.normal},
+    footer: {
+        paddingTop: space.small,
+        paddingHorizontal: space.normal,
+        borderTopWidth: StyleSheet.hairlineWidth,
+        borderColor: colours.hairline,
+    },
+});

@@ -1,0 +1,48 @@
+import {today} from "../../lib/dates";
+import {suggestAssessment} from "../../lib/gradebook/defaults";
+import {weightLeft} from "../../lib/gradebook/rules";
+import {formatPlain} from "../../lib/numbers";
+import {assessmentSchema} from "../../lib/schemas/gradebook";
+import FormField from "../forms/FormField";
+import FormScreen from "../forms/FormScreen";
+import FormText from "../forms/FormText";
+import {useSchemaForm} from "../forms/useSchemaForm";
+import DateField from "../inputs/DateField";
+
+export default function AssessmentForm({subject, assessment, maxMark, markFirst = false, onSave, onDelete}) {
+    const {name, weight, mark, date} = assessment ?? suggestAssessment(subject, today());
+    const form = useSchemaForm(assessmentSchema(subject, assessment, maxMark), {
+        name,
+        weight: formatPlain(weight),
+        mark: formatPlain(mark),
+        date,
+    });
+
+    return (
+        <FormScreen
+            form={form}
+            question={
+                assessment ? "What should change in this assessment?" : `What do you want to add to ${subject.name}?`
+            }
+            onSave={(values) => onSave({...values, id: assessment?.id, subjectId: subject.id})}
+            onDelete={onDelete}
+        >
+            <FormText name="name" label="Name" autoFocus={!markFirst} selectTextOnFocus={!assessment} next="weight" />
+            <FormText
+                name="weight"
+                label="Weight (%)"
+                hint={`Its share of the subject’s final mark. ${formatPlain(weightLeft(subject, assessment?.id))}% is left.`}
+                numeric
+                next="mark"
+            />
+            <FormText
+                name="mark"
+                label="Mark"
+                hint={`Out of ${maxMark}. Leave it empty while it is pending.`}
+                autoFocus={markFirst}
+                numeric
+            />
+            <FormField as={DateField} name="date" label="Date" />
+        </FormScreen>
+    );
+}

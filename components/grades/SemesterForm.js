@@ -1,0 +1,61 @@
+import {pick} from "es-toolkit/object";
+import {useWatch} from "react-hook-form";
+import {today} from "../../lib/dates";
+import {currentSemesterHasMarks, positionChoices, suggestSemester} from "../../lib/gradebook/defaults";
+import {moveSemester} from "../../lib/gradebook/edits";
+import {semesterIndex, timelineIndexAt} from "../../lib/gradebook/lookup";
+import {semesterSchema} from "../../lib/schemas/gradebook";
+import FormField from "../forms/FormField";
+import FormScreen from "../forms/FormScreen";
+import FormText from "../forms/FormText";
+import {suggest} from "../forms/suggest";
+import {useSchemaForm} from "../forms/useSchemaForm";
+import DateField from "../inputs/DateField";
+import Select from "../inputs/Select";
+import Toggle from "../inputs/Toggle";
+
+export default function SemesterForm({book, year, semester, onSave}) {
+    const {years, settings} = book;
+    const valuesAt = (order) =>
+        semester
+            ? pick(moveSemester(semester, order), ["name", "startDate", "endDate"])
+            : suggestSemester(years, year.order, order, today());
+    const firstOrder = semester?.order ?? year.semesters.length + 1;
+    const form = useSchemaForm(semesterSchema, {
+        ...valuesAt(firstOrder),
+        order: firstOrder,
+        makeCurrent: !semester && currentSemesterHasMarks(book),
+    });
+
+    const order = useWatch({control: form.control, name: "order"});
+    const currentIndex = semesterIndex(years, settings.currentSemesterId);
+    const isLater = currentIndex >= 0 && timelineIndexAt(years, year.order, order) > currentIndex;
+    const positions = positionChoices(year.semesters, semester?.id);
+
+    return (
+        <FormScreen
+            form={form}
+            question={
+                semester ? "What should change in this semester?" : `Which semester do you want to add to ${year.name}?`
+            }
+            onSave={(values) => onSave({...values, id: semester?.id, yearId: year.id})}
+        >
+            <FormText name="name" label="Name" autoFocus selectTextOnFocus={!semester} />
+            {positions.length > 1 ? (
+                <FormField
+                    as={Select}
+                    name="order"
+                    label="Position"
+                    hint="Your trend runs from the first semester to the last."
+                    options={positions}
+                    onPicked={(picked) => suggest(form, valuesAt(picked))}
+                />
+            ) : null}
+            <FormField as={DateField} name="startDate" label="Start date" />
+            <FormField as={DateField} name="endDate" label="End date" />
+            {isLater && semester?.id !== settings.currentSemesterId ? (
+                <FormField as={Toggle} name="makeCurrent" label="Make this the current semester" />
+            ) : null}
+        </FormScreen>
+    );
+}

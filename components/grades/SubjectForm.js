@@ -1,0 +1,37 @@
+import {leastUsedColour} from "../../lib/gradebook/defaults";
+import {formatPlain} from "../../lib/numbers";
+import {subjectSchema} from "../../lib/schemas/gradebook";
+import FormField from "../forms/FormField";
+import FormScreen from "../forms/FormScreen";
+import FormText from "../forms/FormText";
+import {useSchemaForm} from "../forms/useSchemaForm";
+import ColourChoice from "../inputs/ColourChoice";
+
+export default function SubjectForm({semester, subject, maxMark, onSave}) {
+    const siblings = semester?.subjects ?? [];
+    const form = useSchemaForm(subjectSchema(siblings, subject, maxMark), {
+        name: subject?.name ?? "",
+        coefficient: formatPlain(subject?.coefficient ?? 1),
+        targetMark: formatPlain(subject?.targetMark ?? null),
+        colour: subject?.colour ?? leastUsedColour(siblings),
+    });
+
+    return (
+        <FormScreen
+            form={form}
+            question={subject ? "What should change in this subject?" : "Which subject do you want to add?"}
+            onSave={(values) => onSave({...values, id: subject?.id, semesterId: semester?.id})}
+        >
+            <FormText name="name" label="Name" autoFocus next="coefficient" />
+            <FormText
+                name="coefficient"
+                label="Coefficient"
+                hint="How much it counts in your average: 2 counts double."
+                numeric
+                next="targetMark"
+            />
+            <FormText name="targetMark" label="Target mark" hint={`Optional, out of ${maxMark}.`} numeric />
+            <FormField as={ColourChoice} name="colour" label="Colour" />
+        </FormScreen>
+    );
+}

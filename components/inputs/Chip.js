@@ -1,0 +1,28 @@
+import {StyleSheet} from "react-native";
+import AppText from "../AppText";
+import {colours, radius, space} from "../theme";
+import Touchable from "./Touchable";
+
+/** A radio or a toggle. Being on shows in its weight and border as well as its colour. */
+export default function Chip({label, checked, ...props}) {
+    return (
+        <Touchable aria-checked={checked} style={[styles.chip, checked && styles.checked]} {...props}>
+            <AppText variant={checked ? "strong" : "body"} style={styles.label}>
+                {label}
+            </AppText>
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    chip: {
+        flexGrow: 1,
+        flexShrink: 1,
+        paddingHorizontal: space.small,
+        borderWidth: 1,
+        borderColor: colours.outline,
+        borderRadius: radius,
+    },
+    checked: {borderWidth: 2, borderColor: colours.text, backgroundColor: colours.secondary},
+    label: {textAlign: "center"},
+});

@@ -1,0 +1,16 @@
+import {ScrollView} from "react-native";
+import {formatDate} from "../../lib/dates";
+import MonthPicker from "../calendar/MonthPicker";
+import PickerField from "./PickerField";
+
+export default function DateField({value, earliest, ...props}) {
+    return (
+        <PickerField icon="calendar-outline" text={formatDate(value)} {...props}>
+            {(pick) => (
+                <ScrollView keyboardShouldPersistTaps="handled">
+                    <MonthPicker value={value} earliest={earliest} onPick={pick} />
+                </ScrollView>
+            )}
+        </PickerField>
+    );
+}

@@ -1,0 +1,26 @@
+import Slider from "@react-native-community/slider";
+import {StyleSheet} from "react-native";
+import {colours, touchSize} from "../theme";
+
+export default function RangeSlider({label, min, max, step, value, onChange}) {
+    return (
+        <Slider
+            aria-label={label}
+            aria-valuenow={value}
+            tapToSeek
+            minimumValue={min}
+            maximumValue={max}
+            step={step}
+            value={value}
+            minimumTrackTintColor={colours.accent}
+            maximumTrackTintColor={colours.outline}
+            thumbTintColor={colours.accent}
+            style={styles.slider}
+            onValueChange={onChange}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    slider: {flex: 1, height: touchSize},
+});

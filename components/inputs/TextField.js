@@ -1,0 +1,54 @@
+import {useState} from "react";
+import {StyleSheet, TextInput} from "react-native";
+import {colours, space, touchSize, type} from "../theme";
+import {useReveal} from "../useReveal";
+import Outline from "./Outline";
+
+export default function TextField({label, error, errorElsewhere, hint, style, numeric, onChange, ...props}) {
+    const [active, setActive] = useState(false);
+    const [frame, reveal] = useReveal();
+
+    function handleFocus() {
+        setActive(true);
+        reveal();
+    }
+
+    return (
+        <Outline
+            {...frame}
+            label={label}
+            error={error}
+            errorElsewhere={errorElsewhere}
+            hint={hint}
+            active={active}
+            style={style}
+        >
+            <TextInput
+                aria-label={label}
+                inputMode={numeric ? "decimal" : undefined}
+                selectTextOnFocus={numeric}
+                autoComplete="off"
+                placeholderTextColor={colours.quiet}
+                style={styles.input}
+                {...props}
+                onChangeText={onChange}
+                onFocus={handleFocus}
+                onBlur={() => setActive(false)}
+            />
+        </Outline>
+    );
+}
+
+const styles = StyleSheet.create({
+    // The frame shows the focus, in place of the browser's outline.
+    input: {
+        ...type.body,
+        width: 0,
+        minWidth: "100%",
+        minHeight: touchSize,
+        padding: space.medium,
+        color: colours.text,
+        outlineWidth: 0,
+        outlineStyle: "solid",
+    },
+});

@@ -1,0 +1,28 @@
+import {ScrollView} from "react-native";
+import AppText from "../AppText";
+import Button from "../inputs/Button";
+import Section from "../Section";
+import Dialog from "./Dialog";
+import {useOverlays} from "./overlays";
+
+export default function ConfirmHost() {
+    const question = useOverlays((state) => state.question);
+
+    const answer = (confirmed) => () => {
+        useOverlays.setState({question: null});
+        question.resolve(confirmed);
+    };
+
+    return question ? (
+        <Dialog label={question.title} onClose={answer(false)}>
+            <ScrollView keyboardShouldPersistTaps="handled">
+                <Section>
+                    <AppText variant="title">{question.title}</AppText>
+                    <AppText>{question.text}</AppText>
+                    <Button secondary label={question.confirmLabel} onPress={answer(true)} />
+                    <Button label={question.cancelLabel ?? "Cancel"} onPress={answer(false)} />
+                </Section>
+            </ScrollView>
+        </Dialog>
+    ) : null;
+}

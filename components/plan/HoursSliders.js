@@ -1,0 +1,55 @@
+import {clamp} from "es-toolkit/math";
+import {StyleSheet, View} from "react-native";
+import {WEEKDAYS} from "../../lib/dates";
+import {RANGES} from "../../lib/limits";
+import AppText from "../AppText";
+import IconButton from "../inputs/IconButton";
+import RangeSlider from "../inputs/RangeSlider";
+import Wrap from "../Wrap";
+
+const {min, max, step} = RANGES.hours;
+
+/** The buttons do what the slider does, without a drag. */
+export default function HoursSliders({value: week, onChange}) {
+    return (
+        <View>
+            {WEEKDAYS.map((name, weekday) => {
+                const hours = week[weekday];
+                const setHours = (next) =>
+                    onChange(week.map((old, day) => (day === weekday ? clamp(next, min, max) : old)));
+                return (
+                    <Wrap key={name} style={styles.day}>
+                        <View style={styles.names}>
+                            <AppText>{name}</AppText>
+                            <AppText variant="detail">{`${hours} ${hours === 1 ? "hour" : "hours"}`}</AppText>
+                        </View>
+                        <View style={styles.controls}>
+                            <IconButton
+                                icon="remove"
+                                label={`Less time on ${name}`}
+                                onPress={() => setHours(hours - step)}
+                            />
+                            <RangeSlider
+                                label={`Hours on ${name}`}
+                                {...RANGES.hours}
+                                value={hours}
+                                onChange={setHours}
+                            />
+                            <IconButton
+                                icon="add"
+                                label={`More time on ${name}`}
+                                onPress={() => setHours(hours + step)}
+                            />
+                        </View>
+                    </Wrap>
+                );
+            })}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    day: {gap: 0, marginBottom: 4},
+    names: {minWidth: 90},
+    controls: {flexDirection: "row", flexGrow: 1, flexBasis: 190},
+});

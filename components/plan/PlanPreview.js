@@ -1,0 +1,44 @@
+import {StyleSheet, View} from "react-native";
+import {countOf, formatCount, listOf} from "../../lib/text";
+import AppText from "../AppText";
+import ColourDot from "../lists/ColourDot";
+import Row from "../lists/Row";
+import Notice from "../Notice";
+import {space} from "../theme";
+
+export default function PlanPreview({draft: {shares, sessions, leftOut}, sessionMin}) {
+    const without = shares.filter(({count}) => count === 0).map(({subject}) => subject.name);
+    return (
+        <View testID="preview" style={styles.preview}>
+            <AppText variant="heading">Minutes per week</AppText>
+            {without.length > 0 ? (
+                <Notice text={`There are too few hours for every subject. No session for ${listOf(without)}.`} />
+            ) : null}
+            {leftOut > 0 ? (
+                <Notice
+                    text={`${countOf(leftOut, "session")} of these will be left out: beside the sessions that you keep, there is no room before midnight.`}
+                />
+            ) : null}
+            <View style={styles.rows}>
+                {shares.map(({subject, count}) => (
+                    <Row
+                        key={subject.id}
+                        leading={<ColourDot colour={subject.colour} />}
+                        title={subject.name}
+                        detail={countOf(count, "session")}
+                        figure={<AppText>{formatCount(count * sessionMin)} min</AppText>}
+                    />
+                ))}
+            </View>
+            <AppText variant="detail">
+                Apply adds {countOf(sessions.length, "session")} over 4 weeks, from 16:00 each day. They replace what an
+                earlier plan still has ahead.
+            </AppText>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    preview: {gap: space.small},
+    rows: {marginHorizontal: -space.normal},
+});

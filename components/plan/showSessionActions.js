@@ -1,0 +1,23 @@
+import {formatWeekday} from "../../lib/dates";
+import {timeSpanText} from "../../lib/sessions";
+import {goTo} from "../navigation";
+import {showSheet} from "../overlays/overlays";
+
+const STATUS_ACTIONS = [
+    {status: "done", icon: "checkmark-circle", label: "Mark as done"},
+    {status: "skipped", icon: "remove-circle-outline", label: "Mark as skipped"},
+    {status: "planned", icon: "ellipse-outline", label: "Set back to planned"},
+];
+
+export function showSessionActions(session, {onStatus, onDelete}) {
+    const statusActions = STATUS_ACTIONS.filter(({status}) => status !== session.status);
+    showSheet({
+        title: session.subjectName,
+        detail: `${formatWeekday(session.start)} · ${timeSpanText(session)}`,
+        actions: [
+            ...statusActions.map(({status, ...action}) => ({...action, onPress: () => onStatus(status)})),
+            {icon: "pencil", label: "Edit", onPress: goTo(`/session/${session.id}/edit`)},
+            {icon: "trash", label: "Delete", onPress: onDelete},
+        ],
+    });
+}

@@ -1,0 +1,24 @@
+import {StyleSheet, View} from "react-native";
+import {subjectMark} from "../../lib/grades";
+import {formatFigure} from "../../lib/numbers";
+import AppText from "../AppText";
+import Icon from "../Icon";
+import {space} from "../theme";
+
+export default function LockedRow({subject}) {
+    return (
+        <View accessible style={styles.row}>
+            <Icon name="lock-closed-outline" />
+            <View style={styles.names}>
+                <AppText>{subject.name}</AppText>
+                <AppText variant="detail">Already has assessments. Change them under Grades.</AppText>
+            </View>
+            <AppText>{formatFigure(subjectMark(subject))}</AppText>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {flexDirection: "row", alignItems: "center", gap: space.medium},
+    names: {flex: 1},
+});

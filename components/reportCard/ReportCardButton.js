@@ -1,0 +1,7 @@
+import Button from "../inputs/Button";
+import {goTo} from "../navigation";
+
+export default function ReportCardButton({yearId}) {
+    const href = yearId ? `/report-card?yearId=${yearId}` : "/report-card";
+    return <Button secondary label="Add a past report card" onPress={goTo(href)} />;
+}

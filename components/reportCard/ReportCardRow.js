@@ -1,0 +1,63 @@
+import {memo} from "react";
+import {useFormState} from "react-hook-form";
+import {StyleSheet, View} from "react-native";
+import AppText from "../AppText";
+import FormText from "../forms/FormText";
+import {space} from "../theme";
+import Wrap from "../Wrap";
+
+/** Its errors go underneath, where they have the row's whole width. */
+export default memo(function ReportCardRow({index, next, focus, onTyped}) {
+    const path = `rows.${index}`;
+    const {errors} = useFormState({
+        name: ["name", "coefficient", "mark"].map((field) => `${path}.${field}`),
+        exact: true,
+    });
+    const number = index + 1;
+    return (
+        <View>
+            <Wrap style={styles.row}>
+                <FormText
+                    name={`${path}.name`}
+                    label="Subject"
+                    aria-label={`Subject ${number}`}
+                    errorElsewhere
+                    autoFocus={focus === "name"}
+                    next={`${path}.coefficient`}
+                    style={styles.name}
+                    onTyped={onTyped}
+                />
+                <FormText
+                    name={`${path}.coefficient`}
+                    label="Coeff."
+                    aria-label={`Coefficient ${number}`}
+                    errorElsewhere
+                    numeric
+                    next={`${path}.mark`}
+                    style={styles.number}
+                />
+                <FormText
+                    name={`${path}.mark`}
+                    label="Mark"
+                    aria-label={`Final mark ${number}`}
+                    errorElsewhere
+                    numeric
+                    autoFocus={focus === "mark"}
+                    next={next}
+                    style={styles.number}
+                />
+            </Wrap>
+            {Object.values(errors.rows?.[index] ?? {}).map(({message}) => (
+                <AppText key={message} role="alert" variant="error">
+                    {message}
+                </AppText>
+            ))}
+        </View>
+    );
+});
+
+const styles = StyleSheet.create({
+    row: {alignItems: "flex-end", columnGap: space.tiny},
+    name: {flexGrow: 100, flexBasis: 120},
+    number: {flexGrow: 1},
+});

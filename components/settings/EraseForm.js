@@ -1,0 +1,29 @@
+import {ERASE_WORD, eraseSchema} from "../../lib/schemas/gradebook";
+import AppText from "../AppText";
+import FormScreen from "../forms/FormScreen";
+import FormText from "../forms/FormText";
+import {useSchemaForm} from "../forms/useSchemaForm";
+
+export default function EraseForm({onErase}) {
+    const form = useSchemaForm(eraseSchema, {word: ""});
+    return (
+        <FormScreen
+            form={form}
+            question="Do you want to erase everything?"
+            saveLabel="Erase everything"
+            replacesScreen
+            onSave={onErase}
+        >
+            <AppText>
+                This deletes all your years, marks, study sessions, reminders, notes and settings. You cannot undo it.
+            </AppText>
+            <FormText
+                name="word"
+                label={`Type ${ERASE_WORD} to confirm`}
+                autoFocus
+                autoCapitalize="characters"
+                autoCorrect={false}
+            />
+        </FormScreen>
+    );
+}

@@ -1,0 +1,20 @@
+import {SCALES} from "../../lib/limits";
+
+/** The settings that both first run and Settings offer. */
+export const CHOICES = {
+    maxMark: {label: "Grading scale", options: SCALES.map((value) => ({value, label: `Out of ${value}`}))},
+    gpaDisplay: {
+        label: "Show averages as",
+        options: [
+            {value: "percent", label: "Percentage"},
+            {value: "four", label: "4.0 GPA"},
+        ],
+    },
+    level: {
+        label: "School level",
+        options: [
+            {value: "middle", label: "Middle school"},
+            {value: "high", label: "High school"},
+        ],
+    },
+};
