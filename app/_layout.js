@@ -1,6 +1,7 @@
 import {DefaultTheme, ThemeProvider} from "@react-navigation/native";
 import {SplashScreen, Stack} from "expo-router";
 import {useEffect} from "react";
+import {enableScreens} from "react-native-screens";
 import AppFrame from "../components/AppFrame";
 import StartFailure from "../components/StartFailure";
 import {colours, headerOptions} from "../components/theme";
@@ -8,6 +9,8 @@ import {start} from "../store/start";
 import {useApp} from "../store/state";
 
 SplashScreen.preventAutoHideAsync();
+// Already so on a phone. In a browser, it takes covered tabs out of the keyboard's reach.
+enableScreens();
 
 export const unstable_settings = {anchor: "(tabs)"};
 

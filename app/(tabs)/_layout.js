@@ -1,4 +1,5 @@
 import {Tabs} from "expo-router";
+import {useSafeAreaInsets} from "react-native-safe-area-context";
 import Icon from "../../components/Icon";
 import {colours, headerOptions} from "../../components/theme";
 import {useReminderUpkeep} from "../../store/reminders";
@@ -13,10 +14,13 @@ const TABS = [
     {name: "settings", title: "Settings", icon: "settings"},
 ];
 
+const BAR_HEIGHT = 56;
+
 const OPTIONS = {
     ...headerOptions,
     tabBarActiveTintColor: colours.accent,
     tabBarInactiveTintColor: colours.quiet,
+    tabBarLabelStyle: {fontSize: 12},
     tabBarLabelPosition: "below-icon",
     // The bar has a fixed height on both platforms, so larger labels would be clipped.
     tabBarAllowFontScaling: false,
@@ -28,9 +32,10 @@ const tabIcon = (icon) =>
     };
 
 export default function TabsLayout() {
+    const {bottom} = useSafeAreaInsets();
     useReminderUpkeep();
     return (
-        <Tabs screenOptions={OPTIONS}>
+        <Tabs screenOptions={{...OPTIONS, tabBarStyle: {height: BAR_HEIGHT + bottom}}}>
             {TABS.map(({name, icon, ...options}) => (
                 <Tabs.Screen
                     key={name}

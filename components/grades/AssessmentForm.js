@@ -27,7 +27,7 @@ export default function AssessmentForm({subject, assessment, maxMark, markFirst 
             onSave={(values) => onSave({...values, id: assessment?.id, subjectId: subject.id})}
             onDelete={onDelete}
         >
-            <FormText name="name" label="Name" autoFocus={!markFirst} selectTextOnFocus={!assessment} next="weight" />
+            <FormText name="name" label="Name" autoFocus={!markFirst} replacing={!assessment} next="weight" />
             <FormText
                 name="weight"
                 label="Weight (%)"

@@ -40,7 +40,7 @@ export default function SemesterForm({book, year, semester, onSave}) {
             }
             onSave={(values) => onSave({...values, id: semester?.id, yearId: year.id})}
         >
-            <FormText name="name" label="Name" autoFocus selectTextOnFocus={!semester} />
+            <FormText name="name" label="Name" autoFocus replacing={!semester} />
             {positions.length > 1 ? (
                 <FormField
                     as={Select}

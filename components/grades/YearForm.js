@@ -20,7 +20,7 @@ export default function YearForm({years, year, onSave}) {
             question={year ? "What should change in this year?" : "Which year do you want to add?"}
             onSave={(values) => onSave({...values, id: year?.id})}
         >
-            <FormText name="name" label="Name" autoFocus selectTextOnFocus={!year} />
+            <FormText name="name" label="Name" autoFocus replacing={!year} />
             {positions.length > 1 ? (
                 <FormField
                     as={Select}

@@ -3,8 +3,20 @@ import {StyleSheet, TextInput} from "react-native";
 import {colours, space, touchSize, type} from "../theme";
 import {useReveal} from "../useReveal";
 import Outline from "./Outline";
+import {selectOnFocus} from "./selectOnFocus";
 
-export default function TextField({label, error, errorElsewhere, hint, style, numeric, onChange, ...props}) {
+/** A `replacing` field selects its text on focus, so that typing replaces a default. */
+export default function TextField({
+    label,
+    error,
+    errorElsewhere,
+    hint,
+    style,
+    numeric,
+    replacing = numeric,
+    onChange,
+    ...props
+}) {
     const [active, setActive] = useState(false);
     const [frame, reveal] = useReveal();
 
@@ -26,13 +38,12 @@ export default function TextField({label, error, errorElsewhere, hint, style, nu
             <TextInput
                 aria-label={label}
                 inputMode={numeric ? "decimal" : undefined}
-                selectTextOnFocus={numeric}
                 autoComplete="off"
                 placeholderTextColor={colours.quiet}
                 style={styles.input}
                 {...props}
                 onChangeText={onChange}
-                onFocus={handleFocus}
+                {...(replacing ? selectOnFocus(handleFocus) : {onFocus: handleFocus})}
                 onBlur={() => setActive(false)}
             />
         </Outline>

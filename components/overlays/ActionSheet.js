@@ -1,5 +1,5 @@
 import BottomSheet, {BottomSheetBackdrop, BottomSheetScrollView} from "@gorhom/bottom-sheet";
-import {useRef} from "react";
+import {useRef, useState} from "react";
 import {Modal, StyleSheet, View} from "react-native";
 import {GestureHandlerRootView} from "react-native-gesture-handler";
 import {useSafeAreaInsets} from "react-native-safe-area-context";
@@ -9,6 +9,7 @@ import Row from "../lists/Row";
 import Section from "../Section";
 import {colours, columnWidth} from "../theme";
 
+const FIRST_HEIGHT = 300;
 const MOTION = {duration: 150};
 const UNANNOUNCED = {accessible: false, accessibilityRole: "none", accessibilityLabel: null};
 
@@ -21,6 +22,8 @@ export default function ActionSheet({title, detail, actions, onClosed}) {
     const sheet = useRef(null);
     const chosen = useRef(null);
     const {top, bottom} = useSafeAreaInsets();
+    // Measured here, because the library's own measure is too tall in a browser.
+    const [height, setHeight] = useState(FIRST_HEIGHT);
 
     const choose = (onPress) => () => {
         chosen.current = onPress;
@@ -40,6 +43,9 @@ export default function ActionSheet({title, detail, actions, onClosed}) {
                     ref={sheet}
                     {...UNANNOUNCED}
                     enablePanDownToClose
+                    enableOverDrag={false}
+                    enableDynamicSizing={false}
+                    snapPoints={[height]}
                     topInset={top}
                     animationConfigs={MOTION}
                     handleComponent={null}
@@ -48,10 +54,13 @@ export default function ActionSheet({title, detail, actions, onClosed}) {
                     onClose={handleClose}
                 >
                     <BottomSheetScrollView>
-                        <View style={[styles.sheet, {paddingBottom: bottom}]}>
+                        <View
+                            style={[styles.sheet, {paddingBottom: bottom}]}
+                            onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}
+                        >
                             <Section>
                                 <AppText variant="question">{title}</AppText>
-                                <AppText variant="detail">{detail}</AppText>
+                                {detail ? <AppText variant="detail">{detail}</AppText> : null}
                             </Section>
                             {[...actions, {icon: "close", label: "Cancel"}].map(({icon, label, onPress}) => (
                                 <Row

@@ -61,7 +61,7 @@ export default function Schedule({monday, today, query, reminders, onWeek, onSes
             <SessionRow session={record} onPress={() => onSession(record)} />
         );
 
-    const minutes = <AppText variant="strong">{`${formatCount(done)} of ${formatCount(planned)} min`}</AppText>;
+    const minutes = <AppText variant="strong">Done {formatCount(done)} min</AppText>;
     return (
         <ListScreen
             header={header}
@@ -73,7 +73,7 @@ export default function Schedule({monday, today, query, reminders, onWeek, onSes
                 `No sessions ${picked ? "on this day" : "this week"}. Make a plan, or add one with +.`
             }
             footer={query.failed ? <ReadFailure what="schedule" /> : null}
-            pinned={<Row strong title="Done of planned" figure={minutes} />}
+            pinned={<Row strong title={`Planned ${formatCount(planned)} min`} figure={minutes} />}
         />
     );
 }

@@ -43,7 +43,8 @@ export default function SessionForm({book, session, day, findOverlap, onSave}) {
                 label="Start time"
                 hint="Like 16:30 or 4:30 pm."
                 keyboardType="numbers-and-punctuation"
-                selectTextOnFocus
+                autoFocus={!session}
+                replacing
                 next="durationMin"
             />
             <FormText name="durationMin" label="Duration (minutes)" numeric inputMode="numeric" />

@@ -1,6 +1,7 @@
 import {useState} from "react";
 import {View} from "react-native";
 import {needsHistory} from "../../lib/prediction/forecast";
+import AppText from "../AppText";
 import PredictionChart from "../charts/PredictionChart";
 import PredictionLegend from "../charts/PredictionLegend";
 import Disclosure from "../inputs/Disclosure";
@@ -34,6 +35,9 @@ export default function PredictionPanel({forecast, settings}) {
             {needsHistory(forecast) ? <ReportCardButton /> : null}
             <WhatIfControls forecast={forecast} whatIf={whatIf} settings={settings} />
             <Disclosure label="How is this worked out?">
+                {shown.supposed ? (
+                    <AppText variant="detail">This is about your real marks, not the what-if.</AppText>
+                ) : null}
                 <Explanation forecast={forecast} settings={settings} />
             </Disclosure>
         </Section>

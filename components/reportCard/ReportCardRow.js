@@ -59,5 +59,5 @@ export default memo(function ReportCardRow({index, next, focus, onTyped}) {
 const styles = StyleSheet.create({
     row: {alignItems: "flex-end", columnGap: space.tiny},
     name: {flexGrow: 100, flexBasis: 120},
-    number: {flexGrow: 1},
+    number: {flexGrow: 1, minWidth: 70},
 });

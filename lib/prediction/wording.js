@@ -49,11 +49,12 @@ export function summaryText(forecast, settings) {
     if (forecast.basis === "one-semester") {
         return "This is based on one semester. A second one shows a trend.";
     }
+    const subject = forecast.supposed ? "Your average would be" : "Your average is";
     if (forecast.direction === "steady") {
         const limit = steadyLimit(settings.maxMark);
-        return `Your average is steady: it moves by less than ${limit} points per semester.`;
+        return `${subject} steady: it moves by less than ${limit} points per semester.`;
     }
-    return `Your average is ${forecast.direction} by ${slopeText(forecast, settings)}.`;
+    return `${subject} ${forecast.direction} by ${slopeText(forecast, settings)}.`;
 }
 
 export function clampText({clamped, raw, value}) {

@@ -1,3 +1,4 @@
+import RecordActions from "../../../components/grades/RecordActions";
 import Button from "../../../components/inputs/Button";
 import GradeRow from "../../../components/lists/GradeRow";
 import ListScreen from "../../../components/lists/ListScreen";
@@ -5,6 +6,7 @@ import {goTo, goToCreate} from "../../../components/navigation";
 import Section from "../../../components/Section";
 import {annualAverage} from "../../../lib/grades";
 import {countOf} from "../../../lib/text";
+import {deletion} from "../../../store/gradebook";
 import {useBook} from "../../../store/state";
 
 export default function YearList() {
@@ -23,6 +25,7 @@ export default function YearList() {
             detail={countOf(year.semesters.length, "semester")}
             average={annualAverage(year)}
             settings={settings}
+            accessory={<RecordActions what="year" record={year} deletion={deletion} />}
             onPress={goTo(`/year/${year.id}`)}
         />
     );

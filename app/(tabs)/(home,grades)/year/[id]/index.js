@@ -1,4 +1,5 @@
 import {useLocalSearchParams} from "expo-router";
+import RecordActions from "../../../../../components/grades/RecordActions";
 import Button from "../../../../../components/inputs/Button";
 import GradeRow from "../../../../../components/lists/GradeRow";
 import ListScreen from "../../../../../components/lists/ListScreen";
@@ -37,6 +38,7 @@ export default function SemesterList() {
             detail={`${formatDate(semester.startDate)} – ${formatDate(semester.endDate)}`}
             average={semesterAverage(semester)}
             settings={settings}
+            accessory={<RecordActions what="semester" record={semester} deletion={deletion} />}
             onPress={goTo(`/semester/${semester.id}`)}
         />
     );
