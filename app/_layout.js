@@ -4,7 +4,8 @@ import {useEffect} from "react";
 import {enableScreens} from "react-native-screens";
 import AppFrame from "../components/AppFrame";
 import StartFailure from "../components/StartFailure";
-import {colours, headerOptions} from "../components/theme";
+import {stackOptions} from "../components/stackOptions";
+import {colours} from "../components/theme";
 import {start} from "../store/start";
 import {useApp} from "../store/state";
 
@@ -58,7 +59,7 @@ export default function RootLayout() {
     return (
         <ThemeProvider value={THEME}>
             <AppFrame>
-                <Stack screenOptions={headerOptions}>
+                <Stack screenOptions={stackOptions}>
                     <Stack.Protected guard={onboarded}>
                         <Stack.Screen name="(tabs)" options={{headerShown: false, title: "Home"}} />
                         {Object.entries(TITLES).map(([name, title]) => (

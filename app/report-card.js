@@ -4,7 +4,7 @@ import ReportCardForm from "../components/reportCard/ReportCardForm";
 import {findYear} from "../lib/gradebook/lookup";
 import {countOf} from "../lib/text";
 import {saveReportCard} from "../store/gradebook";
-import {useBook} from "../store/state";
+import {useBook} from "../store/useScreenState";
 
 export default function ReportCard() {
     const book = useBook();

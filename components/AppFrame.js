@@ -11,8 +11,7 @@ export default function AppFrame({children}) {
         <GestureHandlerRootView style={styles.ground}>
             <StatusBar style="dark" />
             <View style={styles.column}>
-                {children}
-                <SheetHost />
+                <SheetHost>{children}</SheetHost>
                 <ConfirmHost />
                 <ToastHost />
             </View>

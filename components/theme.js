@@ -39,5 +39,4 @@ export const type = {
 export const headerOptions = {
     headerStyle: {backgroundColor: colours.primary},
     headerTintColor: colours.onPrimary,
-    headerBackButtonDisplayMode: "minimal",
 };

@@ -15,9 +15,6 @@ export const useApp = create(() => ({
     reminders: {permission: null, wanted: false},
 }));
 
-export const useBook = () => useApp((state) => state.book);
-export const useReminders = () => useApp((state) => state.reminders);
-
 export const revised = (revision) => ({[revision]: useApp.getState()[revision] + 1});
 
 const inTurn = pLimit(1);

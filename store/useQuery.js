@@ -1,5 +1,6 @@
 import {useEffect, useState} from "react";
 import {useApp} from "./state";
+import {useScreenState} from "./useScreenState";
 
 /**
  * The answer of the repository's `method`, read again whenever its argument or the `revision` counter changes.
@@ -7,7 +8,7 @@ import {useApp} from "./state";
  */
 export function useQuery(method, argument, revision) {
     const repository = useApp((state) => state.repository);
-    const count = useApp((state) => state[revision]);
+    const count = useScreenState((state) => state[revision]);
     const key = JSON.stringify(argument);
     const [answer, setAnswer] = useState({});
 

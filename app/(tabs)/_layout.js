@@ -2,6 +2,7 @@ import {Tabs} from "expo-router";
 import {useSafeAreaInsets} from "react-native-safe-area-context";
 import Icon from "../../components/Icon";
 import {colours, headerOptions} from "../../components/theme";
+import {useWarmUp} from "../../components/useWarmUp";
 import {useReminderUpkeep} from "../../store/reminders";
 
 export const unstable_settings = {anchor: "(home)"};
@@ -34,6 +35,7 @@ const tabIcon = (icon) =>
 export default function TabsLayout() {
     const {bottom} = useSafeAreaInsets();
     useReminderUpkeep();
+    useWarmUp();
     return (
         <Tabs screenOptions={{...OPTIONS, tabBarStyle: {height: BAR_HEIGHT + bottom}}}>
             {TABS.map(({name, icon, ...options}) => (

@@ -1,7 +1,7 @@
 import {useState} from "react";
 import NoteList from "../../components/notes/NoteList";
 import {useNotes} from "../../store/notes";
-import {useBook} from "../../store/state";
+import {useBook} from "../../store/useScreenState";
 
 export default function Notes() {
     const [subjectId, setSubjectId] = useState("");

@@ -7,7 +7,7 @@ import {useNow} from "../../components/useNow";
 import {addDays, dayOrToday, mondayOf, toDay} from "../../lib/dates";
 import {deletion} from "../../store/gradebook";
 import {setSessionStatus, useSessions} from "../../store/sessions";
-import {useReminders} from "../../store/state";
+import {useReminders} from "../../store/useScreenState";
 
 function handleSession(session) {
     showSessionActions(session, {

@@ -14,7 +14,7 @@ import Section from "../../components/Section";
 import {CHOICES} from "../../components/settings/choices";
 import {findSemester} from "../../lib/gradebook/lookup";
 import {changeScale, changeSettings} from "../../store/gradebook";
-import {useBook, useReminders} from "../../store/state";
+import {useBook, useReminders} from "../../store/useScreenState";
 
 const setter = (name) => (value) => attempt(() => changeSettings({[name]: value}));
 

@@ -3,7 +3,7 @@ import AssessmentForm from "../../components/grades/AssessmentForm";
 import Missing from "../../components/Missing";
 import {findSubject} from "../../lib/gradebook/lookup";
 import {saveAssessment} from "../../store/gradebook";
-import {useBook} from "../../store/state";
+import {useBook} from "../../store/useScreenState";
 
 export default function CreateAssessment() {
     const {years, settings} = useBook();

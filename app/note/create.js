@@ -3,7 +3,7 @@ import NeedsSubjects from "../../components/grades/NeedsSubjects";
 import NoteForm from "../../components/notes/NoteForm";
 import {hasSubjects} from "../../lib/gradebook/lookup";
 import {openReference, saveNote} from "../../store/notes";
-import {useBook} from "../../store/state";
+import {useBook} from "../../store/useScreenState";
 
 export default function CreateNote() {
     const book = useBook();

@@ -8,7 +8,7 @@ import {formatWeekday, toDay} from "../../lib/dates";
 import {findSemester} from "../../lib/gradebook/lookup";
 import {countOf} from "../../lib/text";
 import {applyPlan, useSessions} from "../../store/sessions";
-import {useBook} from "../../store/state";
+import {useBook} from "../../store/useScreenState";
 
 async function handleApply(inputs) {
     const sessions = await applyPlan(inputs);

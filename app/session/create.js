@@ -4,7 +4,7 @@ import SessionForm from "../../components/plan/SessionForm";
 import {dayOrToday} from "../../lib/dates";
 import {hasSubjects} from "../../lib/gradebook/lookup";
 import {findStoredOverlap, saveSession} from "../../store/sessions";
-import {useBook} from "../../store/state";
+import {useBook} from "../../store/useScreenState";
 
 export default function CreateSession() {
     const book = useBook();

@@ -26,7 +26,9 @@ export default memo(function AssessmentRow({assessment, settings, onSave, onDele
                     label: mark === null ? "Enter mark" : "Change mark",
                     onPress: goTo(`${href}?focus=mark`),
                 },
-                ...(mark === null ? [] : [{icon: "hourglass-outline", label: "Set back to pending", onPress: clear}]),
+                ...(mark === null
+                    ? []
+                    : [{icon: "hourglass-outline", label: "Set back to pending", onPress: clear, inPlace: true}]),
                 {icon: "pencil", label: "Edit", onPress: goTo(href)},
                 {icon: "trash", label: "Delete", onPress: handleDelete},
             ],

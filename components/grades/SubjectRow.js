@@ -1,9 +1,10 @@
+import {memo} from "react";
 import {subjectMark} from "../../lib/grades";
 import ColourDot from "../lists/ColourDot";
 import GradeRow from "../lists/GradeRow";
 import {goTo} from "../navigation";
 
-export default function SubjectRow({subject, detail, settings}) {
+export default memo(function SubjectRow({subject, detail, settings}) {
     return (
         <GradeRow
             leading={<ColourDot colour={subject.colour} />}
@@ -14,4 +15,4 @@ export default function SubjectRow({subject, detail, settings}) {
             onPress={goTo(`/subject/${subject.id}`)}
         />
     );
-}
+});

@@ -2,10 +2,10 @@ import {StyleSheet} from "react-native";
 import Icon from "../Icon";
 import Touchable from "./Touchable";
 
-export default function IconButton({icon, label, ...props}) {
+export default function IconButton({icon, label, colour, ...props}) {
     return (
         <Touchable aria-label={label} style={styles.button} {...props}>
-            <Icon name={icon} />
+            <Icon name={icon} colour={colour} />
         </Touchable>
     );
 }

@@ -1,7 +1,23 @@
-import ActionSheet from "./ActionSheet";
+import {StyleSheet, View} from "react-native";
 import {showSheet, useOverlays} from "./overlays";
 
-export default function SheetHost() {
+const close = () => showSheet(null);
+
+/** Hides its children from screen readers while a sheet covers them. */
+export default function SheetHost({children}) {
     const sheet = useOverlays((state) => state.sheet);
-    return sheet ? <ActionSheet {...sheet} onClosed={() => showSheet(null)} /> : null;
+    // Loaded on first use, to keep it off the start-up path.
+    const ActionSheet = sheet && require("./ActionSheet").default;
+    return (
+        <>
+            <View aria-hidden={sheet !== null} collapsable={false} style={styles.app}>
+                {children}
+            </View>
+            {sheet ? <ActionSheet {...sheet} onClosed={close} /> : null}
+        </>
+    );
 }
+
+const styles = StyleSheet.create({
+    app: {flex: 1},
+});

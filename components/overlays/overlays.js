@@ -14,7 +14,7 @@ export function confirm(question) {
     return new Promise((resolve) => useOverlays.setState({question: {...question, resolve}}));
 }
 
-/** Opens the bottom sheet with {title, detail, actions}. Each action is {icon, label, onPress}. */
+/** Opens the bottom sheet with {title, detail, actions}. An action is {icon, label, onPress, inPlace}. */
 export function showSheet(sheet) {
     useOverlays.setState({sheet});
 }

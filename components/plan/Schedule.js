@@ -58,7 +58,7 @@ export default function Schedule({monday, today, query, reminders, onWeek, onSes
                 {formatWeekday(record.day)}
             </AppText>
         ) : (
-            <SessionRow session={record} onPress={() => onSession(record)} />
+            <SessionRow session={record} onPress={onSession} />
         );
 
     const minutes = <AppText variant="strong">Done {formatCount(done)} min</AppText>;

@@ -1,3 +1,5 @@
+import {isEqual} from "es-toolkit/predicate";
+import {memo} from "react";
 import {timeSpanText} from "../../lib/sessions";
 import {capitalized} from "../../lib/text";
 import AppText from "../AppText";
@@ -6,7 +8,7 @@ import Row from "../lists/Row";
 
 const ICONS = {planned: "ellipse-outline", done: "checkmark-circle", skipped: "remove-circle-outline"};
 
-export default function SessionRow({session, dayText, onPress}) {
+function SessionRow({session, dayText, onPress}) {
     const {subjectName, colour, status, reminderMin} = session;
     const reminder = status === "planned" && reminderMin !== null && `reminder ${reminderMin} min before`;
     return (
@@ -17,7 +19,10 @@ export default function SessionRow({session, dayText, onPress}) {
             detail={[dayText, timeSpanText(session), reminder].filter(Boolean).join(" · ")}
             figure={status === "planned" ? null : <AppText variant="detail">{capitalized(status)}</AppText>}
             band={colour}
-            onPress={onPress}
+            onPress={() => onPress(session)}
         />
     );
 }
+
+// Each query makes new objects, so rows compare by value.
+export default memo(SessionRow, isEqual);

@@ -15,7 +15,11 @@ export function showSessionActions(session, {onStatus, onDelete}) {
         title: session.subjectName,
         detail: `${formatWeekday(session.start)} · ${timeSpanText(session)}`,
         actions: [
-            ...statusActions.map(({status, ...action}) => ({...action, onPress: () => onStatus(status)})),
+            ...statusActions.map(({status, ...action}) => ({
+                ...action,
+                inPlace: true,
+                onPress: () => onStatus(status),
+            })),
             {icon: "pencil", label: "Edit", onPress: goTo(`/session/${session.id}/edit`)},
             {icon: "trash", label: "Delete", onPress: onDelete},
         ],

@@ -9,9 +9,10 @@ import {createConnection} from "./sqlite.js";
 /** `marks` are [mark, weight] pairs, with null for a pending mark. */
 export const subject = (name, marks = [], more = {}) => ({name, marks, coefficient: 1, targetMark: null, ...more});
 
-function toSubject({marks, ...rest}, id, semester, position) {
+function toSubject({marks, ...rest}, {path, toId}, semester, position) {
+    const id = toId(path);
     const assessments = marks.map(([mark, weight, name], index) => ({
-        id: `${id}a${index + 1}`,
+        id: toId(`${path}a${index + 1}`),
         subjectId: id,
         name: name ?? `Test ${index + 1}`,
         weight,
@@ -21,29 +22,23 @@ function toSubject({marks, ...rest}, id, semester, position) {
     return {id, semesterId: semester.id, colour: SUBJECT_COLOURS[position % 10].value, ...rest, assessments};
 }
 
-function toSemester(content, yearId, order, firstDay) {
+function toSemester(content, {path, toId}, year, order) {
     const subjects = typeof content === "number" ? [subject("Math", [[content, 100]])] : (content ?? []);
-    const startDate = addDays(firstDay, 120 * (order - 1));
-    const id = `${yearId}s${order}`;
-    const semester = {id, yearId, name: `Semester ${order}`, order, startDate, endDate: addDays(startDate, 119)};
-    return {...semester, subjects: subjects.map((one, index) => toSubject(one, `${id}j${index + 1}`, semester, index))};
+    const startDate = addDays(year.createdAt.slice(0, 10), 120 * (order - 1));
+    const semester = {id: toId(path), yearId: year.id, name: `Semester ${order}`, order, startDate, endDate: addDays(startDate, 119)};
+    return {...semester, subjects: subjects.map((one, index) => toSubject(one, {path: `${path}j${index + 1}`, toId}, semester, index))};
 }
 
 /**
  * A gradebook from years of semesters. A semester is a list of subjects, a number for one fully graded subject, or
- * null. Ids read like "y1s2j3a4", and the last semester is the current one.
+ * null. Ids read like "y1s2j3a4" unless `toId` changes them, and the last semester is the current one.
  */
-export function gradebook(yearContents, settings = {}) {
+export function gradebook(yearContents, settings = {}, toId = (path) => path) {
     const years = yearContents.map((semesters, index) => {
-        const id = `y${index + 1}`;
+        const path = `y${index + 1}`;
         const first = 2027 - yearContents.length + index;
-        return {
-            id,
-            name: `${first}–${first - 1999}`,
-            order: index + 1,
-            createdAt: `${first}-09-01T08:00:00.000Z`,
-            semesters: semesters.map((content, place) => toSemester(content, id, place + 1, `${first}-09-01`)),
-        };
+        const year = {id: toId(path), name: `${first}–${first - 1999}`, order: index + 1, createdAt: `${first}-09-01T08:00:00.000Z`};
+        return {...year, semesters: semesters.map((content, place) => toSemester(content, {path: `${path}s${place + 1}`, toId}, year, place + 1))};
     });
     const currentSemesterId = years.flatMap((year) => year.semesters).at(-1)?.id ?? null;
     return {settings: {...DEFAULT_SETTINGS, onboarded: true, currentSemesterId, ...settings}, years};

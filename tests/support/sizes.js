@@ -1,3 +1,4 @@
+import {randomUUID} from "node:crypto";
 import {range} from "es-toolkit/math";
 import {draftPlan} from "../../lib/plan/draft.js";
 import {mondayOf, toDay} from "../../lib/dates.js";
@@ -24,7 +25,7 @@ export function career(size, seed = 1, now = new Date()) {
                 {coefficient: 1 + (index % 3), targetMark: 70 + (index % 4) * 5},
             ),
         );
-    const book = gradebook(range(size.years).map(() => range(size.semesters).map(subjects)));
+    const book = gradebook(range(size.years).map(() => range(size.semesters).map(subjects)), {}, () => randomUUID());
     const current = book.years.at(-1).semesters.at(-1);
     const inputs = {hoursPerWeekday: Array(7).fill(size.hours), sessionMin: 25, startDate: mondayOf(toDay(now))};
     const plan = {...inputs, id: "plan", semesterId: current.id, createdAt: now.toISOString()};
@@ -34,9 +35,9 @@ export function career(size, seed = 1, now = new Date()) {
         book,
         {
             plans: [{...plan, hoursPerWeekday: JSON.stringify(plan.hoursPerWeekday)}],
-            sessions: sessions.map((one, index) => ({...one, id: `session${index}`, planId: plan.id})),
+            sessions: sessions.map((one, index) => ({...one, id: randomUUID(), planId: plan.id})),
             notes: range(size.notes).map((index) =>
-                note(`note${index}`, current.subjects[index % size.subjects].id, `Chapter ${index + 1}`, body),
+                note(randomUUID(), current.subjects[index % size.subjects].id, `Chapter ${index + 1}`, body),
             ),
         },
     ];

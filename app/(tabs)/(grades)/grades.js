@@ -7,7 +7,7 @@ import Section from "../../../components/Section";
 import {annualAverage} from "../../../lib/grades";
 import {countOf} from "../../../lib/text";
 import {deletion} from "../../../store/gradebook";
-import {useBook} from "../../../store/state";
+import {useBook} from "../../../store/useScreenState";
 
 export default function YearList() {
     const {years, settings} = useBook();

@@ -13,7 +13,7 @@ import {forecastOf} from "../../../lib/prediction/forecast";
 import {isOffTarget} from "../../../lib/targets";
 import {changeSettings} from "../../../store/gradebook";
 import {useNextSession} from "../../../store/sessions";
-import {useBook} from "../../../store/state";
+import {useBook} from "../../../store/useScreenState";
 import {useAd} from "../../../store/useAd";
 
 export default function Home() {

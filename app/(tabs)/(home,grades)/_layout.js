@@ -1,5 +1,5 @@
 import {Stack} from "expo-router";
-import {headerOptions} from "../../../components/theme";
+import {stackOptions} from "../../../components/stackOptions";
 
 // Home and Grades each have their own stack of these screens, so Back returns to where the student came from.
 export const unstable_settings = {home: {anchor: "index"}, grades: {anchor: "grades"}};
@@ -14,5 +14,5 @@ const TITLES = {
 };
 
 export default function GradesLayout() {
-    return <Stack screenOptions={({route}) => ({...headerOptions, title: TITLES[route.name]})} />;
+    return <Stack screenOptions={({route}) => ({...stackOptions, title: TITLES[route.name]})} />;
 }

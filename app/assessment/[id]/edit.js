@@ -4,7 +4,7 @@ import AssessmentForm from "../../../components/grades/AssessmentForm";
 import Missing from "../../../components/Missing";
 import {findAssessment} from "../../../lib/gradebook/lookup";
 import {deletion, saveAssessment} from "../../../store/gradebook";
-import {useBook} from "../../../store/state";
+import {useBook} from "../../../store/useScreenState";
 
 export default function EditAssessment() {
     const {years, settings} = useBook();

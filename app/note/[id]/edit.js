@@ -4,7 +4,7 @@ import NoteForm from "../../../components/notes/NoteForm";
 import StoredRecord from "../../../components/StoredRecord";
 import {deletion} from "../../../store/gradebook";
 import {openReference, saveNote, useNote} from "../../../store/notes";
-import {useBook} from "../../../store/state";
+import {useBook} from "../../../store/useScreenState";
 
 export default function EditNote() {
     const book = useBook();

@@ -3,7 +3,7 @@ import SemesterForm from "../../../components/grades/SemesterForm";
 import Missing from "../../../components/Missing";
 import {findSemester} from "../../../lib/gradebook/lookup";
 import {saveSemester} from "../../../store/gradebook";
-import {useBook} from "../../../store/state";
+import {useBook} from "../../../store/useScreenState";
 
 export default function EditSemester() {
     const book = useBook();

@@ -2,7 +2,7 @@ import {useLocalSearchParams} from "expo-router";
 import SessionForm from "../../../components/plan/SessionForm";
 import StoredRecord from "../../../components/StoredRecord";
 import {findStoredOverlap, saveSession, useSession} from "../../../store/sessions";
-import {useBook} from "../../../store/state";
+import {useBook} from "../../../store/useScreenState";
 
 export default function EditSession() {
     const book = useBook();

@@ -3,7 +3,7 @@ import SubjectForm from "../../../components/grades/SubjectForm";
 import Missing from "../../../components/Missing";
 import {findSubject} from "../../../lib/gradebook/lookup";
 import {saveSubject} from "../../../store/gradebook";
-import {useBook} from "../../../store/state";
+import {useBook} from "../../../store/useScreenState";
 
 export default function EditSubject() {
     const {years, settings} = useBook();

@@ -4,7 +4,7 @@ import {SafeAreaView} from "react-native-safe-area-context";
 import {StyleSheet} from "react-native";
 import NoteList from "../../../components/notes/NoteList";
 import {useNotes} from "../../../store/notes";
-import {useBook} from "../../../store/state";
+import {useBook} from "../../../store/useScreenState";
 
 export default function SubjectNotes() {
     const [subjectId, setSubjectId] = useState(useLocalSearchParams().id);

@@ -3,7 +3,7 @@ import YearForm from "../../../components/grades/YearForm";
 import Missing from "../../../components/Missing";
 import {findYear} from "../../../lib/gradebook/lookup";
 import {saveYear} from "../../../store/gradebook";
-import {useBook} from "../../../store/state";
+import {useBook} from "../../../store/useScreenState";
 
 export default function EditYear() {
     const {years} = useBook();

@@ -12,7 +12,7 @@ import {subjectSummary} from "../../../../../lib/display";
 import {findSemester} from "../../../../../lib/gradebook/lookup";
 import {semesterAverage} from "../../../../../lib/grades";
 import {copySubjects, deletion} from "../../../../../store/gradebook";
-import {useBook} from "../../../../../store/state";
+import {useBook} from "../../../../../store/useScreenState";
 
 export default function SemesterDetail() {
     const {years, settings} = useBook();

@@ -13,7 +13,7 @@ import TitleBar from "../../../../../components/TitleBar";
 import {findSubject, semesterTitle} from "../../../../../lib/gradebook/lookup";
 import {assessmentsByDate, subjectMark} from "../../../../../lib/grades";
 import {deletion, saveAssessment} from "../../../../../store/gradebook";
-import {useBook} from "../../../../../store/state";
+import {useBook} from "../../../../../store/useScreenState";
 
 const deleteAssessment = (assessment) => confirmDelete(deletion, "assessments", assessment);
 

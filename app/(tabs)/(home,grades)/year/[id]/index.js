@@ -12,7 +12,7 @@ import {formatDate} from "../../../../../lib/dates";
 import {findYear} from "../../../../../lib/gradebook/lookup";
 import {annualAverage, semesterAverage} from "../../../../../lib/grades";
 import {deletion} from "../../../../../store/gradebook";
-import {useBook} from "../../../../../store/state";
+import {useBook} from "../../../../../store/useScreenState";
 
 export default function SemesterList() {
     const {years, settings} = useBook();

@@ -1,0 +1,20 @@
+import {useEffect} from "react";
+import {BackHandler, Keyboard, StyleSheet, View} from "react-native";
+
+/** Not a Modal, because iOS cannot present a confirmation while it is still dismissing another one. */
+export default function SheetLayer({onClose, children}) {
+    useEffect(() => {
+        Keyboard.dismiss();
+        const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+            onClose();
+            return true;
+        });
+        return () => subscription.remove();
+    }, [onClose]);
+
+    return (
+        <View aria-modal style={StyleSheet.absoluteFill} onAccessibilityEscape={onClose}>
+            {children}
+        </View>
+    );
+}

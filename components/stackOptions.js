@@ -1,0 +1,3 @@
+import {headerOptions} from "./theme";
+
+export const stackOptions = {...headerOptions, headerBackButtonDisplayMode: "minimal"};
