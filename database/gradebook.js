@@ -5,13 +5,25 @@ import {COLUMNS, save} from "./tables.js";
 
 const SETTINGS_ID = 1;
 
-/** A whole table as one JSON text, which crosses from SQLite to JavaScript much faster than its rows would. */
-function tableAsJson(table, order) {
-    const pairs = COLUMNS[table].map((column) => `'${column}', "${column}"`);
-    return `(SELECT json_group_array(json_object(${pairs.join()})) FROM (SELECT * FROM ${table} ORDER BY ${order})) AS ${table}`;
-}
+// The gradebook crosses from SQLite to JavaScript as one JSON text per column, with its decimals as whole numbers of
+// the smallest unit. At 27,000 assessments, rows or decimals as text are much slower.
+const DECIMALS = ["coefficient", "targetMark", "weight", "mark"];
 
-const ORDERS = {settings: "id", years: '"order"', semesters: '"order"', subjects: "rowid", assessments: "rowid"};
+async function readTable(db, table, order) {
+    const columns = COLUMNS[table];
+    const value = (column) =>
+        DECIMALS.includes(column) ? `CAST(round(${column} * ${SNAP_UNITS}) AS INTEGER)` : `"${column}"`;
+    const lists = columns.map((column) => `json_group_array(${value(column)}) AS "${column}"`);
+    const texts = await db.getFirstAsync(`SELECT ${lists.join()} FROM (SELECT * FROM ${table} ORDER BY ${order})`);
+    const records = [];
+    for (const column of columns) {
+        const isDecimal = DECIMALS.includes(column);
+        JSON.parse(texts[column]).forEach((stored, row) => {
+            (records[row] ??= {})[column] = isDecimal && stored !== null ? stored / SNAP_UNITS : stored;
+        });
+    }
+    return records;
+}
 
 function nest(parents, kind, children, column) {
     const byParent = groupBy(children, (child) => child[column]);
@@ -23,14 +35,18 @@ function toSettings({id, remindersEnabled, onboarded, adConsent, ...settings}) {
 }
 
 export async function loadGradebook(db) {
-    const tables = Object.entries(ORDERS).map(([table, order]) => tableAsJson(table, order));
-    const texts = await db.getFirstAsync(`SELECT ${tables.join()}`);
-    const rows = (table) => JSON.parse(texts[table]);
-    const subjects = nest(rows("subjects"), "assessments", rows("assessments"), "subjectId");
-    const semesters = nest(rows("semesters"), "subjects", subjects, "semesterId");
+    const [settings, years, semesters, subjects, assessments] = await Promise.all([
+        readTable(db, "settings", "id"),
+        readTable(db, "years", '"order"'),
+        readTable(db, "semesters", '"order"'),
+        readTable(db, "subjects", "rowid"),
+        readTable(db, "assessments", "rowid"),
+    ]);
+    const fullSubjects = nest(subjects, "assessments", assessments, "subjectId");
+    const fullSemesters = nest(semesters, "subjects", fullSubjects, "semesterId");
     return {
-        settings: toSettings(rows("settings")[0] ?? DEFAULT_SETTINGS),
-        years: nest(rows("years"), "semesters", semesters, "yearId"),
+        settings: toSettings(settings[0] ?? DEFAULT_SETTINGS),
+        years: nest(years, "semesters", fullSemesters, "yearId"),
     };
 }
 

@@ -25,8 +25,18 @@ function toSubject({marks, ...rest}, {path, toId}, semester, position) {
 function toSemester(content, {path, toId}, year, order) {
     const subjects = typeof content === "number" ? [subject("Math", [[content, 100]])] : (content ?? []);
     const startDate = addDays(year.createdAt.slice(0, 10), 120 * (order - 1));
-    const semester = {id: toId(path), yearId: year.id, name: `Semester ${order}`, order, startDate, endDate: addDays(startDate, 119)};
-    return {...semester, subjects: subjects.map((one, index) => toSubject(one, {path: `${path}j${index + 1}`, toId}, semester, index))};
+    const semester = {
+        id: toId(path),
+        yearId: year.id,
+        name: `Semester ${order}`,
+        order,
+        startDate,
+        endDate: addDays(startDate, 119),
+    };
+    return {
+        ...semester,
+        subjects: subjects.map((one, index) => toSubject(one, {path: `${path}j${index + 1}`, toId}, semester, index)),
+    };
 }
 
 /**
@@ -37,8 +47,18 @@ export function gradebook(yearContents, settings = {}, toId = (path) => path) {
     const years = yearContents.map((semesters, index) => {
         const path = `y${index + 1}`;
         const first = 2027 - yearContents.length + index;
-        const year = {id: toId(path), name: `${first}–${first - 1999}`, order: index + 1, createdAt: `${first}-09-01T08:00:00.000Z`};
-        return {...year, semesters: semesters.map((content, place) => toSemester(content, {path: `${path}s${place + 1}`, toId}, year, place + 1))};
+        const year = {
+            id: toId(path),
+            name: `${first}–${first - 1999}`,
+            order: index + 1,
+            createdAt: `${first}-09-01T08:00:00.000Z`,
+        };
+        return {
+            ...year,
+            semesters: semesters.map((content, place) =>
+                toSemester(content, {path: `${path}s${place + 1}`, toId}, year, place + 1),
+            ),
+        };
     });
     const currentSemesterId = years.flatMap((year) => year.semesters).at(-1)?.id ?? null;
     return {settings: {...DEFAULT_SETTINGS, onboarded: true, currentSemesterId, ...settings}, years};

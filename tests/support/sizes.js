@@ -25,7 +25,11 @@ export function career(size, seed = 1, now = new Date()) {
                 {coefficient: 1 + (index % 3), targetMark: 70 + (index % 4) * 5},
             ),
         );
-    const book = gradebook(range(size.years).map(() => range(size.semesters).map(subjects)), {}, () => randomUUID());
+    const book = gradebook(
+        range(size.years).map(() => range(size.semesters).map(subjects)),
+        {},
+        () => randomUUID(),
+    );
     const current = book.years.at(-1).semesters.at(-1);
     const inputs = {hoursPerWeekday: Array(7).fill(size.hours), sessionMin: 25, startDate: mondayOf(toDay(now))};
     const plan = {...inputs, id: "plan", semesterId: current.id, createdAt: now.toISOString()};
