@@ -1,15 +1,15 @@
 import {DefaultTheme, ThemeProvider} from "@react-navigation/native";
-import {SplashScreen, Stack} from "expo-router";
-import {useEffect} from "react";
+import {Stack} from "expo-router";
+import {useDeferredValue, useEffect} from "react";
 import {enableScreens} from "react-native-screens";
 import AppFrame from "../components/AppFrame";
 import StartFailure from "../components/StartFailure";
 import {stackOptions} from "../components/stackOptions";
 import {colours} from "../components/theme";
+import {screenLayout} from "../store/screenLayout";
 import {start} from "../store/start";
 import {useApp} from "../store/state";
 
-SplashScreen.preventAutoHideAsync();
 // Already so on a phone. In a browser, it takes covered tabs out of the keyboard's reach.
 enableScreens();
 
@@ -39,27 +39,24 @@ const TITLES = {
 
 export default function RootLayout() {
     const problem = useApp((state) => state.problem);
-    const onboarded = useApp((state) => state.book?.settings.onboarded);
-    const loading = onboarded === undefined && !problem;
+    const onboarded = useApp((state) => state.book?.settings.onboarded ?? state.onboardedAtStart);
+    // Deferred work is done in slices, which lets the database's answers through in between.
+    const opened = useDeferredValue(onboarded !== null);
 
     useEffect(() => {
-        if (loading) {
-            start();
-        } else {
-            SplashScreen.hideAsync();
-        }
-    }, [loading]);
+        start();
+    }, []);
 
-    if (loading) {
-        return null;
-    }
     if (problem) {
         return <StartFailure problem={problem} />;
+    }
+    if (!opened) {
+        return null;
     }
     return (
         <ThemeProvider value={THEME}>
             <AppFrame>
-                <Stack screenOptions={stackOptions}>
+                <Stack screenLayout={screenLayout} screenOptions={stackOptions}>
                     <Stack.Protected guard={onboarded}>
                         <Stack.Screen name="(tabs)" options={{headerShown: false, title: "Home"}} />
                         {Object.entries(TITLES).map(([name, title]) => (

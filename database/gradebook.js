@@ -1,7 +1,7 @@
 import {groupBy} from "es-toolkit/array";
 import {DEFAULT_SETTINGS} from "../lib/gradebook/defaults.js";
 import {SNAP_UNITS} from "../lib/numbers.js";
-import {COLUMNS, save} from "./tables.js";
+import {COLUMNS, get, save} from "./tables.js";
 
 const SETTINGS_ID = 1;
 
@@ -30,13 +30,15 @@ function nest(parents, kind, children, column) {
     return parents.map((parent) => ({...parent, [kind]: byParent[parent.id] ?? []}));
 }
 
-function toSettings({id, remindersEnabled, onboarded, adConsent, ...settings}) {
+export async function loadSettings(db) {
+    const {id, remindersEnabled, onboarded, adConsent, ...settings} =
+        (await get(db, "settings", SETTINGS_ID)) ?? DEFAULT_SETTINGS;
     return {...settings, remindersEnabled: !!remindersEnabled, onboarded: !!onboarded, adConsent: !!adConsent};
 }
 
 export async function loadGradebook(db) {
     const [settings, years, semesters, subjects, assessments] = await Promise.all([
-        readTable(db, "settings", "id"),
+        loadSettings(db),
         readTable(db, "years", '"order"'),
         readTable(db, "semesters", '"order"'),
         readTable(db, "subjects", "rowid"),
@@ -45,7 +47,7 @@ export async function loadGradebook(db) {
     const fullSubjects = nest(subjects, "assessments", assessments, "subjectId");
     const fullSemesters = nest(semesters, "subjects", fullSubjects, "semesterId");
     return {
-        settings: toSettings(settings[0] ?? DEFAULT_SETTINGS),
+        settings,
         years: nest(years, "semesters", fullSemesters, "yearId"),
     };
 }

@@ -1,7 +1,7 @@
 import pLimit from "p-limit";
 import {DatabaseError} from "../lib/errors.js";
 import {countCascade, deleteCascade} from "./cascade.js";
-import {eraseAll, loadGradebook, rescale, saveChanges} from "./gradebook.js";
+import {eraseAll, loadGradebook, loadSettings, rescale, saveChanges} from "./gradebook.js";
 import {getNote, listNotes, saveNote} from "./notes.js";
 import * as sessions from "./sessions.js";
 
@@ -29,6 +29,7 @@ export function createRepository(db) {
         });
 
     return {
+        loadSettings: read(loadSettings),
         loadGradebook: read(loadGradebook),
         saveChanges: write(saveChanges),
         countCascade: read(countCascade),

@@ -58,10 +58,9 @@ export function syncReminders({ask = false} = {}) {
     });
 }
 
-/** Tops reminders up at launch and on return to the foreground, which also notices a permission granted meanwhile. */
+/** Tops reminders up on return to the foreground, which also notices a permission granted meanwhile. */
 export function useReminderUpkeep() {
     useEffect(() => {
-        syncReminders();
         const subscription = AppState.addEventListener("change", (state) => state === "active" && syncReminders());
         return () => subscription.remove();
     }, []);

@@ -1,11 +1,19 @@
 import {openRepository} from "../database/open";
+import {SplashScreen} from "expo-router";
+import {syncReminders} from "./reminders";
 import {useApp} from "./state";
+
+SplashScreen.preventAutoHideAsync();
 
 export async function start() {
     try {
         const repository = await openRepository();
-        useApp.setState({repository, book: await repository.loadGradebook()});
+        const {onboarded} = await repository.loadSettings();
+        useApp.setState({repository, onboardedAtStart: onboarded});
+        useApp.setState({book: await repository.loadGradebook()});
+        syncReminders();
     } catch (error) {
         useApp.setState({problem: ["newer", "in-use"].includes(error.kind) ? error.kind : "unreadable"});
     }
+    SplashScreen.hideAsync();
 }

@@ -4,6 +4,7 @@ import Icon from "../../components/Icon";
 import {colours, headerOptions} from "../../components/theme";
 import {useWarmUp} from "../../components/useWarmUp";
 import {useReminderUpkeep} from "../../store/reminders";
+import {screenLayout} from "../../store/screenLayout";
 
 export const unstable_settings = {anchor: "(home)"};
 
@@ -37,7 +38,7 @@ export default function TabsLayout() {
     useReminderUpkeep();
     useWarmUp();
     return (
-        <Tabs screenOptions={{...OPTIONS, tabBarStyle: {height: BAR_HEIGHT + bottom}}}>
+        <Tabs screenLayout={screenLayout} screenOptions={{...OPTIONS, tabBarStyle: {height: BAR_HEIGHT + bottom}}}>
             {TABS.map(({name, icon, ...options}) => (
                 <Tabs.Screen
                     key={name}

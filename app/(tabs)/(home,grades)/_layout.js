@@ -1,5 +1,6 @@
 import {Stack} from "expo-router";
 import {stackOptions} from "../../../components/stackOptions";
+import {screenLayout} from "../../../store/screenLayout";
 
 // Home and Grades each have their own stack of these screens, so Back returns to where the student came from.
 export const unstable_settings = {home: {anchor: "index"}, grades: {anchor: "grades"}};
@@ -14,5 +15,10 @@ const TITLES = {
 };
 
 export default function GradesLayout() {
-    return <Stack screenOptions={({route}) => ({...stackOptions, title: TITLES[route.name]})} />;
+    return (
+        <Stack
+            screenLayout={screenLayout}
+            screenOptions={({route}) => ({...stackOptions, title: TITLES[route.name]})}
+        />
+    );
 }
