@@ -7,7 +7,8 @@ export async function prepareConnection(db, migrations = MIGRATIONS) {
     if (format > migrations.length) {
         throw new DatabaseError("newer");
     }
-    await db.execAsync("PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON");
+    // Truncating the journal is quicker than deleting it, and unlike WAL it keeps no copy of erased rows.
+    await db.execAsync("PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA journal_mode = TRUNCATE");
     for (let from = format; from < migrations.length; from++) {
         await db.withTransactionAsync(() => db.execAsync(`${migrations[from]}; PRAGMA user_version = ${from + 1}`));
     }

@@ -1,10 +1,10 @@
-import {memo} from "react";
+import {memo, useDeferredValue, useMemo} from "react";
 import {formatDate, formatShortDate} from "../../lib/dates";
 import {assessmentsByDate} from "../../lib/grades";
 import {formatFigure} from "../../lib/numbers";
 import LineChart from "./LineChart";
 
-export default memo(function SubjectChart({subject, maxMark}) {
+const Chart = memo(function Chart({subject, maxMark}) {
     const columns = assessmentsByDate(subject)
         .filter(({mark}) => mark !== null)
         .map(({name, mark, date}) => ({
@@ -12,5 +12,11 @@ export default memo(function SubjectChart({subject, maxMark}) {
             value: mark,
             caption: `${name}, ${formatDate(date)}: ${formatFigure(mark)}`,
         }));
-    return <LineChart name="Your marks by date" columns={columns} maxMark={maxMark} />;
+    return columns.length > 0 ? <LineChart name="Your marks by date" columns={columns} maxMark={maxMark} /> : null;
 });
+
+/** Drawn a moment after the list and the average above it, so that those answer first. */
+export default function SubjectChart({subject, maxMark}) {
+    const shown = useDeferredValue(useMemo(() => ({subject, maxMark}), [subject, maxMark]), null);
+    return shown && <Chart {...shown} />;
+}

@@ -24,7 +24,6 @@ export default function SubjectDetail() {
         return <Missing what="subject" />;
     }
     const {subject} = place;
-    const mark = subjectMark(subject);
 
     const header = (
         <Section>
@@ -39,7 +38,7 @@ export default function SubjectDetail() {
 
     const footer = (
         <Section>
-            {mark === null ? null : <SubjectChart subject={subject} maxMark={settings.maxMark} />}
+            <SubjectChart subject={subject} maxMark={settings.maxMark} />
             <Button secondary label={`Notes for ${subject.name}`} onPress={goTo(`/subject/${subject.id}/notes`)} />
         </Section>
     );
@@ -58,7 +57,7 @@ export default function SubjectDetail() {
             )}
             emptyText="No assessments yet. Add a test, a quiz or a piece of homework."
             footer={footer}
-            pinned={<GradeRow strong title="Current mark" mark={mark} settings={settings} />}
+            pinned={<GradeRow strong title="Current mark" mark={subjectMark(subject)} settings={settings} />}
         />
     );
 }
