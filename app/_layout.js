@@ -1,7 +1,6 @@
 import {DefaultTheme, ThemeProvider} from "@react-navigation/native";
 import {Stack} from "expo-router";
 import {useDeferredValue, useEffect} from "react";
-import {enableScreens} from "react-native-screens";
 import AppFrame from "../components/AppFrame";
 import StartFailure from "../components/StartFailure";
 import {stackOptions} from "../components/stackOptions";
@@ -9,9 +8,6 @@ import {colours} from "../components/theme";
 import {screenLayout} from "../store/screenLayout";
 import {start} from "../store/start";
 import {useApp} from "../store/state";
-
-// Already so on a phone. In a browser, it takes covered tabs out of the keyboard's reach.
-enableScreens();
 
 export const unstable_settings = {anchor: "(tabs)"};
 

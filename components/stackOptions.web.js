@@ -1,6 +1,10 @@
+import {enableScreens} from "react-native-screens";
 import IconButton from "./inputs/IconButton";
 import {goBack} from "./navigation";
 import {colours, headerOptions} from "./theme";
+
+// On by default only on phones. It takes covered tabs out of the keyboard's reach.
+enableScreens();
 
 // The browser's stock back arrow is too small for a thumb, and is an image that has to be fetched.
 export const stackOptions = {

@@ -17,6 +17,9 @@ const Chart = memo(function Chart({subject, maxMark}) {
 
 /** Drawn a moment after the list and the average above it, so that those answer first. */
 export default function SubjectChart({subject, maxMark}) {
-    const shown = useDeferredValue(useMemo(() => ({subject, maxMark}), [subject, maxMark]), null);
+    const shown = useDeferredValue(
+        useMemo(() => ({subject, maxMark}), [subject, maxMark]),
+        null,
+    );
     return shown && <Chart {...shown} />;
 }

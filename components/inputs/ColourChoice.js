@@ -8,16 +8,16 @@ import Touchable from "./Touchable";
 export default function ColourChoice({label, value, onChange}) {
     return (
         <RadioGroup label={label}>
-            {SUBJECT_COLOURS.map((colour) => (
+            {SUBJECT_COLOURS.map(({label: name, value: colour}) => (
                 <Touchable
-                    key={colour.value}
+                    key={colour}
                     role="radio"
-                    aria-label={colour.label}
-                    aria-checked={colour.value === value}
-                    style={[styles.swatch, {backgroundColor: colour.value}]}
-                    onPress={() => onChange(colour.value)}
+                    aria-label={name}
+                    aria-checked={colour === value}
+                    style={[styles.swatch, {backgroundColor: colour}]}
+                    onPress={() => onChange(colour)}
                 >
-                    {colour.value === value ? <Icon name="checkmark" colour={colours.surface} /> : null}
+                    {colour === value ? <Icon name="checkmark" colour={colours.surface} /> : null}
                 </Touchable>
             ))}
         </RadioGroup>

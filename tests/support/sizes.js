@@ -39,7 +39,7 @@ export function career(size, seed = 1, now = new Date()) {
         book,
         {
             plans: [{...plan, hoursPerWeekday: JSON.stringify(plan.hoursPerWeekday)}],
-            sessions: sessions.map((one, index) => ({...one, id: randomUUID(), planId: plan.id})),
+            sessions: sessions.map((one) => ({...one, id: randomUUID(), planId: plan.id})),
             notes: range(size.notes).map((index) =>
                 note(randomUUID(), current.subjects[index % size.subjects].id, `Chapter ${index + 1}`, body),
             ),

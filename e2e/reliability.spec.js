@@ -1,0 +1,141 @@
+import {COLUMNS} from "../database/tables.js";
+import {databaseOf, gradebook, subject} from "../tests/support/school.js";
+import {SAMPLE} from "./support/sample.js";
+import {readBytes, readDatabase, writeDatabase} from "./support/storage.js";
+import {studentOn} from "./support/student.js";
+import {expect, test} from "./support/test.js";
+
+const refuseWrites = (tables) =>
+    tables
+        .flatMap((table) =>
+            ["INSERT", "UPDATE", "DELETE"].map(
+                (change) =>
+                    `CREATE TRIGGER no_${change}_${table} BEFORE ${change} ON "${table}" BEGIN SELECT RAISE(ABORT, 'full'); END;`,
+            ),
+        )
+        .join("\n");
+
+// Each write fails at the last table that it reaches, so that its earlier statements have to be rolled back.
+const FAILURES = {
+    year: ["/year/create", "years", {Name: "Kept"}, ["Save"]],
+    semester: ["/semester/create?yearId=y2", "settings", {Name: "Kept"}, ["Save"]],
+    subject: ["/subject/create", "subjects", {Name: "Kept"}, ["Save"]],
+    assessment: ["/assessment/y2s2j1a1/edit", "assessments", {Mark: "12,5"}, ["Save"]],
+    "report card": ["/report-card", "assessments", {"Final mark 1": "70"}, ["Save"]],
+    session: ["/session/create", "sessions", {"Start time": "9:15"}, ["Save"]],
+    plan: ["/plan/create", "sessions", {}, ["Apply"]],
+    note: ["/note/note/edit", "references", {Title: "Kept"}, ["Save"]],
+    erase: ["/erase", "references", {"Type ERASE to confirm": "ERASE"}, ["Erase everything"]],
+    copy: ["/semester/y1s2", "subjects", {}, ["Copy the previous subjects"]],
+    delete: ["/year/y2", "references", {}, ["Delete year", "Delete"]],
+    status: ["/plan", "sessions", {}, [/^Math/, "Mark as done"]],
+    pending: ["/subject/y2s2j1", "assessments", {}, ["Actions for Quiz", "Set back to pending"]],
+    rescale: ["/settings", "settings", {}, ["Out of 20", "Rescale"]],
+    setting: ["/settings", "settings", {}, ["Middle school"]],
+};
+
+for (const [write, [url, table, typed, taps]] of Object.entries(FAILURES)) {
+    test(`a failed ${write} write shows the toast, keeps the form and changes nothing`, async ({student, page}) => {
+        const sql = `UPDATE subjects SET name = 'Latin' WHERE id = 'y1s1j1'; ${refuseWrites([table])}`;
+        await student.open(url, SAMPLE[0], {...SAMPLE[1], sql});
+        const before = await student.stored();
+        await student.fill(typed);
+        for (const name of taps) {
+            await student.button(name).or(page.getByRole("radio", {name})).tap();
+        }
+        await expect(student.part("toast")).toHaveText("Could not save, try again");
+        await expect(page).toHaveURL(url);
+        for (const [name, value] of Object.entries(typed)) {
+            await expect(student.field(name)).toHaveValue(value);
+        }
+        expect(await student.stored()).toEqual(before);
+    });
+}
+
+test("a failed first run keeps the form", async ({student}) => {
+    await student.open("/", gradebook([], {onboarded: false}), {sql: refuseWrites(Object.keys(COLUMNS))});
+    await student.fill({"School year": "Kept"});
+    await student.tap("Start");
+    await expect(student.part("toast")).toHaveText("Could not save, try again");
+    await expect(student.field("School year")).toHaveValue("Kept");
+});
+
+test("a double tap opens one form, and saves once", async ({student}) => {
+    const doubleTap = (name) => student.button(name).evaluate((button) => [button.click(), button.click()]);
+    await student.open("/subject/y1s1j1", gradebook([[[subject("Math")]]]));
+    await doubleTap("Add an assessment");
+    await doubleTap("Save");
+    await expect(student.button(/^Assessment \d/)).toHaveCount(1);
+    expect((await student.stored()).assessments).toHaveLength(1);
+});
+
+test("a browser that is killed during a run of saves keeps all that it showed as saved", async ({launch}) => {
+    const student = await launch();
+    await student.open("/subject/y1s1j1", gradebook([[[subject("Math")]]]));
+    const devtools = await student.page.context().browser().newBrowserCDPSession();
+    const {processInfo} = await devtools.send("SystemInfo.getProcessInfo");
+    const marks = [61, 62, 63, 64, 65, 66];
+    for (const mark of marks) {
+        await student.tap("Add an assessment");
+        await student.save({"Weight (%)": 5, Mark: mark});
+        await expect(student.text(`${mark}.00`).first()).toBeVisible();
+    }
+    await student.tap("Add an assessment");
+    await student.tap("Save");
+    const closed = student.page.context().waitForEvent("close");
+    // The browser leads its own process group, so this ends its storage and page processes too.
+    process.kill(-processInfo.find(({type}) => type === "browser").id, "SIGKILL");
+    await closed;
+
+    const again = await launch();
+    await again.page.goto("/subject/y1s1j1");
+    await expect(again.part("pinned")).toHaveText("Current mark63.50");
+    const database = await readDatabase(again.page);
+    expect(database.prepare("SELECT mark FROM assessments WHERE mark NOT NULL").pluck().all()).toEqual(marks);
+    expect(database.pragma("integrity_check", {simple: true})).toBe("ok");
+    expect(database.pragma("foreign_key_check")).toEqual([]);
+});
+
+test("a second tab says why it cannot open, and works once the first is closed", async ({student, page, context}) => {
+    await student.firstRun();
+    const second = studentOn(await context.newPage());
+    await second.page.goto("/");
+    await expect(second.text("Already open in another tab")).toBeVisible();
+    await page.close();
+    await expect(async () => {
+        await second.page.reload();
+        await expect(second.button("Add your first subject")).toBeVisible({timeout: 3000});
+    }).toPass();
+});
+
+for (const [message, makeBytes] of [
+    ["This app needs an update", () => databaseOf(SAMPLE[0], {sql: "PRAGMA user_version = 99"})],
+    ["Your marks could not be opened", () => Buffer.alloc(8192, "not a database")],
+]) {
+    test(`"${message}" leaves the database as it is`, async ({student, page}) => {
+        const bytes = await makeBytes();
+        await writeDatabase(page, bytes);
+        await page.goto("/");
+        await expect(student.text(message)).toBeVisible();
+        expect((await readBytes(page)).equals(bytes)).toBe(true);
+    });
+}
+
+test("a link to a deleted record gets a clear screen", async ({student, page}) => {
+    await student.open("/", ...SAMPLE);
+    const edits = ["year", "semester", "subject", "assessment", "session", "note"].map((what) => [
+        what,
+        `/${what}/gone/edit`,
+    ]);
+    for (const [what, url] of [
+        ...edits,
+        ["year", "/year/gone"],
+        ["semester", "/semester/gone"],
+        ["page", "/no/such/page"],
+    ]) {
+        await page.goto(url);
+        await expect(student.text(`This ${what} no longer exists`)).toBeVisible();
+    }
+    await student.tap(/^Go (back|to Home)$/);
+    await expect(student.part("predicted")).toBeVisible();
+});

@@ -1,0 +1,27 @@
+const UNTRANSPILED = "react-native|@react-native|expo|@expo|@react-navigation|@gorhom|victory|p-limit|yocto-queue";
+
+const shared = {
+    transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED}))`],
+    setupFilesAfterEnv: ["<rootDir>/tests/support/seed.js"],
+};
+
+const phone = (platform, folders) => ({
+    ...shared,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: [`<rootDir>/tests/{${folders}}/**/*.test.js`],
+    // Metro takes this component from its source, where Babel can find its worklets.
+    moduleNameMapper: {
+        "gesture-handler/ReanimatedSwipeable$": "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+    },
+    setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/tests/support/nativeMocks.js"],
+});
+
+export default {
+    testTimeout: 120000,
+    projects: [
+        {...shared, displayName: "node", testMatch: ["<rootDir>/tests/{lib,database,scripts}/**/*.test.js"]},
+        phone("ios", "screens,services,store"),
+        phone("android", "screens,services"),
+    ],
+};

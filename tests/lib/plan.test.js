@@ -1,0 +1,132 @@
+import {execFileSync} from "node:child_process";
+import {sum} from "es-toolkit/math";
+import fc from "fast-check";
+import {addDays, weekdayIndex} from "../../lib/dates";
+import {draftPlan, earliestStart, planProblem} from "../../lib/plan/draft";
+import {alternate, splitSessions, weightedNeed} from "../../lib/plan/split";
+import {findOverlap, suggestStart} from "../../lib/sessions";
+import {planInputs, subjectsOn} from "../support/arbitraries";
+import {gradebook, session, subject} from "../support/school";
+
+const now = new Date(2027, 0, 6, 10);
+const built = (subjects) => gradebook([[subjects]]).years[0].semesters[0].subjects;
+const anySubjects = subjectsOn(100, {minLength: 1, maxLength: 25}).map(built);
+const MONDAYS = {hoursPerWeekday: [2, 0, 0, 0, 0, 0, 0], sessionMin: 60, startDate: "2027-01-06"};
+const draft = (inputs, subjects = built([subject("Math"), subject("Art")]), stored = []) =>
+    draftPlan({...inputs, subjects, maxMark: 100, stored, now});
+
+test("need follows the gap to the target, with defaults for what is missing", () => {
+    const subjects = built([
+        subject("A", [[70, 40]], {targetMark: 85, coefficient: 2}),
+        subject("B"),
+        subject("C", [[95, 10]]),
+        subject("D", [[0, 10]], {targetMark: 0}),
+    ]);
+    expect(subjects.map((one) => weightedNeed(one, 100))).toEqual([50, 35, 10, 10]);
+    expect(splitSessions(subjects, 21, 100).map(({count}) => count)).toEqual([10, 7, 2, 2]);
+    expect(splitSessions(subjects, 2, 100).map(({subject: {name}, count}) => name + count)).toEqual([
+        "A1",
+        "B1",
+        "C0",
+        "D0",
+    ]);
+});
+
+test("each day is filled, and its hours are never exceeded", () => {
+    fc.assert(
+        fc.property(planInputs, anySubjects, (inputs, subjects) => {
+            const {sessions} = draft(inputs, subjects);
+            for (let offset = 0; offset < 28; offset++) {
+                const day = addDays(inputs.startDate, offset);
+                const spare =
+                    inputs.hoursPerWeekday[weekdayIndex(day)] * 60 -
+                    sessions.filter(({start}) => start.startsWith(day)).length * inputs.sessionMin;
+                expect(spare >= 0 && spare < inputs.sessionMin).toBe(true);
+            }
+        }),
+        {numRuns: 50},
+    );
+});
+
+test("every subject gets a session when time allows, and no move of one session fits the needs better", () => {
+    fc.assert(
+        fc.property(anySubjects, fc.nat(133), (subjects, total) => {
+            const shares = splitSessions(subjects, total, 100);
+            const excess = ({need, count}) => count - (total * need) / sum(shares.map((share) => share.need));
+            expect(sum(shares.map(({count}) => count))).toBe(total);
+            expect(shares.filter(({count}) => count > 0)).toHaveLength(Math.min(total, subjects.length));
+            const mostOver = Math.max(...shares.filter(({count}) => count > 1).map(excess));
+            expect(mostOver - Math.min(...shares.map(excess))).toBeLessThan(1.000001);
+        }),
+    );
+});
+
+test("subjects alternate whenever their counts allow it", () => {
+    fc.assert(
+        fc.property(fc.array(fc.nat(12), {minLength: 1, maxLength: 8}), (counts) => {
+            const week = alternate(counts.map((count, id) => ({subject: id, count})));
+            expect(counts.map((_, id) => week.filter((one) => one === id).length)).toEqual(counts);
+            expect(week.some((one, place) => one === week[place - 1])).toBe(2 * Math.max(...counts) > sum(counts) + 1);
+        }),
+    );
+});
+
+test("only a day's first session has a reminder, and a kept session pushes the others along", () => {
+    const {sessions} = draft(MONDAYS, undefined, [session("kept", "s", "2027-01-11T16:30")]);
+    expect(sessions.slice(0, 4).map(({start, reminderMin}) => [start, reminderMin])).toEqual([
+        ["2027-01-11T17:15", 15],
+        ["2027-01-11T18:15", null],
+        ["2027-01-18T16:00", 15],
+        ["2027-01-18T17:00", null],
+    ]);
+});
+
+test("what no longer fits before midnight is counted", () => {
+    const kept = [
+        session("a", "s", "2027-01-11T16:00", {durationMin: 240}),
+        session("b", "s", "2027-01-11T20:00", {durationMin: 180}),
+    ];
+    const {sessions, leftOut} = draft(MONDAYS, undefined, kept);
+    expect([sessions[0].start, sessions.length, leftOut]).toEqual(["2027-01-11T23:00", 7, 1]);
+});
+
+test.each([
+    [{hoursPerWeekday: [0, 0, 0, 0, 0, 0, 0]}, /no study hours/],
+    [{hoursPerWeekday: [0.5, 0, 0, 0, 0, 0, 0]}, /session of 60 minutes/],
+    [{startDate: "2027-01-05"}, /has passed/],
+])("a plan with %j is refused", (change, message) => {
+    const inputs = {...MONDAYS, ...change};
+    expect(planProblem(inputs, draft(inputs), now)).toMatch(message);
+});
+
+test("suggested starts move on at 16:00", () => {
+    const [before, after] = [new Date(2027, 0, 6, 15, 59), new Date(2027, 0, 6, 16, 0)];
+    expect([before, after].map(earliestStart)).toEqual(["2027-01-06", "2027-01-07"]);
+    expect([before, after].map((moment) => suggestStart("2027-01-06", moment))).toEqual([
+        "2027-01-06T16:00",
+        "2027-01-06T17:00",
+    ]);
+});
+
+test("sessions overlap across midnight, but not when they only touch", () => {
+    const late = session("late", "s", "2027-01-06T23:30");
+    expect(findOverlap(session("a", "s", "2027-01-07T00:14"), [late])).toBe(late);
+    expect(findOverlap(session("a", "s", "2027-01-07T00:15"), [late])).toBeUndefined();
+});
+
+test.each([
+    ["Europe/Paris", "2027-03-27", ["2027-03-27T14:45", "2027-03-28T13:45"]],
+    ["America/Los_Angeles", "2027-03-13", ["2027-03-13T23:45", "2027-03-14T22:45"]],
+    ["Pacific/Auckland", "2027-04-03", ["2027-04-03T02:45", "2027-04-04T03:45"]],
+])("in %s, a plan stays at 16:00 across the clock change", (TZ, startDate, remindersInUtc) => {
+    const script = `
+        import {draftPlan} from "./lib/plan/draft.js";
+        import {nearestReminders} from "./lib/reminders.js";
+        const now = new Date("2027-03-01");
+        const inputs = ${JSON.stringify({subjects: built([subject("Math")]), hoursPerWeekday: [0, 0, 0, 0, 0, 1, 1], startDate})};
+        const sessions = draftPlan({...inputs, maxMark: 100, sessionMin: 60, stored: [], now}).sessions.slice(0, 2);
+        const reminders = nearestReminders(sessions, now).map(({date}) => date.toISOString().slice(0, 16));
+        console.log(JSON.stringify([sessions.map(({start}) => start), reminders]));`;
+    const output = execFileSync(process.execPath, ["--input-type=module", "-e", script], {env: {...process.env, TZ}});
+    expect(JSON.parse(output)).toEqual([[`${startDate}T16:00`, `${addDays(startDate, 1)}T16:00`], remindersInUtc]);
+});

@@ -1,0 +1,174 @@
+import fc from "fast-check";
+import {RuleError} from "../../lib/errors";
+import {timeline} from "../../lib/gradebook/lookup";
+import {draftPlan} from "../../lib/plan/draft";
+import {findOverlap} from "../../lib/sessions";
+import * as grades from "../../store/gradebook";
+import {saveNote} from "../../store/notes";
+import {syncReminders} from "../../store/reminders";
+import {applyPlan, saveSession, setSessionStatus} from "../../store/sessions";
+import {useApp} from "../../store/state";
+import {planInputs} from "../support/arbitraries";
+import {NOW} from "../support/device";
+import {gradebook, note, session, subject} from "../support/school";
+import {bookInMemory, startStore} from "../support/startStore";
+
+const {deleteRecord} = grades.deletion;
+const DATES = {startDate: "2027-01-01", endDate: "2027-06-01"};
+const PLAN = {hoursPerWeekday: [2, 0, 0, 0, 0, 0, 0], sessionMin: 60, startDate: "2027-01-06"};
+const SUBJECT = {name: "Art", coefficient: 1, colour: "#000000", targetMark: 10};
+const startSchool = () =>
+    startStore(gradebook([[70], [[subject("French", [[80, 40]], {targetMark: 90}), subject("History")]]]), {
+        sessions: [session("session", "y2s1j1", "2027-01-07T16:00")],
+        notes: [note("note", "y2s1j1", "Verbs")],
+    });
+
+const WRITES = {
+    settings: () => grades.changeSettings({level: "middle"}),
+    year: () => grades.saveYear({name: "Earlier", order: 1}),
+    semester: () => grades.saveSemester({yearId: "y2", name: "Later", order: 2, makeCurrent: true, ...DATES}),
+    subject: () => grades.saveSubject(SUBJECT),
+    copy: () => grades.copySubjects({semesterId: "y2s1"}),
+    assessment: () =>
+        grades.saveAssessment({subjectId: "y2s1j1", name: "Quiz", weight: 10, mark: 0, date: "2027-01-06"}),
+    "report card": () => grades.saveReportCard({year: 1, yearName: "Y", semester: 1, rows: [{...SUBJECT, mark: 5}]}),
+    "cascade delete": () => deleteRecord("years", "y2"),
+    rescale: () => grades.changeScale(20),
+    erase: () => grades.eraseAll(),
+    session: () => saveSession(session(undefined, "y2s1j1", "2027-01-08T16:00")),
+    status: () => setSessionStatus("session", "done"),
+    plan: () => applyPlan(PLAN),
+    note: () => saveNote({...note("note", "y2s1j1", "Nouns"), references: [{title: "Book", url: null, source: null}]}),
+};
+
+test.each(Object.keys(WRITES))("the %s write changes nothing, whichever of its statements fails", async (name) => {
+    const {db, stored} = await startSchool();
+    const [rowsBefore, bookBefore] = [stored(), bookInMemory()];
+    let failing = 0;
+    for (; ; failing++) {
+        let seen = 0;
+        db.failWhen = (sql) => {
+            const fails = seen++ === failing;
+            db.failWhen = sql === "COMMIT" ? null : db.failWhen;
+            return fails;
+        };
+        const error = await WRITES[name]().then(
+            () => null,
+            (thrown) => thrown,
+        );
+        if (!error) {
+            break;
+        }
+        expect(error.name).toBe("DatabaseError");
+        expect(stored()).toEqual(rowsBefore);
+        expect(bookInMemory()).toBe(bookBefore);
+    }
+    await syncReminders();
+    expect(failing).toBeGreaterThanOrEqual(3);
+    expect(stored()).not.toEqual(rowsBefore);
+});
+
+test("two saves at once cannot pass the weight limit together", async () => {
+    const {stored} = await startSchool();
+    const save = () =>
+        grades.saveAssessment({subjectId: "y2s1j1", name: "Exam", weight: 60, mark: null, date: "2027-01-06"});
+    const outcomes = await Promise.allSettled([save(), save()]);
+    expect(outcomes.map(({status}) => status)).toEqual(["fulfilled", "rejected"]);
+    expect(stored().assessments).toHaveLength(3);
+});
+
+/** Store actions on whatever exists. `n` picks the records and the values. */
+function randomActions(n) {
+    const {years, settings} = bookInMemory();
+    const pick = (list) => list[n % list.length] ?? {id: "gone", semesters: []};
+    const semesters = timeline(years).map((place) => place.semester);
+    const subjects = semesters.flatMap((semester) => semester.subjects);
+    const assessments = subjects.flatMap((one) => one.assessments);
+    const [year, semester, mark] = [pick(years), pick(semesters), ((n % 2001) * settings.maxMark) / 2000];
+    const values = {
+        name: `Name ${n % 7}`,
+        order: 1 + (n % 3),
+        weight: 1 + (n % 60),
+        mark,
+        targetMark: mark,
+        makeCurrent: n % 2 === 0,
+    };
+    return [
+        () => grades.saveYear(values),
+        () => grades.saveYear({...values, id: year.id}),
+        () => grades.saveSemester({...values, ...DATES, yearId: year.id}),
+        () => grades.saveSemester({...semester, order: values.order}),
+        () => grades.saveSubject({...SUBJECT, ...values, semesterId: semester.id}),
+        () => grades.saveSubject({...SUBJECT, ...values}),
+        () => grades.saveSubject({...pick(subjects), ...values}),
+        () => grades.copySubjects({semesterId: semester.id}),
+        () => grades.saveAssessment({...values, subjectId: pick(subjects).id, date: "2027-01-06"}),
+        () => grades.saveAssessment({...pick(assessments), ...values}),
+        () =>
+            grades.saveReportCard({
+                year: years[n % 3]?.id ?? 1,
+                yearName: "Y",
+                semester: 1,
+                rows: [{...SUBJECT, mark}],
+            }),
+        () => grades.changeScale(n % 2 ? 20 : 100),
+        () => applyPlan(PLAN),
+        ...Object.entries({years, semesters, subjects, assessments}).map(
+            ([kind, list]) =>
+                () =>
+                    deleteRecord(kind, pick(list).id),
+        ),
+    ];
+}
+
+test("after every action in a random sequence, memory equals a fresh load", async () => {
+    await fc.assert(
+        fc.asyncProperty(
+            fc.array(fc.tuple(fc.nat(16), fc.nat(99999)), {minLength: 40, maxLength: 40}),
+            async (steps) => {
+                const {db, system, stored} = await startSchool();
+                for (const [choice, n] of steps) {
+                    const act = randomActions(n)[choice];
+                    await act().catch((error) => expect(error).toBeInstanceOf(RuleError));
+                    await syncReminders();
+                    expect(await useApp.getState().repository.loadGradebook()).toEqual(bookInMemory());
+                    const storedIds = stored()
+                        .sessions.map(({notificationId}) => notificationId)
+                        .filter(Boolean);
+                    expect(storedIds.sort()).toEqual([...system.held.keys()].sort());
+                }
+                expect(db.raw.pragma("foreign_key_check")).toEqual([]);
+            },
+        ),
+        {numRuns: 25},
+    );
+});
+
+test("Apply writes the preview, and keeps every done, skipped, past and manual session", async () => {
+    await fc.assert(
+        fc.asyncProperty(planInputs, fc.array(fc.nat(), {minLength: 4, maxLength: 4}), async (inputs, picks) => {
+            fc.pre(inputs.hoursPerWeekday.some((hours) => hours >= 2));
+            const {stored} = await startSchool();
+            await applyPlan({...PLAN, hoursPerWeekday: [1, 1, 1, 1, 1, 1, 1]});
+            const planned = stored().sessions.filter(({planId}) => planId);
+            await setSessionStatus(planned[picks[0] % 28].id, "done");
+            await setSessionStatus(planned[picks[1] % 28].id, "skipped");
+            await saveSession(session(undefined, "y1s1j1", `2027-01-${20 + (picks[2] % 9)}T16:20`));
+            const now = new Date(NOW.getTime() + (picks[3] % 200) * 3600000);
+            jest.setSystemTime(now);
+
+            const before = stored().sessions.map(({notificationId, ...rest}) => rest);
+            const kept = before.filter(
+                ({status, planId, start}) => status !== "planned" || !planId || new Date(start) <= now,
+            );
+            const {subjects} = bookInMemory().years[1].semesters[0];
+            const preview = draftPlan({...inputs, subjects, maxMark: 100, stored: before, now});
+            await applyPlan(inputs);
+            await syncReminders();
+
+            expect(stored().sessions).toMatchObject([...kept, ...preview.sessions]);
+            expect(preview.sessions.filter((one) => findOverlap(one, kept))).toEqual([]);
+        }),
+        {numRuns: 25},
+    );
+});

@@ -1,0 +1,33 @@
+import {act, fireEvent, renderRouter, screen} from "expo-router/testing-library";
+import {useOverlays} from "../../components/overlays/overlays";
+import {NOW, prepareDevice} from "./device";
+
+/** Lets queued writes, their reminders and the covered screens finish. */
+export async function settle() {
+    for (let round = 0; round < 3; round++) {
+        await act(() => jest.advanceTimersByTimeAsync(200));
+    }
+}
+
+export async function showApp(url) {
+    useOverlays.setState(useOverlays.getInitialState());
+    renderRouter("./app", {initialUrl: url});
+    jest.setSystemTime(NOW);
+    await settle();
+}
+
+export async function openApp(url, ...contents) {
+    const device = await prepareDevice(...contents);
+    await showApp(url);
+    return device;
+}
+
+export async function tap(name, role = "button") {
+    fireEvent.press(screen.getAllByRole(role, {name}).at(-1));
+    await settle();
+}
+
+export async function type(label, text) {
+    fireEvent.changeText(screen.getByLabelText(label), text);
+    await settle();
+}
