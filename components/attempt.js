@@ -1,4 +1,4 @@
-import {RuleError} from "../lib/errors";
+import {DatabaseError, RuleError} from "../lib/errors";
 import {showToast} from "./overlays/overlays";
 
 /** Runs something that writes. Gives whether it worked, and tells the student if it did not. */
@@ -8,6 +8,9 @@ export async function attempt(write) {
         return true;
     } catch (error) {
         showToast(error instanceof RuleError ? error.message : "Could not save, try again");
+        if (!(error instanceof RuleError || error instanceof DatabaseError)) {
+            console.error(error);
+        }
         return false;
     }
 }

@@ -22,12 +22,27 @@ export function linearScale([fromStart, fromEnd], [toStart, toEnd]) {
         toStart + (fromEnd === fromStart ? 0.5 : (value - fromStart) / (fromEnd - fromStart)) * (toEnd - toStart);
 }
 
-/**
- * Which of `count` evenly spaced columns get a label, and the `width` that each label has to itself. The last column
- * always gets one. `edge` is the room on the outside of the first and the last column.
- */
-export function labelSlots(count, plotWidth, leastWidth, edge) {
-    const step = plotWidth / Math.max(1, count - 1);
-    const stride = clamp(Math.ceil(leastWidth / step), 1, Math.max(1, count - 1));
-    return {columns: range((count - 1) % stride, count, stride), width: Math.min(stride * step, 2 * edge)};
+/** The x of each column, evenly spaced. The last step is at least `leastLastStep`, so a crowd never hides it. */
+export function columnScale(count, [left, right], leastLastStep = 0) {
+    const last = count - 1;
+    if (last < 2 || (right - left) / last >= leastLastStep) {
+        return linearScale([0, last], [left, right]);
+    }
+    const crowd = linearScale([0, last - 1], [left, right - leastLastStep]);
+    const lastStep = linearScale([last - 1, last], [right - leastLastStep, right]);
+    return (column) => (column < last - 1 ? crowd : lastStep)(column);
+}
+
+/** Which columns get a label, counted back from the last, and the `width` that each label has to itself. */
+export function labelSlots(count, x, leastWidth, mostWidth) {
+    const columns = [count - 1];
+    let width = mostWidth;
+    for (let column = count - 2; column >= 0; column--) {
+        const gap = x(columns[0]) - x(column);
+        if (gap >= leastWidth) {
+            columns.unshift(column);
+            width = Math.min(width, gap);
+        }
+    }
+    return {columns, width};
 }

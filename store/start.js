@@ -1,5 +1,5 @@
+import * as SplashScreen from "expo-splash-screen";
 import {openRepository} from "../database/open";
-import {SplashScreen} from "expo-router";
 import {syncReminders} from "./reminders";
 import {useApp} from "./state";
 

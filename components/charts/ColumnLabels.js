@@ -1,18 +1,16 @@
-import {memo} from "react";
-import {StyleSheet, useWindowDimensions, View} from "react-native";
+import {StyleSheet, View} from "react-native";
 import {labelSlots} from "../../lib/chartLayout";
 import AppText from "../AppText";
+import {useScaledWidth} from "../useScaledWidth";
 
 const SHORT_NAME = 14;
 const SLOT_WIDTHS = {short: 56, long: 90};
 
 /** Labels under a chart. Each has a slot to itself and wraps in it, so none collides or is cut off. */
-export default memo(function ColumnLabels({columns, x, edge}) {
-    const {fontScale} = useWindowDimensions();
+export default function ColumnLabels({columns, x, edge}) {
     const hasLongName = columns.some(({label, sublabel = ""}) => Math.max(label.length, sublabel.length) > SHORT_NAME);
-    const leastWidth = SLOT_WIDTHS[hasLongName ? "long" : "short"] * fontScale;
-    const plotWidth = x(columns.length - 1) - x(0) || 2 * edge;
-    const {columns: shown, width} = labelSlots(columns.length, plotWidth, leastWidth, edge);
+    const leastWidth = useScaledWidth(SLOT_WIDTHS[hasLongName ? "long" : "short"]);
+    const {columns: shown, width} = labelSlots(columns.length, x, leastWidth, 2 * edge);
 
     return (
         <View aria-hidden style={styles.row}>
@@ -33,7 +31,7 @@ export default memo(function ColumnLabels({columns, x, edge}) {
             })}
         </View>
     );
-});
+}
 
 const styles = StyleSheet.create({
     row: {flexDirection: "row", alignItems: "flex-start"},

@@ -1,8 +1,9 @@
-import {clamp} from "es-toolkit/math";
-import {useMemo, useState} from "react";
+import {minBy} from "es-toolkit/array";
+import {clamp, range} from "es-toolkit/math";
+import {useState} from "react";
 import {StyleSheet, View} from "react-native";
 import Svg, {G} from "react-native-svg";
-import {linearScale, markTicks} from "../../lib/chartLayout";
+import {columnScale, linearScale, markTicks} from "../../lib/chartLayout";
 import AppText from "../AppText";
 import Pager from "../inputs/Pager";
 import {colours} from "../theme";
@@ -29,7 +30,15 @@ const STYLES = {
  * A solid line through the `columns` ({label, sublabel, value, caption}) that have a value. The axis also takes in
  * `alsoShown`. `renderBehind` and `renderInFront` get the scales, and draw under and over the line.
  */
-export default function LineChart({name, columns, maxMark, alsoShown = [], renderBehind, renderInFront}) {
+export default function LineChart({
+    name,
+    columns,
+    maxMark,
+    alsoShown = [],
+    leastLastStep,
+    renderBehind,
+    renderInFront,
+}) {
     const [width, onLayout] = useChartWidth();
     const [picked, setPicked] = useState(null);
     const last = columns.length - 1;
@@ -37,15 +46,14 @@ export default function LineChart({name, columns, maxMark, alsoShown = [], rende
 
     const points = columns.map(({value}, column) => ({_x: column, _y: value})).filter(({_y}) => _y !== null);
     const ticks = markTicks([...points.map(({_y}) => _y), ...alsoShown], maxMark);
-    const x = useMemo(() => linearScale([0, last], [EDGE, width - EDGE]), [last, width]);
+    const x = columnScale(columns.length, [EDGE, width - EDGE], leastLastStep);
     const y = linearScale([ticks[0], ticks.at(-1)], [HEIGHT - MARGIN, MARGIN]);
     // Whatever is drawn in front has the right edge to itself.
     const gridEnd = renderInFront ? x(last) : width;
     const dotSize = columns.length > CROWDED ? 2.5 : 4.5;
 
     function handleTap({nativeEvent}) {
-        const column = linearScale([EDGE, width - EDGE], [0, last])(nativeEvent.locationX);
-        setPicked(clamp(Math.round(column), 0, last));
+        setPicked(minBy(range(columns.length), (column) => Math.abs(x(column) - nativeEvent.locationX)));
     }
 
     function handleStep(step) {

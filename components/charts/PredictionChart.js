@@ -13,6 +13,7 @@ import {LineSegment, Point} from "./marks";
 import {PREDICTION_STYLES as STYLES} from "./predictionStyles";
 
 const LABEL_OFFSET = 12;
+const LEAST_DASHED_STEP = 32;
 
 function columnsOf(forecast, settings) {
     const {points, places, supposed} = forecast;
@@ -52,23 +53,30 @@ export default function PredictionChart({forecast, settings}) {
         y2: y(to.value),
     });
 
+    const dashedStep = (scale) => segment(scale, {index: latest.index, value: latest.average}, {index, value});
+
     function renderBehind(scale) {
+        // In two parts, because the last step can be wider than the others.
+        const bendAt = Math.min(latest.index, trend[1].index);
+        const bend = bendAt > trend[0].index ? {index: bendAt, value: forecast.lineAt(bendAt)} : trend[0];
         return (
             <>
+                {forecast.basis === "trend" ? (
+                    <G testID="trend-line">
+                        <LineSegment {...segment(scale, trend[0], bend)} style={STYLES.trend} />
+                        <LineSegment {...segment(scale, bend, trend[1])} style={STYLES.trend} />
+                    </G>
+                ) : null}
+                <LineSegment {...dashedStep(scale)} style={STYLES.gaps} />
                 <G testID="likely-range">
                     <LineSegment {...segment(scale, {index, value: low}, {index, value: high})} style={STYLES.range} />
                 </G>
-                {forecast.basis === "trend" ? (
-                    <G testID="trend-line">
-                        <LineSegment {...segment(scale, ...trend)} style={STYLES.trend} />
-                    </G>
-                ) : null}
             </>
         );
     }
 
     function renderInFront(scale) {
-        const ends = segment(scale, {index: latest.index, value: latest.average}, {index, value});
+        const ends = dashedStep(scale);
         const labelX = ends.x2 + LABEL_OFFSET;
         const showsMark = settings.gpaDisplay === "four";
         return (
@@ -106,6 +114,7 @@ export default function PredictionChart({forecast, settings}) {
             columns={columnsOf(forecast, settings)}
             maxMark={maxMark}
             alsoShown={[low, high, ...trend.map((end) => end.value)]}
+            leastLastStep={LEAST_DASHED_STEP}
             renderBehind={renderBehind}
             renderInFront={renderInFront}
         />

@@ -7,7 +7,7 @@ import {attempt} from "../attempt";
 import Button from "../inputs/Button";
 import KeyboardScroll from "../KeyboardScroll";
 import {colours, space} from "../theme";
-import {SubmitContext} from "./SubmitContext";
+import {ReturnKeyContext} from "./ReturnKeyContext";
 import {useLeaveGuard} from "./useLeaveGuard";
 
 /**
@@ -44,8 +44,8 @@ export default function FormScreen({form, question, saveLabel = "Save", replaces
         }
     }
 
-    const latestSubmit = useRef(null);
-    latestSubmit.current = submit;
+    const returnKey = useRef({inputs: new Map()}).current;
+    returnKey.submit = submit;
 
     const footer = (
         <View style={[styles.footer, {paddingBottom: bottom + space.small}]}>
@@ -57,7 +57,7 @@ export default function FormScreen({form, question, saveLabel = "Save", replaces
         <KeyboardScroll footer={footer} footerInset={bottom} contentStyle={styles.content}>
             <AppText variant="question">{question}</AppText>
             <FormProvider {...form}>
-                <SubmitContext value={latestSubmit}>{children}</SubmitContext>
+                <ReturnKeyContext value={returnKey}>{children}</ReturnKeyContext>
             </FormProvider>
             {onDelete ? <Button secondary label="Delete" onPress={handleDelete} /> : null}
         </KeyboardScroll>

@@ -1,13 +1,17 @@
 import {use} from "react";
-import {useController, useFormContext} from "react-hook-form";
+import {useController} from "react-hook-form";
 import TextField from "../inputs/TextField";
-import {SubmitContext} from "./SubmitContext";
+import {ReturnKeyContext} from "./ReturnKeyContext";
 
 /** The keyboard's return key moves to `next` (a field's name, or a function), or saves if there is none. */
 export default function FormText({name, next, onTyped, ...props}) {
-    const {setFocus} = useFormContext();
     const {field, fieldState} = useController({name});
-    const submit = use(SubmitContext);
+    const returnKey = use(ReturnKeyContext);
+
+    function register(input) {
+        field.ref(input);
+        returnKey.inputs.set(name, input);
+    }
 
     function handleChange(text) {
         field.onChange(text);
@@ -15,12 +19,12 @@ export default function FormText({name, next, onTyped, ...props}) {
     }
 
     function handleReturn() {
-        return typeof next === "string" ? setFocus(next) : (next ?? submit.current)();
+        return typeof next === "string" ? returnKey.inputs.get(next)?.focus() : (next ?? returnKey.submit)();
     }
 
     return (
         <TextField
-            ref={field.ref}
+            ref={register}
             value={field.value}
             error={fieldState.error?.message}
             enterKeyHint={next ? "next" : "done"}

@@ -37,15 +37,20 @@ export default memo(function AssessmentRow({assessment, settings, onSave, onDele
 
     return (
         <SwipeToDelete onDelete={handleDelete}>
-            <GradeRow
-                title={name}
-                detail={detail}
-                mark={mark}
-                settings={settings}
-                {...(mark === null && {figure: <AppText variant="detail">pending</AppText>})}
-                accessory={<IconButton icon="ellipsis-vertical" label={`Actions for ${name}`} onPress={showActions} />}
-                onPress={goTo(href)}
-            />
+            {(swiping) => (
+                <GradeRow
+                    title={name}
+                    detail={detail}
+                    mark={mark}
+                    settings={settings}
+                    {...(mark === null && {figure: <AppText variant="detail">pending</AppText>})}
+                    accessory={
+                        <IconButton icon="ellipsis-vertical" label={`Actions for ${name}`} onPress={showActions} />
+                    }
+                    disabled={swiping}
+                    onPress={goTo(href)}
+                />
+            )}
         </SwipeToDelete>
     );
 });

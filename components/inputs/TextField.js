@@ -54,8 +54,6 @@ const styles = StyleSheet.create({
     // The frame shows the focus, in place of the browser's outline.
     input: {
         ...type.body,
-        width: 0,
-        minWidth: "100%",
         minHeight: touchSize,
         padding: space.medium,
         color: colours.text,

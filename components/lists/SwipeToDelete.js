@@ -1,6 +1,6 @@
+import {useRef, useState} from "react";
 import {StyleSheet, View} from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
-import {useRef} from "react";
 import Icon from "../Icon";
 import {colours, space} from "../theme";
 
@@ -12,9 +12,13 @@ function renderHint() {
     );
 }
 
-/** A swipe to the left asks to delete. It is a shortcut: the row's sheet has the same action. */
+/**
+ * A swipe to the left asks to delete. It is a shortcut: the row's sheet has the same action. `children(swiping)` must
+ * ignore presses meanwhile, as a mouse ends its drag with a click.
+ */
 export default function SwipeToDelete({onDelete, children}) {
     const swipeable = useRef(null);
+    const [swiping, setSwiping] = useState(false);
 
     function handleOpen() {
         swipeable.current.close();
@@ -27,9 +31,11 @@ export default function SwipeToDelete({onDelete, children}) {
             overshootRight={false}
             childrenContainerStyle={styles.row}
             renderRightActions={renderHint}
+            onSwipeableOpenStartDrag={() => setSwiping(true)}
             onSwipeableWillOpen={handleOpen}
+            onSwipeableClose={() => setSwiping(false)}
         >
-            {children}
+            {children(swiping)}
         </Swipeable>
     );
 }

@@ -3,12 +3,15 @@ import {colours, space, type} from "../theme";
 
 const CSS = `
     .pell-content { font: ${type.body.fontSize}px/1.4 system-ui, sans-serif; padding: ${space.medium}px; white-space: pre-wrap; }
+    /* Follows the text size setting on an iPhone. Android scales the page by itself. */
+    .pell-content { font: -apple-system-body; }
     h1, h2, h3 { font-size: 1.3em; margin: 0.4em 0; }
     p, ul, ol { margin: 0; }`;
 
 const NO_LOADING = `<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; script-src 'unsafe-inline'">`;
 
-// The library makes pasting plain, but not dropping, and it lets keyboard shortcuts add formats that a note cannot keep.
+// The library makes pasting plain but not dropping, reports the first change too late for a quick Back to ask about it,
+// and lets keyboard shortcuts add formats that a note cannot keep.
 const SET_UP = `<script>
     var note = document.getElementById("content");
     note.setAttribute("role", "textbox");
@@ -20,6 +23,9 @@ const SET_UP = `<script>
         note.focus();
         document.execCommand("insertText", false, event.dataTransfer.getData("text/plain"));
     });
+    note.addEventListener("input", function () {
+        window.ReactNativeWebView.postMessage(JSON.stringify({type: "CONTENT_CHANGE", data: note.innerHTML}));
+    }, {once: true});
     note.addEventListener("beforeinput", function (event) {
         if (/^format(?!Bold)/.test(event.inputType)) event.preventDefault();
     });

@@ -9,7 +9,7 @@ import Section from "../Section";
 import {colours, columnWidth} from "../theme";
 import SheetLayer from "./SheetLayer";
 
-const FIRST_HEIGHT = 300;
+const UNMEASURED = 1;
 const MOTION = {duration: 150};
 const UNANNOUNCED = {accessible: false, accessibilityRole: "none", accessibilityLabel: null};
 
@@ -22,7 +22,7 @@ export default function ActionSheet({title, detail, actions, onClosed}) {
     const chosen = useRef(null);
     const {top, bottom} = useSafeAreaInsets();
     // Measured here, because the library's own measure is too tall in a browser.
-    const [height, setHeight] = useState(FIRST_HEIGHT);
+    const [height, setHeight] = useState(UNMEASURED);
 
     // An action that opens something waits for the sheet to close, so that the two never animate together.
     function choose({onPress, inPlace}) {

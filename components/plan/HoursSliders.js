@@ -5,12 +5,15 @@ import {RANGES} from "../../lib/limits";
 import AppText from "../AppText";
 import IconButton from "../inputs/IconButton";
 import RangeSlider from "../inputs/RangeSlider";
+import {space} from "../theme";
+import {useScaledWidth} from "../useScaledWidth";
 import Wrap from "../Wrap";
 
 const {min, max, step} = RANGES.hours;
 
 /** The buttons do what the slider does, without a drag. */
 export default function HoursSliders({value: week, onChange}) {
+    const nameWidth = useScaledWidth(90);
     return (
         <View>
             {WEEKDAYS.map((name, weekday) => {
@@ -19,7 +22,7 @@ export default function HoursSliders({value: week, onChange}) {
                     onChange(week.map((old, day) => (day === weekday ? clamp(next, min, max) : old)));
                 return (
                     <Wrap key={name} style={styles.day}>
-                        <View style={styles.names}>
+                        <View style={{minWidth: nameWidth}}>
                             <AppText>{name}</AppText>
                             <AppText variant="detail">{`${hours} ${hours === 1 ? "hour" : "hours"}`}</AppText>
                         </View>
@@ -49,7 +52,6 @@ export default function HoursSliders({value: week, onChange}) {
 }
 
 const styles = StyleSheet.create({
-    day: {gap: 0, marginBottom: 4},
-    names: {minWidth: 90},
+    day: {gap: 0, marginBottom: space.tiny},
     controls: {flexDirection: "row", flexGrow: 1, flexBasis: 190},
 });

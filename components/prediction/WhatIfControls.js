@@ -6,6 +6,7 @@ import Button from "../inputs/Button";
 import RangeSlider from "../inputs/RangeSlider";
 import TextField from "../inputs/TextField";
 import {colours, space} from "../theme";
+import {useScaledWidth} from "../useScaledWidth";
 
 const SLIDER_STEPS = {100: 0.5, 20: 0.1};
 
@@ -15,6 +16,7 @@ export default function WhatIfControls({forecast, whatIf, settings}) {
     const name = placeName(forecast, scope.index);
     const limits = `${formatPlain(scope.min)} to ${formatPlain(scope.max)}`;
     const min = roundDown(scope.min, step);
+    const fieldWidth = useScaledWidth(96);
 
     return (
         <View testID="what-if" style={styles.controls}>
@@ -37,7 +39,7 @@ export default function WhatIfControls({forecast, whatIf, settings}) {
                     value={text}
                     error={error}
                     errorElsewhere
-                    style={styles.field}
+                    style={{width: fieldWidth}}
                     onChange={whatIf.type}
                 />
             </View>
@@ -57,6 +59,5 @@ export default function WhatIfControls({forecast, whatIf, settings}) {
 const styles = StyleSheet.create({
     controls: {gap: space.tiny},
     inputs: {flexDirection: "row", alignItems: "flex-end", gap: space.normal},
-    field: {minWidth: 96},
     outcome: {color: colours.whatIf},
 });

@@ -67,6 +67,7 @@ export default function ReportCardForm({book, yearId, onSave}) {
                 as={Select}
                 name="semester"
                 label="Semester"
+                hint={reportCard.isNew(semester) && !reportCard.isNew(year) && "Semesters after it are renumbered."}
                 options={reportCard.reportCardSemesters(years, year)}
                 onPicked={handleSemester}
             />

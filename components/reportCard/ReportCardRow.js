@@ -4,6 +4,7 @@ import {StyleSheet, View} from "react-native";
 import AppText from "../AppText";
 import FormText from "../forms/FormText";
 import {space} from "../theme";
+import {useScaledWidth} from "../useScaledWidth";
 import Wrap from "../Wrap";
 
 /** Its errors go underneath, where they have the row's whole width. */
@@ -14,6 +15,7 @@ export default memo(function ReportCardRow({index, next, focus, onTyped}) {
         exact: true,
     });
     const number = index + 1;
+    const width = useScaledWidth(72);
     return (
         <View>
             <Wrap style={styles.row}>
@@ -24,7 +26,7 @@ export default memo(function ReportCardRow({index, next, focus, onTyped}) {
                     errorElsewhere
                     autoFocus={focus === "name"}
                     next={`${path}.coefficient`}
-                    style={styles.name}
+                    style={{flexGrow: 1, flexBasis: 1.7 * width}}
                     onTyped={onTyped}
                 />
                 <FormText
@@ -34,7 +36,7 @@ export default memo(function ReportCardRow({index, next, focus, onTyped}) {
                     errorElsewhere
                     numeric
                     next={`${path}.mark`}
-                    style={styles.number}
+                    style={{width}}
                 />
                 <FormText
                     name={`${path}.mark`}
@@ -44,7 +46,7 @@ export default memo(function ReportCardRow({index, next, focus, onTyped}) {
                     numeric
                     autoFocus={focus === "mark"}
                     next={next}
-                    style={styles.number}
+                    style={{width}}
                 />
             </Wrap>
             {Object.values(errors.rows?.[index] ?? {}).map(({message}) => (
@@ -58,6 +60,4 @@ export default memo(function ReportCardRow({index, next, focus, onTyped}) {
 
 const styles = StyleSheet.create({
     row: {alignItems: "flex-end", columnGap: space.tiny},
-    name: {flexGrow: 100, flexBasis: 120},
-    number: {flexGrow: 1, minWidth: 70},
 });

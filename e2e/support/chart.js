@@ -44,7 +44,7 @@ export function readChart(student) {
             solid: part("solid-line").every((shape) => !isDashed(shape)),
             predicted: part("predicted-point").map(point)[0],
             segment: line(part("predicted-segment")[0]),
-            trend: line(part("trend-line")[0]),
+            trend: part("trend-line").flatMap((shape) => line(shape).marks),
             range: line(part("likely-range")[0])?.marks,
             labels: labels.map((label) => label.textContent),
             badLabels: labels

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import {labelSlots, markTicks} from "../../lib/chartLayout";
+import {columnScale, labelSlots, markTicks} from "../../lib/chartLayout";
 import {formatFigure, snap} from "../../lib/numbers";
 import {forecastOf, whatIfForecast, whatIfScope} from "../../lib/prediction/forecast";
 import {roundedRange} from "../../lib/prediction/range";
@@ -75,8 +75,9 @@ test("the drawn trend is the fitted line, cut where it leaves the scale", () => 
 test("labels under a chart have room, and stay inside it", () => {
     fc.assert(
         fc.property(fc.integer({min: 2, max: 38}), fc.integer({min: 172, max: 500}), (count, plotWidth) => {
-            const {columns, width} = labelSlots(count, plotWidth, 56, 58);
-            const gaps = columns.slice(1).map((column, place) => ((column - columns[place]) * plotWidth) / (count - 1));
+            const x = columnScale(count, [58, 58 + plotWidth], 32);
+            const {columns, width} = labelSlots(count, x, 56, 116);
+            const gaps = columns.slice(1).map((column, place) => x(column) - x(columns[place]));
             expect(columns.at(-1)).toBe(count - 1);
             expectAscending([56, width, Math.min(116, ...gaps)]);
         }),
