@@ -4,6 +4,9 @@ import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from "react-native";
 import {RevealContext} from "./useReveal";
 import {space} from "./theme";
 
+// For an error that appears under the field.
+const ROOM_BELOW = 48;
+
 /** A scrolling page that keeps the focused field, and its `footer`, above the keyboard. */
 export default function KeyboardScroll({footer, footerInset = 0, contentStyle, children}) {
     const headerHeight = useHeaderHeight();
@@ -15,7 +18,7 @@ export default function KeyboardScroll({footer, footerInset = 0, contentStyle, c
         (target) => {
             view.target = target;
             target?.current?.measureLayout(content.current, (x, y, width, height) => {
-                const leastOffset = y + height + space.normal - view.height;
+                const leastOffset = y + height + ROOM_BELOW - view.height;
                 const offset = Math.min(Math.max(view.offset, leastOffset), y - space.small);
                 if (view.height > 0 && offset !== view.offset) {
                     scroll.current?.scrollTo({y: offset, animated: false});

@@ -81,3 +81,15 @@ for (const [url, landmark, more] of SCREENS) {
         });
     }
 }
+
+test("the longest names fit a narrow screen everywhere", async ({student, page}) => {
+    const rename = (table) => `UPDATE ${table} SET name = substr(name || printf('%.40c', 'W'), 1, 40);`;
+    const sql = ["years", "semesters", "subjects", "assessments"].map(rename).join("");
+    await page.setViewportSize({width: 320, height: 640});
+    await student.open("/", SAMPLE[0], {...SAMPLE[1], sql});
+    for (const [url, landmark] of SCREENS) {
+        await page.goto(url);
+        await expect(student.text(landmark)).toBeVisible();
+        await expect.poll(() => page.evaluate(clippedTexts), {message: url}).toEqual([]);
+    }
+});

@@ -35,3 +35,10 @@ export function listOf(items) {
 }
 
 export const capitalized = (text) => text.replace(/^[a-z]/, (letter) => letter.toUpperCase());
+
+const RIGHT_TO_LEFT_RUN = /[\u0590-\u08ff](?:[^a-z·]*[\u0590-\u08ff])?/gi;
+
+/** Isolates Arabic or Hebrew names in an English line, so that the numbers beside them keep their place. */
+export function isolateNames(text) {
+    return /[a-z·:]/i.test(text) ? text.replace(RIGHT_TO_LEFT_RUN, "\u2067$&\u2069") : text;
+}

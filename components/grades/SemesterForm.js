@@ -1,7 +1,7 @@
 import {pick} from "es-toolkit/object";
 import {useWatch} from "react-hook-form";
 import {today} from "../../lib/dates";
-import {currentSemesterHasMarks, positionChoices, suggestSemester} from "../../lib/gradebook/defaults";
+import {currentSemesterHasMarks, suggestSemester} from "../../lib/gradebook/defaults";
 import {moveSemester} from "../../lib/gradebook/edits";
 import {semesterIndex, timelineIndexAt} from "../../lib/gradebook/lookup";
 import {semesterSchema} from "../../lib/schemas/gradebook";
@@ -11,8 +11,8 @@ import FormText from "../forms/FormText";
 import {suggest} from "../forms/suggest";
 import {useSchemaForm} from "../forms/useSchemaForm";
 import DateField from "../inputs/DateField";
-import Select from "../inputs/Select";
 import Toggle from "../inputs/Toggle";
+import PositionField from "./PositionField";
 
 export default function SemesterForm({book, year, semester, onSave}) {
     const {years, settings} = book;
@@ -30,7 +30,6 @@ export default function SemesterForm({book, year, semester, onSave}) {
     const order = useWatch({control: form.control, name: "order"});
     const currentIndex = semesterIndex(years, settings.currentSemesterId);
     const isLater = currentIndex >= 0 && timelineIndexAt(years, year.order, order) > currentIndex;
-    const positions = positionChoices(year.semesters, semester?.id);
 
     return (
         <FormScreen
@@ -41,16 +40,12 @@ export default function SemesterForm({book, year, semester, onSave}) {
             onSave={(values) => onSave({...values, id: semester?.id, yearId: year.id})}
         >
             <FormText name="name" label="Name" autoFocus replacing={!semester} />
-            {positions.length > 1 ? (
-                <FormField
-                    as={Select}
-                    name="order"
-                    label="Position"
-                    hint="Your trend runs from the first semester to the last."
-                    options={positions}
-                    onPicked={(picked) => suggest(form, valuesAt(picked))}
-                />
-            ) : null}
+            <PositionField
+                what="semester"
+                siblings={year.semesters}
+                ownId={semester?.id}
+                onPicked={(picked) => suggest(form, valuesAt(picked))}
+            />
             <FormField as={DateField} name="startDate" label="Start date" />
             <FormField as={DateField} name="endDate" label="End date" />
             {isLater && semester?.id !== settings.currentSemesterId ? (

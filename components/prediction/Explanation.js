@@ -8,7 +8,7 @@ import {colours, space} from "../theme";
 function tableRow(key, [name, average, line], variant = "body") {
     return (
         <View key={key} accessible style={styles.row}>
-            <AppText variant={variant} style={styles.name}>
+            <AppText variant="detail" style={styles.name}>
                 {name}
             </AppText>
             <AppText variant={variant} style={styles.number}>

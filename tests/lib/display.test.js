@@ -1,6 +1,7 @@
 import {averageDisplay, nearMissNote, subjectSummary, targetReport} from "../../lib/display";
 import {assessmentsByDate, gradeBand} from "../../lib/grades";
 import {formatPlain} from "../../lib/numbers";
+import {isolateNames} from "../../lib/text";
 import {gradebook, subject} from "../support/school";
 
 const built = (marks, targetMark) =>
@@ -52,4 +53,9 @@ test("assessments run by date, then by order of entry", () => {
 
 test("a stored number goes back into its field without an exponent", () => {
     expect([0, 100, 85.5, 0.0000002, null].map(formatPlain)).toEqual(["0", "100", "85.5", "0.0000002", ""]);
+});
+
+test("a right-to-left name does not pull the figures of an English line around it", () => {
+    expect(isolateNames("لغة عربية · 5 Jan")).toBe("\u2067لغة عربية\u2069 · 5 Jan");
+    expect(isolateNames("رياضيات 2")).toBe("رياضيات 2");
 });
