@@ -78,8 +78,9 @@ export async function rescale(db, maxMark) {
     return loadGradebook(db);
 }
 
-/** Gives the empty gradebook. Every other table hangs from `years`. */
+/** Gives the empty gradebook. Children go first, which is quicker than a cascade. */
 export async function eraseAll(db) {
-    await db.execAsync("DELETE FROM settings; DELETE FROM years");
+    const tables = Object.keys(COLUMNS).reverse();
+    await db.execAsync(tables.map((table) => `DELETE FROM "${table}"`).join(";"));
     return loadGradebook(db);
 }

@@ -1,6 +1,6 @@
 import {chunk} from "es-toolkit/array";
 
-// Table and column names in SQL text come from here alone. Values are always bound.
+// Table and column names in SQL text come from here alone. Values are always bound. Parents come first.
 export const COLUMNS = {
     years: ["id", "name", "order", "createdAt"],
     semesters: ["id", "yearId", "name", "order", "startDate", "endDate"],

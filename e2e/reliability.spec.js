@@ -25,7 +25,7 @@ const FAILURES = {
     session: ["/session/create", "sessions", {"Start time": "9:15"}, ["Save"]],
     plan: ["/plan/create", "sessions", {}, ["Apply"]],
     note: ["/note/note/edit", "references", {Title: "Kept"}, ["Save"]],
-    erase: ["/erase", "references", {"Type ERASE to confirm": "ERASE"}, ["Erase everything"]],
+    erase: ["/erase", "years", {"Type ERASE to confirm": "ERASE"}, ["Erase everything"]],
     copy: ["/semester/y1s2", "subjects", {}, ["Copy the previous subjects"]],
     delete: ["/year/y2", "references", {}, ["Delete year", "Delete"]],
     status: ["/plan", "sessions", {}, [/^Math/, "Mark as done"]],

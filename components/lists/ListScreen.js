@@ -18,7 +18,7 @@ export default function ListScreen({header, records, renderRow, emptyText, foote
                 data={records}
                 initialNumToRender={8}
                 maxToRenderPerBatch={6}
-                windowSize={5}
+                windowSize={3}
                 keyboardShouldPersistTaps="handled"
                 keyExtractor={(record) => record.id}
                 renderItem={({item}) => renderRow(item)}
