@@ -1,4 +1,4 @@
-import {createContext, use, useRef} from "react";
+import {createContext, use, useCallback, useRef} from "react";
 
 export const RevealContext = createContext(() => {});
 
@@ -6,5 +6,5 @@ export const RevealContext = createContext(() => {});
 export function useReveal() {
     const reveal = use(RevealContext);
     const ref = useRef(null);
-    return [{ref, collapsable: false}, () => reveal(ref)];
+    return [{ref, collapsable: false}, useCallback(() => reveal(ref), [reveal])];
 }

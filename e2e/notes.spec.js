@@ -50,11 +50,13 @@ test("headings and lists are kept", async ({student, page}) => {
     await expect(student.editor().locator("ol > li")).toContainText(["Read", "Write"]);
 });
 
-test("a note over the limit is not saved, and not cut", async ({student}) => {
+test("a note over the limit is not saved, and not cut", async ({student, page}) => {
+    await page.setViewportSize({width: 320, height: 568});
     await newNote(student);
     await student.editor().fill("x".repeat(20001));
+    await student.field("Title").focus();
     await student.tap("Save");
-    await expect(student.text("A note can have at most 20,000 characters. This one has 20,001.")).toBeVisible();
+    await expect(student.text("A note can have at most 20,000 characters. This one has 20,001.")).toBeInViewport();
     expect(await student.editor().textContent()).toHaveLength(20001);
 });
 

@@ -139,3 +139,11 @@ test("a link to a deleted record gets a clear screen", async ({student, page}) =
     await student.tap(/^Go (back|to Home)$/);
     await expect(student.part("predicted")).toBeVisible();
 });
+
+test("a link leads to first run before it, and never back to it afterwards", async ({student, page}) => {
+    await page.goto("/subject/unknown");
+    await student.tap("Start");
+    await expect(student.button("Add your first subject")).toBeVisible();
+    await page.goto("/welcome");
+    await expect(student.button("Add your first subject")).toBeVisible();
+});

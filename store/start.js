@@ -3,6 +3,9 @@ import {openRepository} from "../database/open";
 import {syncReminders} from "./reminders";
 import {useApp} from "./state";
 
+// Reminders are topped up once Home has had the database to itself.
+const HOME_FIRST_MS = 300;
+
 SplashScreen.preventAutoHideAsync();
 
 export async function start() {
@@ -11,7 +14,7 @@ export async function start() {
         const {onboarded} = await repository.loadSettings();
         useApp.setState({repository, onboardedAtStart: onboarded});
         useApp.setState({book: await repository.loadGradebook()});
-        syncReminders();
+        setTimeout(syncReminders, HOME_FIRST_MS);
     } catch (error) {
         useApp.setState({problem: ["newer", "in-use"].includes(error.kind) ? error.kind : "unreadable"});
     }

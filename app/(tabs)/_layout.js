@@ -1,4 +1,5 @@
 import {Tabs} from "expo-router";
+import {useEffect} from "react";
 import {useSafeAreaInsets} from "react-native-safe-area-context";
 import Icon from "../../components/Icon";
 import {colours, headerOptions} from "../../components/theme";
@@ -37,6 +38,8 @@ export default function TabsLayout() {
     const {bottom} = useSafeAreaInsets();
     useReminderUpkeep();
     useWarmUp();
+    // Runs Home's modules while the gradebook is still being read.
+    useEffect(() => void require("./(home)/index"), []);
     return (
         <Tabs screenLayout={screenLayout} screenOptions={{...OPTIONS, tabBarStyle: {height: BAR_HEIGHT + bottom}}}>
             {TABS.map(({name, icon, ...options}) => (

@@ -6,7 +6,6 @@ import Button from "../inputs/Button";
 import RangeSlider from "../inputs/RangeSlider";
 import TextField from "../inputs/TextField";
 import {colours, space} from "../theme";
-import {useScaledWidth} from "../useScaledWidth";
 
 const SLIDER_STEPS = {100: 0.5, 20: 0.1};
 
@@ -16,7 +15,6 @@ export default function WhatIfControls({forecast, whatIf, settings}) {
     const name = placeName(forecast, scope.index);
     const limits = `${formatPlain(scope.min)} to ${formatPlain(scope.max)}`;
     const min = roundDown(scope.min, step);
-    const fieldWidth = useScaledWidth(96);
 
     return (
         <View testID="what-if" style={styles.controls}>
@@ -39,7 +37,7 @@ export default function WhatIfControls({forecast, whatIf, settings}) {
                     value={text}
                     error={error}
                     errorElsewhere
-                    style={{width: fieldWidth}}
+                    style={styles.field}
                     onChange={whatIf.type}
                 />
             </View>
@@ -59,5 +57,6 @@ export default function WhatIfControls({forecast, whatIf, settings}) {
 const styles = StyleSheet.create({
     controls: {gap: space.tiny},
     inputs: {flexDirection: "row", alignItems: "flex-end", gap: space.normal},
+    field: {width: "38%"},
     outcome: {color: colours.whatIf},
 });

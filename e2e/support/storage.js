@@ -25,7 +25,7 @@ async function poolFile(base64) {
 }
 
 /** Leaves the app, which closes its database, for a page of the same origin. */
-export const leaveApp = (page) => page.goto("/metadata.json");
+const leaveApp = (page) => page.goto("/metadata.json");
 
 /** Lets the app create its database, then replaces the bytes. */
 export async function writeDatabase(page, bytes) {

@@ -22,7 +22,7 @@ export function placeName(forecast, index) {
     return shared ? `${label} of ${places[index].year.name}` : label;
 }
 
-export const latestName = (forecast) => placeName(forecast, forecast.points.at(-1).index);
+const latestName = (forecast) => placeName(forecast, forecast.points.at(-1).index);
 
 export function rangeText(forecast, {maxMark, gpaDisplay}) {
     const {low, high} = roundedRange(forecast, maxMark);
@@ -34,7 +34,7 @@ export function rangeText(forecast, {maxMark, gpaDisplay}) {
     return `${[...ends].join(" to ")} (${marks})`;
 }
 
-export function slopeText({slope}, {maxMark, gpaDisplay}) {
+function slopeText({slope}, {maxMark, gpaDisplay}) {
     const scale = maxMark === 100 && gpaDisplay !== "four" ? "" : ` out of ${maxMark}`;
     return `${formatFigure(Math.abs(slope))} points${scale} per semester`;
 }

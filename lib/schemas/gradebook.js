@@ -1,7 +1,7 @@
 import {z} from "zod";
 import {isNew, destinationSubjects, lockedProblem} from "../gradebook/reportCard.js";
 import {roomProblem, subjectNamed, subjectNameProblem, weightProblem} from "../gradebook/rules.js";
-import {RANGES, SCALES} from "../limits.js";
+import {LIMITS, RANGES, SCALES} from "../limits.js";
 import {roundHalfUp} from "../numbers.js";
 import {isBlank} from "../typed.js";
 import {dayField, markField, numberField, obeys, textField} from "./fields.js";
@@ -38,7 +38,7 @@ export function subjectSchema(siblings, subject, maxMark) {
 export function assessmentSchema(subject, assessment, maxMark) {
     const weightField = numberField("Weight", {...RANGES.weight, example: 25, percent: true});
     return z.object({
-        name: nameField,
+        name: textField("Name", {limit: LIMITS.titleLength}),
         weight: weightField.superRefine(obeys((weight) => weightProblem(subject, weight, assessment?.id))),
         mark: markField("Mark", maxMark, assessment?.mark),
         date: dayField,

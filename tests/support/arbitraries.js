@@ -3,7 +3,7 @@ import {gradebook, subject} from "./school";
 
 const hundredths = (min, max) => fc.integer({min: min * 100, max: max * 100}).map((units) => units / 100);
 
-export const markOn = (maxMark) => fc.oneof(fc.integer({min: 0, max: maxMark}), hundredths(0, maxMark));
+const markOn = (maxMark) => fc.oneof(fc.integer({min: 0, max: maxMark}), hundredths(0, maxMark));
 
 function subjectOn(maxMark) {
     const mark = fc.option(markOn(maxMark));
