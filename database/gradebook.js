@@ -9,12 +9,13 @@ const SETTINGS_ID = 1;
 // the smallest unit. At 27,000 assessments, rows or decimals as text are much slower.
 const DECIMALS = ["coefficient", "targetMark", "weight", "mark"];
 
-async function readTable(db, table, order) {
+/** In order of entry: NOT INDEXED makes SQLite walk the table by rowid. */
+async function readTable(db, table) {
     const columns = COLUMNS[table];
     const value = (column) =>
         DECIMALS.includes(column) ? `CAST(round(${column} * ${SNAP_UNITS}) AS INTEGER)` : `"${column}"`;
     const lists = columns.map((column) => `json_group_array(${value(column)}) AS "${column}"`);
-    const texts = await db.getFirstAsync(`SELECT ${lists.join()} FROM (SELECT * FROM ${table} ORDER BY ${order})`);
+    const texts = await db.getFirstAsync(`SELECT ${lists.join()} FROM ${table} NOT INDEXED`);
     const records = [];
     for (const column of columns) {
         const isDecimal = DECIMALS.includes(column);
@@ -24,6 +25,8 @@ async function readTable(db, table, order) {
     }
     return records;
 }
+
+const inOrder = (records) => records.sort((a, b) => a.order - b.order);
 
 function nest(parents, kind, children, column) {
     const byParent = groupBy(children, (child) => child[column]);
@@ -39,16 +42,13 @@ export async function loadSettings(db) {
 export async function loadGradebook(db) {
     const [settings, years, semesters, subjects, assessments] = await Promise.all([
         loadSettings(db),
-        readTable(db, "years", '"order"'),
-        readTable(db, "semesters", '"order"'),
-        readTable(db, "subjects", "rowid"),
-        readTable(db, "assessments", "rowid"),
+        ...["years", "semesters", "subjects", "assessments"].map((table) => readTable(db, table)),
     ]);
     const fullSubjects = nest(subjects, "assessments", assessments, "subjectId");
-    const fullSemesters = nest(semesters, "subjects", fullSubjects, "semesterId");
+    const fullSemesters = nest(inOrder(semesters), "subjects", fullSubjects, "semesterId");
     return {
         settings,
-        years: nest(years, "semesters", fullSemesters, "yearId"),
+        years: nest(inOrder(years), "semesters", fullSemesters, "yearId"),
     };
 }
 

@@ -34,7 +34,8 @@ test("from first run to a first average", async () => {
     await tap("Add an assessment");
     await type("Mark", "16,4");
     await tap("Save");
-    await tap("Home");
+    fireEvent.press(screen.getByLabelText("Home"));
+    await settle();
     expect(screen.getAllByText("16.40").length).toBeGreaterThan(0);
 });
 
