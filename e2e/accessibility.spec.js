@@ -93,3 +93,11 @@ test("the longest names fit a narrow screen everywhere", async ({student, page})
         await expect.poll(() => page.evaluate(clippedTexts), {message: url}).toEqual([]);
     }
 });
+
+test("the sheet works with reduced motion", async ({student, page}) => {
+    await page.emulateMedia({reducedMotion: "reduce"});
+    await student.open("/subject/y2s2j1", ...SAMPLE);
+    await student.tap("Actions for Quiz");
+    await student.inDialog("Change mark");
+    await expect(student.field("Mark")).toBeFocused();
+});

@@ -1,6 +1,7 @@
-import BottomSheet, {BottomSheetBackdrop, BottomSheetScrollView} from "@gorhom/bottom-sheet";
+import BottomSheet, {BottomSheetBackdrop, BottomSheetView} from "@gorhom/bottom-sheet";
 import {useRef, useState} from "react";
-import {StyleSheet, View} from "react-native";
+import {StyleSheet, useWindowDimensions, View} from "react-native";
+import {ScrollView} from "react-native-gesture-handler";
 import {useSafeAreaInsets} from "react-native-safe-area-context";
 import AppText from "../AppText";
 import Icon from "../Icon";
@@ -9,7 +10,7 @@ import Section from "../Section";
 import {colours, columnWidth} from "../theme";
 import SheetLayer from "./SheetLayer";
 
-const UNMEASURED = 1;
+const MOST_OF_SCREEN = 0.8;
 const MOTION = {duration: 150};
 const UNANNOUNCED = {accessible: false, accessibilityRole: "none", accessibilityLabel: null};
 
@@ -20,9 +21,10 @@ function Backdrop(props) {
 export default function ActionSheet({title, detail, actions, onClosed}) {
     const sheet = useRef(null);
     const chosen = useRef(null);
-    const {top, bottom} = useSafeAreaInsets();
-    // Measured here, because the library's own measure is too tall in a browser.
-    const [height, setHeight] = useState(UNMEASURED);
+    const {bottom} = useSafeAreaInsets();
+    const {height} = useWindowDimensions();
+    // While the sheet slides in, a tap could land on the wrong action.
+    const [settled, setSettled] = useState(false);
 
     // An action that opens something waits for the sheet to close, so that the two never animate together.
     function choose({onPress, inPlace}) {
@@ -48,34 +50,31 @@ export default function ActionSheet({title, detail, actions, onClosed}) {
                 {...UNANNOUNCED}
                 enablePanDownToClose
                 enableOverDrag={false}
-                enableDynamicSizing={false}
-                snapPoints={[height]}
-                topInset={top}
                 animationConfigs={MOTION}
                 handleComponent={null}
                 backgroundComponent={null}
                 backdropComponent={Backdrop}
+                onChange={(index) => setSettled(index === 0)}
                 onClose={handleClose}
             >
-                <BottomSheetScrollView>
-                    <View
-                        style={[styles.sheet, {paddingBottom: bottom}]}
-                        onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}
-                    >
-                        <Section>
-                            <AppText variant="question">{title}</AppText>
-                            {detail ? <AppText variant="detail">{detail}</AppText> : null}
-                        </Section>
-                        {[...actions, {icon: "close", label: "Cancel"}].map((action) => (
-                            <Row
-                                key={action.label}
-                                leading={<Icon name={action.icon} />}
-                                title={action.label}
-                                onPress={() => choose(action)}
-                            />
-                        ))}
-                    </View>
-                </BottomSheetScrollView>
+                <BottomSheetView>
+                    <ScrollView style={{maxHeight: MOST_OF_SCREEN * height}}>
+                        <View style={[styles.sheet, !settled && styles.moving, {paddingBottom: bottom}]}>
+                            <Section>
+                                <AppText variant="question">{title}</AppText>
+                                {detail ? <AppText variant="detail">{detail}</AppText> : null}
+                            </Section>
+                            {[...actions, {icon: "close", label: "Cancel"}].map((action) => (
+                                <Row
+                                    key={action.label}
+                                    leading={<Icon name={action.icon} />}
+                                    title={action.label}
+                                    onPress={() => choose(action)}
+                                />
+                            ))}
+                        </View>
+                    </ScrollView>
+                </BottomSheetView>
             </BottomSheet>
         </SheetLayer>
     );
@@ -83,4 +82,5 @@ export default function ActionSheet({title, detail, actions, onClosed}) {
 
 const styles = StyleSheet.create({
     sheet: {width: "100%", maxWidth: columnWidth, alignSelf: "center", backgroundColor: colours.surface},
+    moving: {pointerEvents: "none"},
 });
