@@ -1,8 +1,9 @@
 import {useHeaderHeight} from "@react-navigation/elements";
 import {useCallback, useRef} from "react";
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from "react-native";
-import {RevealContext} from "./useReveal";
 import {space} from "./theme";
+import {useKeyboardOpen} from "./useKeyboardOpen";
+import {RevealContext} from "./useReveal";
 
 // For an error that appears under the field.
 const ROOM_BELOW = 48;
@@ -10,6 +11,8 @@ const ROOM_BELOW = 48;
 /** A scrolling page that keeps the focused field, and its `footer`, above the keyboard. */
 export default function KeyboardScroll({footer, footerInset = 0, contentStyle, children}) {
     const headerHeight = useHeaderHeight();
+    // Android reports a closed keyboard as being as tall as the system bars, which would leave a gap.
+    const keyboardOpen = useKeyboardOpen();
     const scroll = useRef(null);
     const content = useRef(null);
     const view = useRef({target: null, offset: 0, height: 0}).current;
@@ -43,6 +46,7 @@ export default function KeyboardScroll({footer, footerInset = 0, contentStyle, c
     return (
         <KeyboardAvoidingView
             behavior="padding"
+            enabled={keyboardOpen}
             keyboardVerticalOffset={headerHeight - footerInset}
             style={styles.page}
         >

@@ -1,7 +1,7 @@
 import {openURL} from "expo-linking";
 import {act, fireEvent, screen} from "expo-router/testing-library";
 import {openDatabaseAsync} from "expo-sqlite";
-import {AppState, BackHandler} from "react-native";
+import {AppState, BackHandler, DeviceEventEmitter, KeyboardAvoidingView, Platform} from "react-native";
 import {adSlot} from "../../services/adSlot";
 import {prepareDevice} from "../support/device";
 import {openApp, settle, showApp, tap, type} from "../support/renderApp";
@@ -66,6 +66,25 @@ test("two taps on Save save once", async () => {
     fireEvent.press(screen.getByRole("button", {name: "Save"}));
     await tap("Save");
     expect(stored().assessments).toHaveLength(4);
+});
+
+test("a form makes room for the keyboard, and takes all of it back afterwards", async () => {
+    await openApp("/subject/create", SCHOOL);
+    const page = () => screen.UNSAFE_getAllByType(KeyboardAvoidingView).at(-1);
+    const top = page().props.keyboardVerticalOffset;
+    const frame = () => page().findAllByType("View")[0];
+    fireEvent(frame(), "layout", {persist() {}, nativeEvent: {layout: {x: 0, y: 0, width: 390, height: 800 - top}}});
+
+    async function keyboard(change, screenY) {
+        for (const phase of Platform.OS === "ios" ? ["Will", "Did"] : ["Did"]) {
+            await act(async () => DeviceEventEmitter.emit(`keyboard${phase}${change}`, {endCoordinates: {screenY}}));
+        }
+    }
+
+    await keyboard("Show", 500);
+    expect(frame()).toHaveStyle({paddingBottom: 300});
+    await keyboard("Hide", 728);
+    expect(frame()).toHaveStyle({paddingBottom: 0});
 });
 
 test("the back button closes the sheet, and stays on the screen", async () => {
