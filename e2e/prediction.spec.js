@@ -123,7 +123,9 @@ test("a what-if follows the field and the slider, resets, and writes nothing", a
 
     await student.fill({"What-if average": "90"});
     await expect(student.text("The average must be from 35 to 85.")).toBeVisible();
-    await page.getByRole("slider").click({position: {x: 1, y: 22}});
+    // Moving the page under the slider stands for a first measurement that it missed.
+    await page.locator("#root").evaluate((root) => (root.style.translate = "12px"));
+    await page.getByRole("slider").click({position: {x: 9, y: 22}});
     await expect(student.field("What-if average")).toHaveValue("35");
     await expect(student.part("remarks")).toContainText("shown at the minimum");
 

@@ -1,13 +1,14 @@
 import Slider from "@react-native-community/slider";
 import {StyleSheet} from "react-native";
 import {colours, touchSize} from "../theme";
+import {sliderProps} from "./sliderProps";
 
 export default function RangeSlider({label, min, max, step, value, onChange}) {
     return (
         <Slider
             aria-label={label}
             aria-valuenow={value}
-            tapToSeek
+            {...sliderProps}
             minimumValue={min}
             maximumValue={max}
             step={step}
