@@ -83,7 +83,7 @@ test("acceptance 8: plan preview", async ({student, page}) => {
     await student.open("/plan", gradebook([[[subject("Math"), subject("History")]]]));
     await student.tap("Make a study plan");
     for (const day of ["Tuesday", "Wednesday", "Thursday", "Friday"]) {
-        await page.getByRole("slider", {name: `Hours on ${day}`}).click({position: {x: 2, y: 22}});
+        await student.slideToZero(page.getByRole("slider", {name: `Hours on ${day}`}));
     }
     await student.tap("Less time on Monday");
     await student.choose("60 min");

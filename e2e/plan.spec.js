@@ -10,7 +10,7 @@ test("the generator says when subjects or hours are missing", async ({student, p
     await student.tab("Plan");
     await student.tap("Make a study plan");
     for (const slider of await page.getByRole("slider").all()) {
-        await slider.click({position: {x: 2, y: 22}});
+        await student.slideToZero(slider);
     }
     await expect(student.text("You have no study hours yet. Give at least one day some time.")).toBeVisible();
     await student.tap("More time on Sunday");

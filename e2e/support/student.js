@@ -27,6 +27,14 @@ export function studentOn(page) {
             await student.choose(option);
         },
 
+        /** A slider needs a frame or two to measure itself, and a test can be quicker than that. */
+        async slideToZero(slider) {
+            await expect(async () => {
+                await slider.click({position: {x: 2, y: 22}});
+                await expect(slider).toHaveAttribute("aria-valuenow", "0", {timeout: 1000});
+            }).toPass({timeout: 15000});
+        },
+
         async fill(values) {
             for (const [name, value] of Object.entries(values)) {
                 await student.field(name).fill(String(value));
