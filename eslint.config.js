@@ -5,12 +5,19 @@ import hooks from "eslint-plugin-react-hooks";
 import globals from "globals";
 
 const LAYERS = ["app", "components", "store", "database", "services", "lib"];
-const MAY_IMPORT = {app: ["components", "store"], store: ["database", "services"]};
+const MAY_IMPORT = {app: ["components", "store"], components: ["store"], store: ["database", "services"]};
 
 const zones = LAYERS.map((layer) => ({
     target: layer,
     from: LAYERS.filter((other) => ![layer, "lib", ...(MAY_IMPORT[layer] ?? [])].includes(other)),
 }));
+
+// These know nothing of the store or of a feature.
+const GENERIC = ["calendar", "charts", "forms", "hooks", "inputs", "lists", "navigation", "overlays", "ui"];
+const genericZones = GENERIC.flatMap((folder) => [
+    {target: `components/${folder}`, from: "store"},
+    {target: `components/${folder}`, from: "components", except: [...GENERIC, "theme.js"]},
+]);
 
 export default [
     {ignores: ["dist", "dist-native", ".expo", "test-results", "android", "ios"]},
@@ -20,14 +27,28 @@ export default [
     {
         languageOptions: {ecmaVersion: "latest", globals: {...globals["shared-node-browser"], require: "readonly"}},
         plugins: {import: imports, "react-hooks": hooks},
-        settings: {react: {version: "detect"}, "import/ignore": ["node_modules"]},
+        settings: {
+            react: {version: "detect"},
+            "import/ignore": ["node_modules"],
+            "import/resolver": {alias: {map: [["@", import.meta.dirname]], extensions: [".js", ".json"]}},
+        },
         rules: {
             eqeqeq: "error",
             "no-unused-vars": ["error", {ignoreRestSiblings: true}],
             "import/default": "error",
+            "import/no-duplicates": "error",
+            "import/order": [
+                "error",
+                {
+                    groups: [["builtin", "external"], "internal", "parent", "sibling"],
+                    pathGroups: [{pattern: "@/**", group: "internal"}],
+                    alphabetize: {order: "asc", caseInsensitive: true},
+                    "newlines-between": "never",
+                },
+            ],
             "import/named": "error",
             "import/no-extraneous-dependencies": "error",
-            "import/no-restricted-paths": ["error", {zones}],
+            "import/no-restricted-paths": ["error", {zones: [...zones, ...genericZones]}],
             "react/prop-types": "off",
             "react-hooks/exhaustive-deps": "error",
             "react-hooks/rules-of-hooks": "error",
@@ -35,7 +56,9 @@ export default [
     },
     {
         files: ["lib/**"],
-        rules: {"no-restricted-imports": ["error", {patterns: ["react*", "@react*", "expo*", "@expo/*", "zustand"]}]},
+        rules: {
+            "no-restricted-imports": ["error", {patterns: ["react*", "@react*", "expo*", "@expo/*", "zustand", "@/*"]}],
+        },
     },
     {
         // The phone's JavaScript engine, Hermes, lacks these; the browser would hide that.

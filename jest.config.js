@@ -1,6 +1,7 @@
 const UNTRANSPILED = "react-native|@react-native|expo|@expo|@react-navigation|@gorhom|victory|p-limit|yocto-queue";
 
 const shared = {
+    moduleNameMapper: {"^@/(.*)$": "<rootDir>/$1"},
     transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED}))`],
     setupFilesAfterEnv: ["<rootDir>/tests/support/seed.js"],
 };
@@ -12,6 +13,7 @@ const phone = (platform, folders) => ({
     testMatch: [`<rootDir>/tests/{${folders}}/**/*.test.js`],
     // Metro takes this component from its source, where Babel can find its worklets.
     moduleNameMapper: {
+        ...shared.moduleNameMapper,
         "gesture-handler/ReanimatedSwipeable$": "react-native-gesture-handler/src/components/ReanimatedSwipeable",
     },
     setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/tests/support/nativeMocks.js"],

@@ -5,8 +5,6 @@ export default defineConfig({
     testDir: "e2e",
     fullyParallel: true,
     forbidOnly: Boolean(process.env.CI),
-    // A test that passes only the second time is listed as flaky.
-    retries: process.env.CI ? 1 : 0,
     reporter: "list",
     timeout: 120000,
     expect: {timeout: 15000},

@@ -1,43 +1,18 @@
 import {DefaultTheme, ThemeProvider} from "@react-navigation/native";
 import {Stack} from "expo-router";
-import {useDeferredValue, useEffect} from "react";
-import AppFrame from "../components/AppFrame";
-import StartFailure from "../components/StartFailure";
-import {stackOptions} from "../components/stackOptions";
-import {colours} from "../components/theme";
-import {screenLayout} from "../store/screenLayout";
-import {start} from "../store/start";
-import {useApp} from "../store/state";
-
-export const unstable_settings = {anchor: "(tabs)"};
+import {useEffect} from "react";
+import {stackOptions} from "@/components/navigation/stackOptions";
+import AppFrame from "@/components/shell/AppFrame";
+import StartFailure from "@/components/shell/StartFailure";
+import {colours} from "@/components/theme";
+import {start} from "@/store/start";
+import {useApp} from "@/store/state";
 
 const THEME = {...DefaultTheme, colors: {...DefaultTheme.colors, background: colours.ground, primary: colours.accent}};
 
-const TITLES = {
-    "year/create": "Add year",
-    "year/[id]/edit": "Edit year",
-    "semester/create": "Add semester",
-    "semester/[id]/edit": "Edit semester",
-    "subject/create": "Add subject",
-    "subject/[id]/edit": "Edit subject",
-    "subject/[id]/notes": "Notes",
-    "assessment/create": "Add assessment",
-    "assessment/[id]/edit": "Edit assessment",
-    "report-card": "Past report card",
-    "plan/create": "Study plan",
-    "session/create": "Add session",
-    "session/[id]/edit": "Edit session",
-    "note/create": "Add note",
-    "note/[id]/edit": "Note",
-    erase: "Erase all data",
-    "+not-found": "Not found",
-};
-
 export default function RootLayout() {
     const problem = useApp((state) => state.problem);
-    const onboarded = useApp((state) => state.book?.settings.onboarded ?? state.onboardedAtStart);
-    // Deferred work is done in slices, which lets the database's answers through in between.
-    const opened = useDeferredValue(onboarded !== null);
+    const onboarded = useApp((state) => state.book?.settings.onboarded);
 
     useEffect(() => {
         start();
@@ -46,18 +21,16 @@ export default function RootLayout() {
     if (problem) {
         return <StartFailure problem={problem} />;
     }
-    if (!opened) {
+    // The splash screen stays until the gradebook has been read.
+    if (onboarded === undefined) {
         return null;
     }
     return (
         <ThemeProvider value={THEME}>
             <AppFrame>
-                <Stack screenLayout={screenLayout} screenOptions={stackOptions}>
+                <Stack screenOptions={stackOptions}>
                     <Stack.Protected guard={onboarded}>
-                        <Stack.Screen name="(tabs)" options={{headerShown: false, title: "Home"}} />
-                        {Object.entries(TITLES).map(([name, title]) => (
-                            <Stack.Screen key={name} name={name} options={{title}} />
-                        ))}
+                        <Stack.Screen name="(onboarded)" options={{headerShown: false}} />
                     </Stack.Protected>
                     <Stack.Protected guard={!onboarded}>
                         <Stack.Screen name="welcome" options={{title: "Welcome"}} />

@@ -1,5 +1,5 @@
-import FirstRunForm from "../components/settings/FirstRunForm";
-import {finishFirstRun} from "../store/gradebook";
+import FirstRunForm from "@/components/settings/FirstRunForm";
+import {finishFirstRun} from "@/store/gradebook";
 
 export default function Welcome() {
     return <FirstRunForm onSave={finishFirstRun} />;

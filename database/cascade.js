@@ -17,15 +17,18 @@ function countsBelow(table, ids) {
 }
 
 /** How many records of each kind lie below one: {assessments: 4, sessions: 0, …}. */
-export async function countCascade(db, table, id) {
+async function countCascade(db, table, id) {
     const counts = countsBelow(table, "SELECT id FROM root");
     return counts.length > 0 ? db.getFirstAsync(`WITH root (id) AS (SELECT ?) SELECT ${counts.join()}`, [id]) : {};
 }
 
 /** Deletes a record with all below it, saves the `changes` that close its gap, and gives the counts. */
-export async function deleteCascade(db, table, id, changes) {
+async function deleteCascade(db, table, id, changes) {
     const counts = await countCascade(db, table, id);
     await remove(db, table, [id]);
     await saveChanges(db, changes);
     return counts;
 }
+
+export const reads = {countCascade};
+export const writes = {deleteCascade};

@@ -1,6 +1,6 @@
 import {groupBy} from "es-toolkit/array";
+import {SNAP_UNITS} from "../lib/common/numbers.js";
 import {DEFAULT_SETTINGS} from "../lib/gradebook/defaults.js";
-import {SNAP_UNITS} from "../lib/numbers.js";
 import {COLUMNS, get, save} from "./tables.js";
 
 const SETTINGS_ID = 1;
@@ -33,7 +33,7 @@ function nest(parents, kind, children, column) {
     return parents.map((parent) => ({...parent, [kind]: byParent[parent.id] ?? []}));
 }
 
-export async function loadSettings(db) {
+async function loadSettings(db) {
     const {id, remindersEnabled, onboarded, adConsent, ...settings} =
         (await get(db, "settings", SETTINGS_ID)) ?? DEFAULT_SETTINGS;
     return {...settings, remindersEnabled: !!remindersEnabled, onboarded: !!onboarded, adConsent: !!adConsent};
@@ -64,7 +64,7 @@ export async function saveChanges(db, {settings, ...records}) {
 }
 
 /** Rounding to 8 decimals makes the way back exact. Gives the gradebook on its new scale. */
-export async function rescale(db, maxMark) {
+async function rescale(db, maxMark) {
     for (const [table, column] of [
         ["assessments", "mark"],
         ["subjects", "targetMark"],
@@ -84,3 +84,6 @@ export async function eraseAll(db) {
     await db.execAsync(tables.map((table) => `DELETE FROM "${table}"`).join(";"));
     return loadGradebook(db);
 }
+
+export const reads = {loadGradebook};
+export const writes = {saveChanges, rescale, eraseAll};

@@ -1,17 +1,20 @@
 import {get, save} from "./tables.js";
 
-export function listNotes(db) {
+function listNotes(db) {
     return db.getAllAsync("SELECT id, subjectId, title, updatedAt FROM notes ORDER BY updatedAt DESC");
 }
 
-export async function getNote(db, id) {
+async function readNote(db, id) {
     const note = await get(db, "notes", id);
     const references = await db.getAllAsync('SELECT * FROM "references" WHERE noteId = ? ORDER BY rowid', [id]);
     return note && {...note, references};
 }
 
-export async function saveNote(db, note) {
+async function saveNote(db, note) {
     await save(db, "notes", [note]);
     await db.runAsync('DELETE FROM "references" WHERE noteId = ?', [note.id]);
     await save(db, "references", note.references);
 }
+
+export const reads = {listNotes, readNote};
+export const writes = {saveNote};

@@ -1,5 +1,5 @@
 import {openDatabaseAsync} from "expo-sqlite";
-import {DatabaseError} from "../lib/errors.js";
+import {DatabaseError} from "../lib/common/errors.js";
 import {prepareConnection} from "./prepare.js";
 import {createRepository} from "./repository.js";
 

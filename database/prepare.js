@@ -1,4 +1,4 @@
-import {DatabaseError} from "../lib/errors.js";
+import {DatabaseError} from "../lib/common/errors.js";
 import {MIGRATIONS} from "./migrations.js";
 
 /** Sets up a new connection and brings its database to the latest format. A newer database is left untouched. */

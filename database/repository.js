@@ -1,9 +1,13 @@
+import {mapValues} from "es-toolkit/object";
 import pLimit from "p-limit";
-import {DatabaseError} from "../lib/errors.js";
-import {countCascade, deleteCascade} from "./cascade.js";
-import {eraseAll, loadGradebook, loadSettings, rescale, saveChanges} from "./gradebook.js";
-import {getNote, listNotes, saveNote} from "./notes.js";
+import {DatabaseError} from "../lib/common/errors.js";
+import * as cascade from "./cascade.js";
+import * as gradebook from "./gradebook.js";
+import * as notes from "./notes.js";
 import * as sessions from "./sessions.js";
+
+// Each lists its `reads` and `writes`, which become the repository's methods.
+const PARTS = [gradebook, cascade, sessions, notes];
 
 /** Every write is one transaction, and every failure a DatabaseError. */
 export function createRepository(db) {
@@ -28,23 +32,5 @@ export function createRepository(db) {
             return result;
         });
 
-    return {
-        loadSettings: read(loadSettings),
-        loadGradebook: read(loadGradebook),
-        saveChanges: write(saveChanges),
-        countCascade: read(countCascade),
-        deleteCascade: write(deleteCascade),
-        rescale: write(rescale),
-        eraseAll: write(eraseAll),
-        listSessions: read(sessions.listSessions),
-        nextSession: read(sessions.nextSession),
-        getSession: read(sessions.getSession),
-        saveSession: write(sessions.saveSession),
-        replacePlan: write(sessions.replacePlan),
-        listSessionsToRemind: read(sessions.listSessionsToRemind),
-        storeNotificationIds: write(sessions.storeNotificationIds),
-        listNotes: read(listNotes),
-        getNote: read(getNote),
-        saveNote: write(saveNote),
-    };
+    return Object.assign({}, ...PARTS.flatMap(({reads, writes}) => [mapValues(reads, read), mapValues(writes, write)]));
 }

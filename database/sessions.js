@@ -5,32 +5,32 @@ const WITH_SUBJECT = `
     FROM sessions JOIN subjects ON subjects.id = subjectId`;
 
 /** The sessions that start on the day `from` or later, and before the day `until`. */
-export function listSessions(db, {from, until = "9999"}) {
+function listSessions(db, {from, until = "9999"}) {
     return db.getAllAsync(`${WITH_SUBJECT} WHERE start >= ? AND start < ? ORDER BY start`, [from, until]);
 }
 
-export function nextSession(db, minute) {
+function nextSession(db, minute) {
     return db.getFirstAsync(`${WITH_SUBJECT} WHERE start >= ? AND status = 'planned' ORDER BY start LIMIT 1`, [minute]);
 }
 
-export function getSession(db, id) {
+function getSession(db, id) {
     return get(db, "sessions", id);
 }
 
 /** Columns that `values` leaves out keep what they have. */
-export async function saveSession(db, values) {
+async function saveSession(db, values) {
     const stored = await getSession(db, values.id);
     await save(db, "sessions", [{status: "planned", ...stored, ...values}]);
 }
 
-export async function replacePlan(db, {plan, sessions, replacedIds}) {
+async function replacePlan(db, {plan, sessions, replacedIds}) {
     await remove(db, "sessions", replacedIds);
     await db.execAsync("DELETE FROM plans WHERE NOT EXISTS (SELECT 1 FROM sessions WHERE planId = plans.id)");
     await save(db, "plans", [{...plan, hoursPerWeekday: JSON.stringify(plan.hoursPerWeekday)}]);
     await save(db, "sessions", sessions);
 }
 
-export function listSessionsToRemind(db, minute) {
+function listSessionsToRemind(db, minute) {
     return db.getAllAsync(
         `${WITH_SUBJECT} WHERE start > ? AND status = 'planned' AND reminderMin IS NOT NULL ORDER BY start`,
         [minute],
@@ -38,7 +38,7 @@ export function listSessionsToRemind(db, minute) {
 }
 
 /** `idsBySession` is the whole scheduled set: every other session loses its notification id. */
-export async function storeNotificationIds(db, idsBySession) {
+async function storeNotificationIds(db, idsBySession) {
     const ids = [JSON.stringify(idsBySession)];
     await db.runAsync(
         `UPDATE sessions SET notificationId = NULL
@@ -51,3 +51,6 @@ export async function storeNotificationIds(db, idsBySession) {
         ids,
     );
 }
+
+export const reads = {listSessions, nextSession, getSession, listSessionsToRemind};
+export const writes = {saveSession, replacePlan, storeNotificationIds};

@@ -1,9 +1,9 @@
 import {parse} from "csv-parse/sync";
 import {meanBy} from "es-toolkit/math";
-import {toPercent} from "../lib/grades.js";
-import {snap} from "../lib/numbers.js";
+import {snap} from "../lib/common/numbers.js";
+import {isBlank, readNumber} from "../lib/common/typed.js";
+import {toPercent} from "../lib/grades/averages.js";
 import {predict} from "../lib/prediction/trend.js";
-import {isBlank, readNumber} from "../lib/typed.js";
 
 // The interval score of an 80% range charges 2 / (1 − 0.8) for each point by which it misses.
 const MISS_PENALTY = 10;

@@ -4,7 +4,14 @@ import {readdirSync, statSync} from "node:fs";
 import {join} from "node:path";
 
 const FOLDERS = ["app", "assets", "components", "database", "lib", "services", "store"];
-const FILES = ["app.json", "babel.config.cjs", "metro.config.cjs", "package.json", "package-lock.json"];
+const FILES = [
+    "app.json",
+    "babel.config.cjs",
+    "jsconfig.json",
+    "metro.config.cjs",
+    "package.json",
+    "package-lock.json",
+];
 
 const changedAt = (path) => statSync(path, {throwIfNoEntry: false})?.mtimeMs ?? 0;
 const contents = (folder) => readdirSync(folder, {recursive: true}).map((name) => join(folder, name));

@@ -1,9 +1,10 @@
 import {z} from "zod";
-import {annualAverage, assignedWeight, semesterAverage, subjectMark, toFourPoint} from "../lib/grades.js";
-import {FULL_WEIGHT, SCALES} from "../lib/limits.js";
-import {formatFigure, roundDown, roundUp} from "../lib/numbers.js";
+import {FULL_WEIGHT} from "../lib/common/limits.js";
+import {formatFigure, roundDown, roundUp} from "../lib/common/numbers.js";
+import {annualAverage, assignedWeight, semesterAverage, subjectMark, toFourPoint} from "../lib/grades/averages.js";
+import {MAX_MARKS} from "../lib/grades/scales.js";
+import {targetOutlook} from "../lib/grades/targets.js";
 import {forecastOf} from "../lib/prediction/forecast.js";
-import {targetOutlook} from "../lib/targets.js";
 
 function yearsSchema(maxMark) {
     const mark = z.number().min(0).max(maxMark).nullable();
@@ -16,8 +17,8 @@ function yearsSchema(maxMark) {
     return z.object({years: z.array(z.object({semesters: z.array(z.object({subjects: z.array(subject)}))}))});
 }
 
-const SCALE_SCHEMA = z.object({maxMark: z.literal(SCALES)});
-const SCHEMAS = new Map(SCALES.map((maxMark) => [maxMark, yearsSchema(maxMark)]));
+const SCALE_SCHEMA = z.object({maxMark: z.literal(MAX_MARKS)});
+const SCHEMAS = new Map(MAX_MARKS.map((maxMark) => [maxMark, yearsSchema(maxMark)]));
 
 const figure = (value = null, round) => (value === null ? null : formatFigure(value, round));
 

@@ -1,7 +1,7 @@
 // Draws the app's icons: a rising line that ends in a dashed point.
 import {chromium} from "@playwright/test";
-import {LAUNCH} from "../e2e/support/browser.js";
 import {colours} from "../components/theme.js";
+import {LAUNCH} from "../e2e/support/browser.js";
 
 const ICONS = [
     {name: "icon", size: 1024, margin: 14, ground: colours.primary},

@@ -1,4 +1,4 @@
-import {changedRecords} from "../lib/gradebook/changes";
+import {changedRecords} from "@/lib/gradebook/changes";
 import {action, useApp} from "./state";
 
 /** Makes an action from a gradebook edit: it saves the records that changed, and then shows the result. */

@@ -1,9 +1,9 @@
-import {changedRecords} from "../lib/gradebook/changes";
-import * as edits from "../lib/gradebook/edits";
-import * as reportCard from "../lib/gradebook/reportCard";
+import {changedRecords} from "@/lib/gradebook/changes";
+import * as edits from "@/lib/gradebook/edits";
+import * as reportCard from "@/lib/gradebook/reportCard";
+import {editing} from "./editing";
 import {syncReminders} from "./reminders";
 import {action, revised, useApp} from "./state";
-import {editing} from "./editing";
 
 /** For changes that can reach sessions and notes, through a subject's name or a cascade. */
 function showEverywhere(book) {
@@ -21,9 +21,9 @@ export const saveAssessment = editing(edits.saveAssessment);
 export const saveReportCard = editing(reportCard.saveReportCard);
 
 /** `kind` is a table's name, such as "years". */
-const countCascade = action(({repository}, kind, id) => repository.countCascade(kind, id));
+export const countCascade = action(({repository}, kind, id) => repository.countCascade(kind, id));
 
-const deleteRecord = action(async ({repository, book}, kind, id) => {
+export const deleteRecord = action(async ({repository, book}, kind, id) => {
     const next = edits.removeRecord(book, kind, id);
     const counts = await repository.deleteCascade(kind, id, changedRecords(book, next));
     showEverywhere(next);
@@ -35,5 +35,3 @@ export const changeScale = action(async ({repository}, maxMark) => {
 });
 
 export const eraseAll = action(async ({repository}) => showEverywhere(await repository.eraseAll()));
-
-export const deletion = {countCascade, deleteRecord};

@@ -1,10 +1,10 @@
 import {action, revised, useApp} from "./state";
 import {useQuery} from "./useQuery";
 
-export {openInBrowser as openReference} from "../services/links";
+export {openInBrowser as openReference} from "@/services/links";
 
 export const useNotes = () => useQuery("listNotes", null, "notesRevision");
-export const useNote = (id) => useQuery("getNote", id, "notesRevision");
+export const useNote = (id) => useQuery("readNote", id, "notesRevision");
 
 export const saveNote = action(async ({repository, newId, now}, values) => {
     const id = values.id ?? newId();

@@ -1,10 +1,10 @@
 import pLimit from "p-limit";
 import {useEffect} from "react";
 import {AppState} from "react-native";
-import {toMinute} from "../lib/dates";
-import {changeSettings} from "../lib/gradebook/edits";
-import {nearestReminders} from "../lib/reminders";
-import {scheduler} from "../services/scheduler";
+import {toMinute} from "@/lib/common/dates";
+import {changeSettings} from "@/lib/gradebook/edits";
+import {nearestReminders} from "@/lib/plan/reminders";
+import {scheduler} from "@/services/scheduler";
 import {editing} from "./editing";
 import {useApp} from "./state";
 

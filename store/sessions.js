@@ -1,9 +1,9 @@
-import {toDay, toMinute} from "../lib/dates";
-import {refuseIf} from "../lib/errors";
-import {existing} from "../lib/gradebook/edits";
-import {findSemester} from "../lib/gradebook/lookup";
-import {draftPlan, isReplaced, planProblem} from "../lib/plan/draft";
-import {findOverlap, overlapDays} from "../lib/sessions";
+import {toDay, toMinute} from "@/lib/common/dates";
+import {refuseIf} from "@/lib/common/errors";
+import {existing} from "@/lib/gradebook/edits";
+import {findSemester} from "@/lib/gradebook/lookup";
+import {draftPlan, isReplaced, planProblem} from "@/lib/plan/draft";
+import {findOverlap, overlapDays} from "@/lib/plan/sessions";
 import {syncReminders} from "./reminders";
 import {action, revised, useApp} from "./state";
 import {useQuery} from "./useQuery";
@@ -17,15 +17,10 @@ function showSessions({ask}) {
     syncReminders({ask});
 }
 
-/** The first stored session that `session` overlaps, if any. */
-export async function findStoredOverlap(session) {
-    return findOverlap(session, await useApp.getState().repository.listSessions(overlapDays(session)));
-}
-
 /** Gives the session that it overlaps, if any. An overlap does not stop the save. */
 export const saveSession = action(async ({repository, newId}, values) => {
     const session = {...values, id: values.id ?? newId()};
-    const overlap = await findStoredOverlap(session);
+    const overlap = findOverlap(session, await repository.listSessions(overlapDays(session)));
     await repository.saveSession(session);
     showSessions({ask: session.reminderMin !== null});
     return overlap;

@@ -8,7 +8,7 @@ import {create} from "zustand";
  */
 export const useApp = create(() => ({
     repository: null,
-    onboardedAtStart: null,
+
     book: null,
     problem: null,
     sessionsRevision: 0,

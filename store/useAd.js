@@ -1,5 +1,5 @@
 import {useEffect, useState} from "react";
-import {adSlot} from "../services/adSlot";
+import {adSlot} from "@/services/adSlot";
 import {useApp} from "./state";
 
 /** The ad for Home, or null. Without consent none is asked for, and a failure stays silent. */

@@ -1,6 +1,5 @@
 import {useEffect, useState} from "react";
 import {useApp} from "./state";
-import {useScreenState} from "./useScreenState";
 
 /**
  * The answer of the repository's `method`, read again whenever its argument or the `revision` counter changes.
@@ -8,7 +7,7 @@ import {useScreenState} from "./useScreenState";
  */
 export function useQuery(method, argument, revision) {
     const repository = useApp((state) => state.repository);
-    const count = useScreenState((state) => state[revision]);
+    const count = useApp((state) => state[revision]);
     const key = JSON.stringify(argument);
     const [answer, setAnswer] = useState({});
 

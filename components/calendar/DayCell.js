@@ -1,8 +1,8 @@
 import {StyleSheet, View} from "react-native";
-import {formatDate, today, weekdayIndex, WEEKDAYS} from "../../lib/dates";
-import AppText from "../AppText";
-import Touchable from "../inputs/Touchable";
-import {colours, radius} from "../theme";
+import Touchable from "@/components/inputs/Touchable";
+import {colours, radius} from "@/components/theme";
+import AppText from "@/components/ui/AppText";
+import {formatDate, today, weekdayIndex, WEEKDAYS} from "@/lib/common/dates";
 
 const MOST_DOTS = 4;
 

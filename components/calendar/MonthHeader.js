@@ -1,7 +1,7 @@
 import {View} from "react-native";
-import {formatMonth} from "../../lib/dates";
-import AppText from "../AppText";
-import Pager from "../inputs/Pager";
+import Pager from "@/components/inputs/Pager";
+import AppText from "@/components/ui/AppText";
+import {formatMonth} from "@/lib/common/dates";
 import WeekdayNames from "./WeekdayNames";
 
 /** The library's own header is a slider to screen readers, with its arrows hidden from them. */

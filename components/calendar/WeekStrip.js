@@ -1,7 +1,7 @@
 import {uniq} from "es-toolkit/array";
 import {StyleSheet, View} from "react-native";
 import Week from "react-native-calendars/src/expandableCalendar/week";
-import {countOf} from "../../lib/text";
+import {countOf} from "@/lib/common/text";
 import DayCell from "./DayCell";
 import WeekdayNames from "./WeekdayNames";
 

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from "react-native";
-import {WEEKDAYS} from "../../lib/dates";
-import AppText from "../AppText";
+import AppText from "@/components/ui/AppText";
+import {WEEKDAYS} from "@/lib/common/dates";
 
 export default function WeekdayNames() {
     return (

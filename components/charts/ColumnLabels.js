@@ -1,7 +1,7 @@
 import {StyleSheet, View} from "react-native";
-import {labelSlots} from "../../lib/chartLayout";
-import AppText from "../AppText";
-import {useScaledWidth} from "../useScaledWidth";
+import {useScaledWidth} from "@/components/hooks/useScaledWidth";
+import AppText from "@/components/ui/AppText";
+import {labelSlots} from "@/lib/charts/layout";
 
 const SHORT_NAME = 14;
 const SLOT_WIDTHS = {short: 56, long: 90};

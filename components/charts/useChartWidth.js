@@ -1,6 +1,6 @@
 import {useState} from "react";
 import {useWindowDimensions} from "react-native";
-import {columnWidth, space} from "../theme";
+import {columnWidth, space} from "@/components/theme";
 
 /** Starts from the page's width, so that a chart is there on the first frame, and then follows its own layout. */
 export function useChartWidth() {

@@ -1,7 +1,7 @@
 import {useEffect} from "react";
 import {useController} from "react-hook-form";
 import {View} from "react-native";
-import {useReveal} from "../useReveal";
+import {useReveal} from "@/components/hooks/useReveal";
 
 /** Binds any input that takes `value` and `onChange` to the form. `onPicked` hears of the student's choices. */
 export default function FormField({as: Input, name, onPicked, ...props}) {

@@ -2,11 +2,11 @@ import {useRef} from "react";
 import {FormProvider, useFormState} from "react-hook-form";
 import {StyleSheet, View} from "react-native";
 import {useSafeAreaInsets} from "react-native-safe-area-context";
-import AppText from "../AppText";
-import {attempt} from "../attempt";
-import Button from "../inputs/Button";
-import KeyboardScroll from "../KeyboardScroll";
-import {colours, space} from "../theme";
+import Button from "@/components/inputs/Button";
+import {attempt} from "@/components/overlays/attempt";
+import {colours, space} from "@/components/theme";
+import AppText from "@/components/ui/AppText";
+import KeyboardScroll from "@/components/ui/KeyboardScroll";
 import {ReturnKeyContext} from "./ReturnKeyContext";
 import {useLeaveGuard} from "./useLeaveGuard";
 

@@ -1,6 +1,6 @@
 import {use} from "react";
 import {useController} from "react-hook-form";
-import TextField from "../inputs/TextField";
+import TextField from "@/components/inputs/TextField";
 import {ReturnKeyContext} from "./ReturnKeyContext";
 
 /** The keyboard's return key moves to `next` (a field's name, or a function), or saves if there is none. */

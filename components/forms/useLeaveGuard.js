@@ -1,7 +1,7 @@
 import {useNavigation, usePreventRemove} from "@react-navigation/native";
 import {useRef} from "react";
-import {goBack} from "../navigation";
-import {confirm} from "../overlays/overlays";
+import {goBack} from "@/components/navigation/go";
+import {confirm} from "@/components/overlays/overlays";
 
 const QUESTION = {
     title: "Discard your changes?",

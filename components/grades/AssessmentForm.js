@@ -1,13 +1,13 @@
-import {today} from "../../lib/dates";
-import {suggestAssessment} from "../../lib/gradebook/defaults";
-import {weightLeft} from "../../lib/gradebook/rules";
-import {formatPlain} from "../../lib/numbers";
-import {assessmentSchema} from "../../lib/schemas/gradebook";
-import FormField from "../forms/FormField";
-import FormScreen from "../forms/FormScreen";
-import FormText from "../forms/FormText";
-import {useSchemaForm} from "../forms/useSchemaForm";
-import DateField from "../inputs/DateField";
+import FormField from "@/components/forms/FormField";
+import FormScreen from "@/components/forms/FormScreen";
+import FormText from "@/components/forms/FormText";
+import {useSchemaForm} from "@/components/forms/useSchemaForm";
+import DateField from "@/components/inputs/DateField";
+import {today} from "@/lib/common/dates";
+import {formatPlain} from "@/lib/common/numbers";
+import {suggestAssessment} from "@/lib/gradebook/defaults";
+import {weightLeft} from "@/lib/gradebook/rules";
+import {assessmentSchema} from "@/lib/schemas/gradebook";
 
 export default function AssessmentForm({subject, assessment, maxMark, markFirst = false, onSave, onDelete}) {
     const {name, weight, mark, date} = assessment ?? suggestAssessment(subject, today());

@@ -1,15 +1,15 @@
 import {memo} from "react";
-import {formatDate} from "../../lib/dates";
-import {formatPlain} from "../../lib/numbers";
-import AppText from "../AppText";
-import {attempt} from "../attempt";
-import IconButton from "../inputs/IconButton";
-import GradeRow from "../lists/GradeRow";
-import SwipeToDelete from "../lists/SwipeToDelete";
-import {goTo} from "../navigation";
-import {showSheet} from "../overlays/overlays";
+import IconButton from "@/components/inputs/IconButton";
+import SwipeToDelete from "@/components/lists/SwipeToDelete";
+import {goTo} from "@/components/navigation/go";
+import {attempt} from "@/components/overlays/attempt";
+import {showSheet} from "@/components/overlays/overlays";
+import AppText from "@/components/ui/AppText";
+import {formatDate} from "@/lib/common/dates";
+import {formatPlain} from "@/lib/common/numbers";
+import GradeRow from "./GradeRow";
 
-export default memo(function AssessmentRow({assessment, settings, onSave, onDelete}) {
+export default memo(function AssessmentRow({assessment, onSave, onDelete}) {
     const {id, name, weight, mark, date} = assessment;
     const detail = `${formatPlain(weight)}% · ${formatDate(date)}`;
     const href = `/assessment/${id}/edit`;
@@ -42,7 +42,6 @@ export default memo(function AssessmentRow({assessment, settings, onSave, onDele
                     title={name}
                     detail={detail}
                     mark={mark}
-                    settings={settings}
                     {...(mark === null && {figure: <AppText variant="detail">pending</AppText>})}
                     accessory={
                         <IconButton icon="ellipsis-vertical" label={`Actions for ${name}`} onPress={showActions} />

@@ -1,6 +1,6 @@
-import EmptyState from "../EmptyState";
-import Button from "../inputs/Button";
-import {goTo} from "../navigation";
+import Button from "@/components/inputs/Button";
+import {goTo} from "@/components/navigation/go";
+import EmptyState from "@/components/ui/EmptyState";
 
 export default function NeedsSubjects({text}) {
     return (

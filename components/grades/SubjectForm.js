@@ -1,11 +1,11 @@
-import {leastUsedColour} from "../../lib/gradebook/defaults";
-import {formatPlain} from "../../lib/numbers";
-import {subjectSchema} from "../../lib/schemas/gradebook";
-import FormField from "../forms/FormField";
-import FormScreen from "../forms/FormScreen";
-import FormText from "../forms/FormText";
-import {useSchemaForm} from "../forms/useSchemaForm";
-import ColourChoice from "../inputs/ColourChoice";
+import FormField from "@/components/forms/FormField";
+import FormScreen from "@/components/forms/FormScreen";
+import FormText from "@/components/forms/FormText";
+import {useSchemaForm} from "@/components/forms/useSchemaForm";
+import {formatPlain} from "@/lib/common/numbers";
+import {leastUsedColour} from "@/lib/gradebook/defaults";
+import {subjectSchema} from "@/lib/schemas/gradebook";
+import ColourChoice from "./ColourChoice";
 
 export default function SubjectForm({semester, subject, maxMark, onSave}) {
     const siblings = semester?.subjects ?? [];

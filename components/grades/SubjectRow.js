@@ -1,17 +1,16 @@
 import {memo} from "react";
-import {subjectMark} from "../../lib/grades";
-import ColourDot from "../lists/ColourDot";
-import GradeRow from "../lists/GradeRow";
-import {goTo} from "../navigation";
+import ColourDot from "@/components/lists/ColourDot";
+import {goTo} from "@/components/navigation/go";
+import {subjectMark} from "@/lib/grades/averages";
+import GradeRow from "./GradeRow";
 
-export default memo(function SubjectRow({subject, detail, settings}) {
+export default memo(function SubjectRow({subject, detail}) {
     return (
         <GradeRow
             leading={<ColourDot colour={subject.colour} />}
             title={subject.name}
             detail={detail}
             mark={subjectMark(subject)}
-            settings={settings}
             onPress={goTo(`/subject/${subject.id}`)}
         />
     );

@@ -1,9 +1,9 @@
 import {StyleSheet, View} from "react-native";
-import {targetReport} from "../../lib/display";
-import {weightLeft} from "../../lib/gradebook/rules";
-import {formatPlain} from "../../lib/numbers";
-import AppText from "../AppText";
-import {colours, radius, space} from "../theme";
+import {colours, radius, space} from "@/components/theme";
+import AppText from "@/components/ui/AppText";
+import {formatPlain} from "@/lib/common/numbers";
+import {weightLeft} from "@/lib/gradebook/rules";
+import {targetReport} from "@/lib/grades/display";
 
 export default function TargetPanel({subject, maxMark}) {
     const {heading, detail} = targetReport(subject, maxMark);

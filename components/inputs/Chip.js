@@ -1,6 +1,6 @@
 import {StyleSheet} from "react-native";
-import AppText from "../AppText";
-import {colours, radius, space} from "../theme";
+import {colours, radius, space} from "@/components/theme";
+import AppText from "@/components/ui/AppText";
 import Touchable from "./Touchable";
 
 /** A radio or a toggle. Being on shows in its weight and border as well as its colour. */

@@ -1,6 +1,6 @@
 import {ScrollView} from "react-native";
-import {formatDate} from "../../lib/dates";
-import MonthPicker from "../calendar/MonthPicker";
+import MonthPicker from "@/components/calendar/MonthPicker";
+import {formatDate} from "@/lib/common/dates";
 import PickerField from "./PickerField";
 
 export default function DateField({value, earliest, ...props}) {

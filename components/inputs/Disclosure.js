@@ -1,8 +1,8 @@
 import {useState} from "react";
 import {StyleSheet, View} from "react-native";
-import AppText from "../AppText";
-import Icon from "../Icon";
-import {colours} from "../theme";
+import {colours} from "@/components/theme";
+import AppText from "@/components/ui/AppText";
+import Icon from "@/components/ui/Icon";
 import Touchable from "./Touchable";
 
 export default function Disclosure({label, children}) {

@@ -1,5 +1,5 @@
 import {StyleSheet} from "react-native";
-import Icon from "../Icon";
+import Icon from "@/components/ui/Icon";
 import Touchable from "./Touchable";
 
 export default function IconButton({icon, label, colour, ...props}) {

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from "react-native";
-import AppText from "../AppText";
-import {colours, radius, space} from "../theme";
+import {colours, radius, space} from "@/components/theme";
+import AppText from "@/components/ui/AppText";
 
 /** A field's frame: the label set into the top border, and the error or the hint underneath. */
 export default function Outline({label, error, errorElsewhere, hint, active, children, ...props}) {

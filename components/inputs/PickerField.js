@@ -1,10 +1,10 @@
 import {useState} from "react";
 import {Keyboard, StyleSheet} from "react-native";
-import AppText from "../AppText";
-import Icon from "../Icon";
-import Dialog from "../overlays/Dialog";
-import Section from "../Section";
-import {space} from "../theme";
+import Dialog from "@/components/overlays/Dialog";
+import {space} from "@/components/theme";
+import AppText from "@/components/ui/AppText";
+import Icon from "@/components/ui/Icon";
+import Section from "@/components/ui/Section";
 import Button from "./Button";
 import Outline from "./Outline";
 import Touchable from "./Touchable";

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from "react-native";
-import AppText from "../AppText";
-import {colours, space} from "../theme";
-import Wrap from "../Wrap";
+import {colours, space} from "@/components/theme";
+import AppText from "@/components/ui/AppText";
+import Wrap from "@/components/ui/Wrap";
 
 export default function RadioGroup({label, children}) {
     return (

@@ -1,6 +1,6 @@
 import Slider from "@react-native-community/slider";
 import {StyleSheet} from "react-native";
-import {colours, touchSize} from "../theme";
+import {colours, touchSize} from "@/components/theme";
 import {sliderProps} from "./sliderProps";
 
 export default function RangeSlider({label, min, max, step, value, onChange}) {

@@ -1,7 +1,7 @@
 import {FlatList} from "react-native";
-import Icon from "../Icon";
-import Row from "../lists/Row";
-import Section from "../Section";
+import Row from "@/components/lists/Row";
+import Icon from "@/components/ui/Icon";
+import Section from "@/components/ui/Section";
 import PickerField from "./PickerField";
 
 /** Any number of `options` ({value, label}), in a dialog. */

@@ -1,7 +1,7 @@
 import {useState} from "react";
 import {StyleSheet, TextInput} from "react-native";
-import {colours, space, touchSize, type} from "../theme";
-import {useReveal} from "../useReveal";
+import {useReveal} from "@/components/hooks/useReveal";
+import {colours, space, touchSize, type} from "@/components/theme";
 import Outline from "./Outline";
 import {selectOnFocus} from "./selectOnFocus";
 

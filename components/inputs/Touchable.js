@@ -1,5 +1,5 @@
 import {Pressable, StyleSheet} from "react-native";
-import {touchSize} from "../theme";
+import {touchSize} from "@/components/theme";
 
 /** The base of every control: large enough for a thumb, and visibly pressed. */
 export default function Touchable({role = "button", style, ...props}) {

@@ -1,7 +1,7 @@
 import {FlatList, StyleSheet, View} from "react-native";
-import AppText from "../AppText";
-import Section from "../Section";
-import {colours} from "../theme";
+import {colours} from "@/components/theme";
+import AppText from "@/components/ui/AppText";
+import Section from "@/components/ui/Section";
 
 /** A list that scrolls with its `header` and `footer`, above a `pinned` row that never covers it. */
 export default function ListScreen({header, records, renderRow, emptyText, footer, pinned, ...props}) {
@@ -16,9 +16,7 @@ export default function ListScreen({header, records, renderRow, emptyText, foote
             <FlatList
                 testID="list"
                 data={records}
-                initialNumToRender={8}
-                maxToRenderPerBatch={6}
-                windowSize={3}
+
                 keyboardShouldPersistTaps="handled"
                 keyExtractor={(record) => record.id}
                 renderItem={({item}) => renderRow(item)}

@@ -1,8 +1,8 @@
 import {StyleSheet, View} from "react-native";
-import AppText from "../AppText";
-import Touchable from "../inputs/Touchable";
-import {colours, space} from "../theme";
-import Wrap from "../Wrap";
+import Touchable from "@/components/inputs/Touchable";
+import {colours, space} from "@/components/theme";
+import AppText from "@/components/ui/AppText";
+import Wrap from "@/components/ui/Wrap";
 
 /** The name on the left, a `figure` on the right, then an `accessory` and the `band`'s colour. */
 export default function Row({leading, title, detail, figure, accessory, band, strong, testID, ...props}) {

@@ -1,8 +1,8 @@
 import {useRef, useState} from "react";
 import {StyleSheet, View} from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
-import Icon from "../Icon";
-import {colours, space} from "../theme";
+import {colours, space} from "@/components/theme";
+import Icon from "@/components/ui/Icon";
 
 function renderHint() {
     return (

@@ -1,11 +1,11 @@
 import {useImperativeHandle, useRef, useState} from "react";
 import {StyleSheet, View} from "react-native";
 import {actions, RichEditor} from "react-native-pell-rich-editor";
-import Chip from "../inputs/Chip";
-import Outline from "../inputs/Outline";
-import {space} from "../theme";
-import {useReveal} from "../useReveal";
-import Wrap from "../Wrap";
+import {useReveal} from "@/components/hooks/useReveal";
+import Chip from "@/components/inputs/Chip";
+import Outline from "@/components/inputs/Outline";
+import {space} from "@/components/theme";
+import Wrap from "@/components/ui/Wrap";
 import {EDITOR_PAGE} from "./editorPage";
 
 const FORMATS = [

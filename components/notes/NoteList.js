@@ -1,14 +1,14 @@
 import {useState} from "react";
-import {findSubject, hasSubjects, subjectChoices} from "../../lib/gradebook/lookup";
-import {filterNotes} from "../../lib/noteFilter";
-import NeedsSubjects from "../grades/NeedsSubjects";
-import Button from "../inputs/Button";
-import Select from "../inputs/Select";
-import TextField from "../inputs/TextField";
-import ListScreen from "../lists/ListScreen";
-import {goTo} from "../navigation";
-import ReadFailure from "../ReadFailure";
-import Section from "../Section";
+import NeedsSubjects from "@/components/grades/NeedsSubjects";
+import Button from "@/components/inputs/Button";
+import Select from "@/components/inputs/Select";
+import TextField from "@/components/inputs/TextField";
+import ListScreen from "@/components/lists/ListScreen";
+import {goTo} from "@/components/navigation/go";
+import ReadFailure from "@/components/ui/ReadFailure";
+import Section from "@/components/ui/Section";
+import {findSubject, hasSubjects, subjectChoices} from "@/lib/gradebook/lookup";
+import {filterNotes} from "@/lib/notes/filter";
 import NoteRow from "./NoteRow";
 
 const ALL = {value: "", label: "All subjects"};

@@ -1,7 +1,7 @@
 import {memo} from "react";
-import {formatDate} from "../../lib/dates";
-import Row from "../lists/Row";
-import {goTo} from "../navigation";
+import Row from "@/components/lists/Row";
+import {goTo} from "@/components/navigation/go";
+import {formatDate} from "@/lib/common/dates";
 
 export default memo(function NoteRow({note, subject}) {
     return (

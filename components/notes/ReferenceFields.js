@@ -1,12 +1,12 @@
 import {useFieldArray, useFormContext} from "react-hook-form";
 import {StyleSheet, View} from "react-native";
-import {urlSchema} from "../../lib/schemas/note";
-import AppText from "../AppText";
-import FormText from "../forms/FormText";
-import Button from "../inputs/Button";
-import IconButton from "../inputs/IconButton";
-import {showToast} from "../overlays/overlays";
-import {space} from "../theme";
+import FormText from "@/components/forms/FormText";
+import Button from "@/components/inputs/Button";
+import IconButton from "@/components/inputs/IconButton";
+import {showToast} from "@/components/overlays/overlays";
+import {space} from "@/components/theme";
+import AppText from "@/components/ui/AppText";
+import {urlSchema} from "@/lib/schemas/note";
 
 export default function ReferenceFields({onOpen}) {
     const {getValues} = useFormContext();

@@ -1,5 +1,5 @@
 import {createHTML} from "react-native-pell-rich-editor";
-import {colours, space, type} from "../theme";
+import {colours, space, type} from "@/components/theme";
 
 const CSS = `
     .pell-content { font: ${type.body.fontSize}px/1.4 system-ui, sans-serif; padding: ${space.medium}px; white-space: pre-wrap; }

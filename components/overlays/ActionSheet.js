@@ -3,11 +3,11 @@ import {useRef, useState} from "react";
 import {StyleSheet, useWindowDimensions, View} from "react-native";
 import {ScrollView} from "react-native-gesture-handler";
 import {useSafeAreaInsets} from "react-native-safe-area-context";
-import AppText from "../AppText";
-import Icon from "../Icon";
-import Row from "../lists/Row";
-import Section from "../Section";
-import {colours, columnWidth} from "../theme";
+import Row from "@/components/lists/Row";
+import {colours, columnWidth} from "@/components/theme";
+import AppText from "@/components/ui/AppText";
+import Icon from "@/components/ui/Icon";
+import Section from "@/components/ui/Section";
 import SheetLayer from "./SheetLayer";
 
 const MOST_OF_SCREEN = 0.8;

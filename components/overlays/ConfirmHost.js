@@ -1,7 +1,7 @@
 import {ScrollView} from "react-native";
-import AppText from "../AppText";
-import Button from "../inputs/Button";
-import Section from "../Section";
+import Button from "@/components/inputs/Button";
+import AppText from "@/components/ui/AppText";
+import Section from "@/components/ui/Section";
 import Dialog from "./Dialog";
 import {useOverlays} from "./overlays";
 

@@ -1,6 +1,6 @@
 import {Modal, Pressable, StyleSheet, View} from "react-native";
 import {useSafeAreaInsets} from "react-native-safe-area-context";
-import {colours, radius, space} from "../theme";
+import {colours, radius, space} from "@/components/theme";
 
 export default function Dialog({label, onClose, children}) {
     const {top, bottom} = useSafeAreaInsets();

@@ -2,8 +2,8 @@ import {useEffect} from "react";
 import {AccessibilityInfo, StyleSheet, View} from "react-native";
 import {useSafeAreaInsets} from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
-import AppText from "../AppText";
-import {colours, radius, space} from "../theme";
+import {colours, radius, space} from "@/components/theme";
+import AppText from "@/components/ui/AppText";
 
 function Message({text}) {
     useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);

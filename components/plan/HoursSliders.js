@@ -1,13 +1,13 @@
 import {clamp} from "es-toolkit/math";
 import {StyleSheet, View} from "react-native";
-import {WEEKDAYS} from "../../lib/dates";
-import {RANGES} from "../../lib/limits";
-import AppText from "../AppText";
-import IconButton from "../inputs/IconButton";
-import RangeSlider from "../inputs/RangeSlider";
-import {space} from "../theme";
-import {useScaledWidth} from "../useScaledWidth";
-import Wrap from "../Wrap";
+import {useScaledWidth} from "@/components/hooks/useScaledWidth";
+import IconButton from "@/components/inputs/IconButton";
+import RangeSlider from "@/components/inputs/RangeSlider";
+import {space} from "@/components/theme";
+import AppText from "@/components/ui/AppText";
+import Wrap from "@/components/ui/Wrap";
+import {WEEKDAYS} from "@/lib/common/dates";
+import {RANGES} from "@/lib/common/limits";
 
 const {min, max, step} = RANGES.hours;
 

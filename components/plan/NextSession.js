@@ -1,7 +1,7 @@
-import {dayOf, formatWeekday} from "../../lib/dates";
-import {goTo} from "../navigation";
-import ReadFailure from "../ReadFailure";
-import Section from "../Section";
+import {goTo} from "@/components/navigation/go";
+import ReadFailure from "@/components/ui/ReadFailure";
+import Section from "@/components/ui/Section";
+import {dayOf, formatWeekday} from "@/lib/common/dates";
 import SessionRow from "./SessionRow";
 
 export default function NextSession({query: {data: session, failed}}) {

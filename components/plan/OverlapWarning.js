@@ -1,24 +1,14 @@
-import {useEffect, useState} from "react";
 import {useWatch} from "react-hook-form";
-import {sessionSchema} from "../../lib/schemas/session";
-import {overlapText} from "../../lib/sessions";
-import Notice from "../Notice";
+import Notice from "@/components/ui/Notice";
+import {findOverlap, overlapDays, overlapText} from "@/lib/plan/sessions";
+import {sessionSchema} from "@/lib/schemas/session";
+import {useSessions} from "@/store/sessions";
 
-export default function OverlapWarning({id, findOverlap}) {
+export default function OverlapWarning({id}) {
     const values = useWatch();
-    const [overlap, setOverlap] = useState(null);
-
-    useEffect(() => {
-        let wanted = true;
-        const {data: session} = sessionSchema.safeParse(values);
-        Promise.resolve(session && findOverlap({...session, id}))
-            // Saving looks again, and reports a database that fails.
-            .catch(() => null)
-            .then((found) => wanted && setOverlap(found));
-        return () => {
-            wanted = false;
-        };
-    }, [values, id, findOverlap]);
+    const {data: nearby = []} = useSessions(overlapDays({start: values.day}));
+    const {data: session} = sessionSchema.safeParse(values);
+    const overlap = session && findOverlap({...session, id}, nearby);
 
     return overlap ? (
         <Notice testID="overlap" role="alert" text={`${overlapText(overlap)} You can still save it.`} />

@@ -1,12 +1,12 @@
 import {useDeferredValue, useMemo} from "react";
 import {useForm, useWatch} from "react-hook-form";
-import {SESSION_LENGTHS} from "../../lib/limits";
-import {draftPlan, earliestStart, PLAN_DEFAULTS, planProblem} from "../../lib/plan/draft";
-import FormField from "../forms/FormField";
-import FormScreen from "../forms/FormScreen";
-import Choice from "../inputs/Choice";
-import DateField from "../inputs/DateField";
-import Notice from "../Notice";
+import FormField from "@/components/forms/FormField";
+import FormScreen from "@/components/forms/FormScreen";
+import Choice from "@/components/inputs/Choice";
+import DateField from "@/components/inputs/DateField";
+import Notice from "@/components/ui/Notice";
+import {SESSION_LENGTHS} from "@/lib/common/limits";
+import {draftPlan, earliestStart, PLAN_DEFAULTS, planProblem} from "@/lib/plan/draft";
 import HoursSliders from "./HoursSliders";
 import PlanPreview from "./PlanPreview";
 

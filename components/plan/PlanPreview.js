@@ -1,10 +1,10 @@
 import {StyleSheet, View} from "react-native";
-import {countOf, formatCount, listOf} from "../../lib/text";
-import AppText from "../AppText";
-import ColourDot from "../lists/ColourDot";
-import Row from "../lists/Row";
-import Notice from "../Notice";
-import {space} from "../theme";
+import ColourDot from "@/components/lists/ColourDot";
+import Row from "@/components/lists/Row";
+import {space} from "@/components/theme";
+import AppText from "@/components/ui/AppText";
+import Notice from "@/components/ui/Notice";
+import {countOf, formatCount, listOf} from "@/lib/common/text";
 
 export default function PlanPreview({draft: {shares, sessions, leftOut}, sessionMin}) {
     const without = shares.filter(({count}) => count === 0).map(({subject}) => subject.name);

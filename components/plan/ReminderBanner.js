@@ -1,6 +1,6 @@
 import {Linking} from "react-native";
-import Button from "../inputs/Button";
-import Notice from "../Notice";
+import Button from "@/components/inputs/Button";
+import Notice from "@/components/ui/Notice";
 import {REMINDER_WORDING} from "./reminderWording";
 
 export default function ReminderBanner({permission, wanted}) {

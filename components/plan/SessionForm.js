@@ -1,22 +1,22 @@
-import {dayOf, timeOf} from "../../lib/dates";
-import {subjectChoices} from "../../lib/gradebook/lookup";
-import {REMINDER_LEADS} from "../../lib/limits";
-import {PLAN_DEFAULTS} from "../../lib/plan/draft";
-import {sessionSchema} from "../../lib/schemas/session";
-import {overlapText, suggestStart} from "../../lib/sessions";
-import FormField from "../forms/FormField";
-import FormScreen from "../forms/FormScreen";
-import FormText from "../forms/FormText";
-import {useSchemaForm} from "../forms/useSchemaForm";
-import Choice from "../inputs/Choice";
-import DateField from "../inputs/DateField";
-import Select from "../inputs/Select";
-import {showToast} from "../overlays/overlays";
+import FormField from "@/components/forms/FormField";
+import FormScreen from "@/components/forms/FormScreen";
+import FormText from "@/components/forms/FormText";
+import {useSchemaForm} from "@/components/forms/useSchemaForm";
+import Choice from "@/components/inputs/Choice";
+import DateField from "@/components/inputs/DateField";
+import Select from "@/components/inputs/Select";
+import {showToast} from "@/components/overlays/overlays";
+import {dayOf, timeOf} from "@/lib/common/dates";
+import {REMINDER_LEADS} from "@/lib/common/limits";
+import {subjectChoices} from "@/lib/gradebook/lookup";
+import {PLAN_DEFAULTS} from "@/lib/plan/draft";
+import {overlapText, suggestStart} from "@/lib/plan/sessions";
+import {sessionSchema} from "@/lib/schemas/session";
 import OverlapWarning from "./OverlapWarning";
 
 const REMINDERS = [{value: null, label: "None"}, ...REMINDER_LEADS.map((value) => ({value, label: `${value} min`}))];
 
-export default function SessionForm({book, session, day, findOverlap, onSave}) {
+export default function SessionForm({book, session, day, onSave}) {
     const subjects = subjectChoices(book, session?.subjectId);
     const start = session?.start ?? suggestStart(day, new Date());
     const form = useSchemaForm(sessionSchema, {
@@ -49,7 +49,7 @@ export default function SessionForm({book, session, day, findOverlap, onSave}) {
             />
             <FormText name="durationMin" label="Duration (minutes)" numeric inputMode="numeric" />
             <FormField as={Choice} name="reminderMin" label="Reminder before the start" options={REMINDERS} />
-            <OverlapWarning id={session?.id} findOverlap={findOverlap} />
+            <OverlapWarning id={session?.id} />
         </FormScreen>
     );
 }

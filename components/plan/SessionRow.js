@@ -1,10 +1,10 @@
 import {isEqual} from "es-toolkit/predicate";
+import {upperFirst} from "es-toolkit/string";
 import {memo} from "react";
-import {timeSpanText} from "../../lib/sessions";
-import {capitalized} from "../../lib/text";
-import AppText from "../AppText";
-import Icon from "../Icon";
-import Row from "../lists/Row";
+import Row from "@/components/lists/Row";
+import AppText from "@/components/ui/AppText";
+import Icon from "@/components/ui/Icon";
+import {timeSpanText} from "@/lib/plan/sessions";
 
 const ICONS = {planned: "ellipse-outline", done: "checkmark-circle", skipped: "remove-circle-outline"};
 
@@ -17,7 +17,7 @@ function SessionRow({session, dayText, onPress}) {
             leading={<Icon name={ICONS[status]} colour={colour} />}
             title={subjectName}
             detail={[dayText, timeSpanText(session), reminder].filter(Boolean).join(" · ")}
-            figure={status === "planned" ? null : <AppText variant="detail">{capitalized(status)}</AppText>}
+            figure={status === "planned" ? null : <AppText variant="detail">{upperFirst(status)}</AppText>}
             band={colour}
             onPress={() => onPress(session)}
         />

@@ -1,8 +1,8 @@
 import {View} from "react-native";
-import {formatDate, formatShortDate} from "../../lib/dates";
-import AppText from "../AppText";
-import WeekStrip from "../calendar/WeekStrip";
-import Pager from "../inputs/Pager";
+import WeekStrip from "@/components/calendar/WeekStrip";
+import Pager from "@/components/inputs/Pager";
+import AppText from "@/components/ui/AppText";
+import {formatDate, formatShortDate} from "@/lib/common/dates";
 
 export default function WeekHeader({days, selectedDay, onPickDay, onStep}) {
     return (

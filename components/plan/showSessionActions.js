@@ -1,7 +1,7 @@
-import {formatWeekday} from "../../lib/dates";
-import {timeSpanText} from "../../lib/sessions";
-import {goTo} from "../navigation";
-import {showSheet} from "../overlays/overlays";
+import {goTo} from "@/components/navigation/go";
+import {showSheet} from "@/components/overlays/overlays";
+import {formatWeekday} from "@/lib/common/dates";
+import {timeSpanText} from "@/lib/plan/sessions";
 
 const STATUS_ACTIONS = [
     {status: "done", icon: "checkmark-circle", label: "Mark as done"},

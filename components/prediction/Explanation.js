@@ -1,9 +1,10 @@
+import {upperFirst} from "es-toolkit/string";
 import {StyleSheet, View} from "react-native";
-import {formatFigure} from "../../lib/numbers";
-import * as wording from "../../lib/prediction/wording";
-import {capitalized} from "../../lib/text";
-import AppText from "../AppText";
-import {colours, space} from "../theme";
+import {colours, space} from "@/components/theme";
+import AppText from "@/components/ui/AppText";
+import {formatFigure} from "@/lib/common/numbers";
+import * as wording from "@/lib/prediction/wording";
+import {useSettings} from "@/store/hooks";
 
 function tableRow(key, [name, average, line], variant = "body") {
     return (
@@ -21,11 +22,12 @@ function tableRow(key, [name, average, line], variant = "body") {
     );
 }
 
-export default function Explanation({forecast, settings}) {
+export default function Explanation({forecast}) {
+    const settings = useSettings();
     const lastTime = wording.lastTimeText(forecast, settings);
 
     function pointRow({index, average}) {
-        const name = capitalized(wording.placeName(forecast, index));
+        const name = upperFirst(wording.placeName(forecast, index));
         const cells = [name, formatFigure(average), formatFigure(forecast.lineAt(index))];
         return tableRow(index, cells, average === null ? "strong" : "body");
     }

@@ -1,11 +1,13 @@
 import {StyleSheet, View} from "react-native";
-import {averageDisplay, nearMissNote} from "../../lib/display";
-import {placeName, rangeText} from "../../lib/prediction/wording";
-import AppText from "../AppText";
-import {colours, radius, space} from "../theme";
-import Wrap from "../Wrap";
+import {colours, radius, space} from "@/components/theme";
+import AppText from "@/components/ui/AppText";
+import Wrap from "@/components/ui/Wrap";
+import {averageDisplay, nearMissNote} from "@/lib/grades/display";
+import {placeName, rangeText} from "@/lib/prediction/wording";
+import {useSettings} from "@/store/hooks";
 
-export default function Headline({forecast, settings}) {
+export default function Headline({forecast}) {
+    const settings = useSettings();
     const {main, unit, beside} = averageDisplay(forecast.value, settings);
     const nearMiss = settings.gpaDisplay === "four" && nearMissNote(forecast.value, settings.maxMark);
     return (

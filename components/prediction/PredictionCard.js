@@ -1,17 +1,17 @@
 import {StyleSheet, View} from "react-native";
-import AppText from "../AppText";
-import Icon from "../Icon";
-import Touchable from "../inputs/Touchable";
-import {goTo} from "../navigation";
-import {colours, radius, space} from "../theme";
+import Touchable from "@/components/inputs/Touchable";
+import {goTo} from "@/components/navigation/go";
+import {colours, radius, space} from "@/components/theme";
+import AppText from "@/components/ui/AppText";
+import Icon from "@/components/ui/Icon";
 import Headline from "./Headline";
 import Remarks from "./Remarks";
 
-export default function PredictionCard({forecast, settings}) {
+export default function PredictionCard({forecast}) {
     return (
         <Touchable style={styles.card} onPress={goTo("/performance")}>
-            <Headline forecast={forecast} settings={settings} />
-            <Remarks forecast={forecast} settings={settings} />
+            <Headline forecast={forecast} />
+            <Remarks forecast={forecast} />
             <View style={styles.more}>
                 <AppText variant="strong" style={styles.link}>
                     See your performance

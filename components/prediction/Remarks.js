@@ -1,9 +1,11 @@
 import {StyleSheet, View} from "react-native";
-import {clampText, progressText, summaryText} from "../../lib/prediction/wording";
-import AppText from "../AppText";
-import {space} from "../theme";
+import {space} from "@/components/theme";
+import AppText from "@/components/ui/AppText";
+import {clampText, progressText, summaryText} from "@/lib/prediction/wording";
+import {useSettings} from "@/store/hooks";
 
-export default function Remarks({forecast, settings}) {
+export default function Remarks({forecast}) {
+    const settings = useSettings();
     return (
         <View testID="remarks" style={styles.remarks}>
             <AppText>{summaryText(forecast, settings)}</AppText>

@@ -1,17 +1,18 @@
 import {StyleSheet, View} from "react-native";
-import {formatPlain, roundDown, roundHalfUp, roundUp} from "../../lib/numbers";
-import {placeName, whatIfText} from "../../lib/prediction/wording";
-import AppText from "../AppText";
-import Button from "../inputs/Button";
-import RangeSlider from "../inputs/RangeSlider";
-import TextField from "../inputs/TextField";
-import {colours, space} from "../theme";
+import Button from "@/components/inputs/Button";
+import RangeSlider from "@/components/inputs/RangeSlider";
+import TextField from "@/components/inputs/TextField";
+import {colours, space} from "@/components/theme";
+import AppText from "@/components/ui/AppText";
+import {formatPlain, roundDown, roundHalfUp, roundUp} from "@/lib/common/numbers";
+import {SCALES} from "@/lib/grades/scales";
+import {placeName, whatIfText} from "@/lib/prediction/wording";
+import {useSettings} from "@/store/hooks";
 
-const SLIDER_STEPS = {100: 0.5, 20: 0.1};
-
-export default function WhatIfControls({forecast, whatIf, settings}) {
+export default function WhatIfControls({forecast, whatIf}) {
+    const settings = useSettings();
     const {scope, text, average, error, shown} = whatIf;
-    const step = SLIDER_STEPS[settings.maxMark];
+    const step = SCALES[settings.maxMark].sliderStep;
     const name = placeName(forecast, scope.index);
     const limits = `${formatPlain(scope.min)} to ${formatPlain(scope.max)}`;
     const min = roundDown(scope.min, step);

@@ -1,8 +1,8 @@
 import {clamp} from "es-toolkit/math";
 import {useMemo, useState} from "react";
-import {formatPlain, roundHalfUp} from "../../lib/numbers";
-import {whatIfForecast, whatIfScope} from "../../lib/prediction/forecast";
-import {whatIfSchema} from "../../lib/schemas/gradebook";
+import {formatPlain, roundHalfUp} from "@/lib/common/numbers";
+import {whatIfForecast, whatIfScope} from "@/lib/prediction/forecast";
+import {whatIfSchema} from "@/lib/schemas/gradebook";
 
 const UNSET = {text: "", average: null, error: null};
 

@@ -1,9 +1,9 @@
 import {StyleSheet, View} from "react-native";
-import {subjectMark} from "../../lib/grades";
-import {formatFigure} from "../../lib/numbers";
-import AppText from "../AppText";
-import Icon from "../Icon";
-import {space} from "../theme";
+import {space} from "@/components/theme";
+import AppText from "@/components/ui/AppText";
+import Icon from "@/components/ui/Icon";
+import {formatFigure} from "@/lib/common/numbers";
+import {subjectMark} from "@/lib/grades/averages";
 
 export default function LockedRow({subject}) {
     return (

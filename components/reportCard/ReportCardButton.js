@@ -1,5 +1,5 @@
-import Button from "../inputs/Button";
-import {goTo} from "../navigation";
+import Button from "@/components/inputs/Button";
+import {goTo} from "@/components/navigation/go";
 
 export default function ReportCardButton({yearId}) {
     const href = yearId ? `/report-card?yearId=${yearId}` : "/report-card";

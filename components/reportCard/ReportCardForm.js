@@ -1,16 +1,16 @@
 import {useCallback, useDeferredValue} from "react";
 import {useFieldArray, useWatch} from "react-hook-form";
-import {today} from "../../lib/dates";
-import {suggestYearName} from "../../lib/gradebook/defaults";
-import * as reportCard from "../../lib/gradebook/reportCard";
-import {BLANK_ROW, reportCardRows} from "../../lib/gradebook/reportCardRows";
-import {reportCardSchema} from "../../lib/schemas/gradebook";
-import AppText from "../AppText";
-import FormField from "../forms/FormField";
-import FormScreen from "../forms/FormScreen";
-import FormText from "../forms/FormText";
-import {useSchemaForm} from "../forms/useSchemaForm";
-import Select from "../inputs/Select";
+import FormField from "@/components/forms/FormField";
+import FormScreen from "@/components/forms/FormScreen";
+import FormText from "@/components/forms/FormText";
+import {useSchemaForm} from "@/components/forms/useSchemaForm";
+import Select from "@/components/inputs/Select";
+import AppText from "@/components/ui/AppText";
+import {today} from "@/lib/common/dates";
+import {suggestYearName} from "@/lib/gradebook/defaults";
+import * as reportCard from "@/lib/gradebook/reportCard";
+import {BLANK_ROW, reportCardRows} from "@/lib/gradebook/reportCardRows";
+import {reportCardSchema} from "@/lib/schemas/gradebook";
 import LockedRow from "./LockedRow";
 import ReportCardRow from "./ReportCardRow";
 

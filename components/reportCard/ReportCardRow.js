@@ -1,11 +1,11 @@
 import {memo} from "react";
 import {useFormState} from "react-hook-form";
 import {StyleSheet, View} from "react-native";
-import AppText from "../AppText";
-import FormText from "../forms/FormText";
-import {space} from "../theme";
-import {useScaledWidth} from "../useScaledWidth";
-import Wrap from "../Wrap";
+import FormText from "@/components/forms/FormText";
+import {useScaledWidth} from "@/components/hooks/useScaledWidth";
+import {space} from "@/components/theme";
+import AppText from "@/components/ui/AppText";
+import Wrap from "@/components/ui/Wrap";
 
 /** Its errors go underneath, where they have the row's whole width. */
 export default memo(function ReportCardRow({index, next, focus, onTyped}) {

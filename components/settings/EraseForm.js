@@ -1,8 +1,8 @@
-import {ERASE_WORD, eraseSchema} from "../../lib/schemas/gradebook";
-import AppText from "../AppText";
-import FormScreen from "../forms/FormScreen";
-import FormText from "../forms/FormText";
-import {useSchemaForm} from "../forms/useSchemaForm";
+import FormScreen from "@/components/forms/FormScreen";
+import FormText from "@/components/forms/FormText";
+import {useSchemaForm} from "@/components/forms/useSchemaForm";
+import AppText from "@/components/ui/AppText";
+import {ERASE_WORD, eraseSchema} from "@/lib/schemas/gradebook";
 
 export default function EraseForm({onErase}) {
     const form = useSchemaForm(eraseSchema, {word: ""});

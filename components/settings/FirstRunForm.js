@@ -1,12 +1,12 @@
-import {today} from "../../lib/dates";
-import {DEFAULT_SETTINGS, schoolYearName} from "../../lib/gradebook/defaults";
-import {firstRunSchema} from "../../lib/schemas/gradebook";
-import AppText from "../AppText";
-import FormField from "../forms/FormField";
-import FormScreen from "../forms/FormScreen";
-import FormText from "../forms/FormText";
-import {useSchemaForm} from "../forms/useSchemaForm";
-import Choice from "../inputs/Choice";
+import FormField from "@/components/forms/FormField";
+import FormScreen from "@/components/forms/FormScreen";
+import FormText from "@/components/forms/FormText";
+import {useSchemaForm} from "@/components/forms/useSchemaForm";
+import Choice from "@/components/inputs/Choice";
+import AppText from "@/components/ui/AppText";
+import {today} from "@/lib/common/dates";
+import {DEFAULT_SETTINGS, schoolYearName} from "@/lib/gradebook/defaults";
+import {firstRunSchema} from "@/lib/schemas/gradebook";
 import {CHOICES} from "./choices";
 
 export default function FirstRunForm({onSave}) {

@@ -1,8 +1,8 @@
-import {SCALES} from "../../lib/limits";
+import {MAX_MARKS} from "@/lib/grades/scales";
 
 /** The settings that both first run and Settings offer. */
 export const CHOICES = {
-    maxMark: {label: "Grading scale", options: SCALES.map((value) => ({value, label: `Out of ${value}`}))},
+    maxMark: {label: "Grading scale", options: MAX_MARKS.map((value) => ({value, label: `Out of ${value}`}))},
     gpaDisplay: {
         label: "Show averages as",
         options: [

@@ -1,5 +1,5 @@
-import Database from "better-sqlite3";
 import {expect} from "@playwright/test";
+import Database from "better-sqlite3";
 
 // In a browser, expo-sqlite keeps each file in a pool in the origin's private file system, behind a header that starts
 // with the file's name. Tests reach the real database through it, so the app needs no hooks for them.

@@ -1,7 +1,7 @@
 import {minBy} from "es-toolkit/array";
-import {addDays, addMonths} from "../dates.js";
-import {semesterAverage} from "../grades.js";
-import {RANGES} from "../limits.js";
+import {addDays, addMonths} from "../common/dates.js";
+import {RANGES} from "../common/limits.js";
+import {semesterAverage} from "../grades/averages.js";
 import {findSemester, timeline, timelineIndexAt} from "./lookup.js";
 import {weightLeft} from "./rules.js";
 

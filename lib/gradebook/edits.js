@@ -1,5 +1,5 @@
-import {toDay} from "../dates.js";
-import {refuseIf} from "../errors.js";
+import {toDay} from "../common/dates.js";
+import {refuseIf} from "../common/errors.js";
 import {defaultSemesterName, schoolYearName, suggestSemester} from "./defaults.js";
 import {copySource, findAssessment, findSemester, findSubject, findYear, semesterIndex, timeline} from "./lookup.js";
 import {roomProblem, subjectNamed, subjectNameProblem, weightProblem} from "./rules.js";

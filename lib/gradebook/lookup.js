@@ -1,6 +1,6 @@
 import {uniqBy} from "es-toolkit/array";
-import {memoizeByIdentity} from "../memoize.js";
-import {nameKey} from "../text.js";
+import {memoizeByIdentity} from "../common/memoize.js";
+import {nameKey} from "../common/text.js";
 
 // A gradebook is {settings, years}. Years hold semesters, semesters subjects, and subjects assessments.
 // A "place" is a record together with the records above it, such as {year, semester, subject}.

@@ -1,7 +1,7 @@
 import {minBy} from "es-toolkit/array";
-import {refuseIf} from "../errors.js";
-import {semesterAverage} from "../grades.js";
-import {FULL_WEIGHT} from "../limits.js";
+import {refuseIf} from "../common/errors.js";
+import {FULL_WEIGHT} from "../common/limits.js";
+import {semesterAverage} from "../grades/averages.js";
 import {leastUsedColour, positionChoices} from "./defaults.js";
 import {addSuggestedSemester, saveAssessment, saveSubject, saveYear} from "./edits.js";
 import {findYear, semesterIndex, timeline, timelineIndexAt} from "./lookup.js";

@@ -1,6 +1,6 @@
-import {formatPlain} from "../numbers.js";
-import {nameKey} from "../text.js";
-import {isBlank} from "../typed.js";
+import {formatPlain} from "../common/numbers.js";
+import {nameKey} from "../common/text.js";
+import {isBlank} from "../common/typed.js";
 import {destinationSubjects, isLocked} from "./reportCard.js";
 import {subjectNamed} from "./rules.js";
 

@@ -1,7 +1,7 @@
-import {assignedWeight} from "../grades.js";
-import {FULL_WEIGHT, LIMITS} from "../limits.js";
-import {formatPlain, snap} from "../numbers.js";
-import {nameKey} from "../text.js";
+import {FULL_WEIGHT, LIMITS} from "../common/limits.js";
+import {formatPlain, snap} from "../common/numbers.js";
+import {nameKey} from "../common/text.js";
+import {assignedWeight} from "../grades/averages.js";
 import {subjectKey} from "./lookup.js";
 
 // Rules that span records. Each gives a message, or null. Forms show it beside a field, and edits refuse with it.

@@ -1,6 +1,15 @@
 import {sum} from "es-toolkit/math";
-import {addDays, clockTime, MINUTES_PER_DAY, minutesOf, timeOf, toDay, toMinute, weekdayIndex} from "../dates.js";
-import {spanOn} from "../sessions.js";
+import {
+    addDays,
+    clockTime,
+    MINUTES_PER_DAY,
+    minutesOf,
+    timeOf,
+    toDay,
+    toMinute,
+    weekdayIndex,
+} from "../common/dates.js";
+import {spanOn} from "./sessions.js";
 import {alternate, splitSessions} from "./split.js";
 
 const PLAN_DAYS = 28;

@@ -1,7 +1,7 @@
 import {maxBy} from "es-toolkit/array";
 import {sum} from "es-toolkit/math";
-import {subjectMark} from "../grades.js";
-import {snap} from "../numbers.js";
+import {snap} from "../common/numbers.js";
+import {subjectMark} from "../grades/averages.js";
 
 /** max(0, target − mark) + 0.1·maxMark, times the coefficient: target 85, mark 70, coefficient 2 → 50. */
 export function weightedNeed(subject, maxMark) {

@@ -1,18 +1,15 @@
-import {sumBy} from "es-toolkit/math";
+import {FULL_WEIGHT} from "../common/limits.js";
+import {roundDown, roundUp, snap} from "../common/numbers.js";
 import {timeline} from "../gradebook/lookup.js";
-import {gradedWork, semesterAverage} from "../grades.js";
-import {FULL_WEIGHT} from "../limits.js";
-import {roundDown, roundUp, snap} from "../numbers.js";
-import {finalMarkWith, pendingWeight} from "../targets.js";
+import {gradedWork, semesterAverage, weightedMean} from "../grades/averages.js";
+import {finalMarkWith, pendingWeight} from "../grades/targets.js";
 import {predict} from "./trend.js";
 
 const EARLY_BELOW = FULL_WEIGHT / 2;
 
 /** The mean over all of a semester's subjects, graded or not, by coefficient. */
-function meanOverSubjects({subjects}, valueOf) {
-    const total = sumBy(subjects, (subject) => valueOf(subject) * subject.coefficient);
-    return total / sumBy(subjects, (subject) => subject.coefficient);
-}
+const meanOverSubjects = ({subjects}, valueOf) =>
+    weightedMean(subjects, valueOf, (subject) => subject.coefficient).mean;
 
 /**
  * The prediction for a gradebook, or null with no marks. It adds to `predict`:

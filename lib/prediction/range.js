@@ -1,5 +1,6 @@
 import {clamp} from "es-toolkit/math";
-import {roundDown, roundUp} from "../numbers.js";
+import {roundDown, roundUp} from "../common/numbers.js";
+import {SCALES} from "../grades/scales.js";
 
 const SMOOTHING = 0.6;
 // A short history says little about how much a student's averages swing, so a typical swing is mixed in.
@@ -34,6 +35,6 @@ export function likelyRange(averages, headline, maxMark) {
 
 /** The range as it is shown: outwards to whole marks, or to half marks on the 20 scale. */
 export function roundedRange({low, high}, maxMark) {
-    const step = maxMark === 100 ? 1 : 0.5;
+    const step = SCALES[maxMark].roughStep;
     return {low: roundDown(low, step), high: roundUp(high, step)};
 }

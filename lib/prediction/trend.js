@@ -1,6 +1,6 @@
 import {clamp} from "es-toolkit/math";
 import {linearRegression, linearRegressionLine} from "simple-statistics";
-import {snap} from "../numbers.js";
+import {snap} from "../common/numbers.js";
 import {likelyRange} from "./range.js";
 
 /** A slope under 0.5% of the scale per semester is steady. */

@@ -1,7 +1,8 @@
-import {averageText, BARELY} from "../display.js";
-import {toFourPoint} from "../grades.js";
-import {formatFigure, formatPlain, roundDown, roundHalfUp} from "../numbers.js";
-import {countOf} from "../text.js";
+import {formatFigure, formatPlain, roundDown, roundHalfUp} from "../common/numbers.js";
+import {countOf} from "../common/text.js";
+import {toFourPoint} from "../grades/averages.js";
+import {averageText, BARELY} from "../grades/display.js";
+import {SCALES} from "../grades/scales.js";
 import {roundedRange} from "./range.js";
 import {steadyLimit} from "./trend.js";
 
@@ -26,7 +27,7 @@ const latestName = (forecast) => placeName(forecast, forecast.points.at(-1).inde
 
 export function rangeText(forecast, {maxMark, gpaDisplay}) {
     const {low, high} = roundedRange(forecast, maxMark);
-    const marks = `${formatPlain(low)} to ${formatPlain(high)}${maxMark === 100 ? "" : ` out of ${maxMark}`}`;
+    const marks = `${formatPlain(low)} to ${formatPlain(high)}${SCALES[maxMark].outOf}`;
     if (gpaDisplay !== "four") {
         return marks;
     }
@@ -35,7 +36,7 @@ export function rangeText(forecast, {maxMark, gpaDisplay}) {
 }
 
 function slopeText({slope}, {maxMark, gpaDisplay}) {
-    const scale = maxMark === 100 && gpaDisplay !== "four" ? "" : ` out of ${maxMark}`;
+    const scale = gpaDisplay === "four" ? ` out of ${maxMark}` : SCALES[maxMark].outOf;
     return `${formatFigure(Math.abs(slope))} points${scale} per semester`;
 }
 

@@ -1,9 +1,9 @@
 import {countGraphemes} from "unicode-segmenter/grapheme";
 import {z} from "zod";
-import {LIMITS} from "../limits.js";
-import {formatCount, cleanLine} from "../text.js";
-import {formatPlain, roundDown} from "../numbers.js";
-import {isBlank, readNumber} from "../typed.js";
+import {LIMITS} from "../common/limits.js";
+import {formatPlain, roundDown} from "../common/numbers.js";
+import {formatCount, cleanLine} from "../common/text.js";
+import {isBlank, readNumber} from "../common/typed.js";
 
 /** A check from a rule that gives a message or nothing. */
 export const obeys = (problemWith) => (value, context) => {

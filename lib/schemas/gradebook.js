@@ -1,9 +1,10 @@
 import {z} from "zod";
+import {LIMITS, RANGES} from "../common/limits.js";
+import {roundHalfUp} from "../common/numbers.js";
+import {isBlank} from "../common/typed.js";
 import {isNew, destinationSubjects, lockedProblem} from "../gradebook/reportCard.js";
 import {roomProblem, subjectNamed, subjectNameProblem, weightProblem} from "../gradebook/rules.js";
-import {LIMITS, RANGES, SCALES} from "../limits.js";
-import {roundHalfUp} from "../numbers.js";
-import {isBlank} from "../typed.js";
+import {MAX_MARKS} from "../grades/scales.js";
 import {dayField, markField, numberField, obeys, textField} from "./fields.js";
 
 const nameField = textField("Name");
@@ -11,7 +12,7 @@ const yearNameField = textField("The year’s name");
 const coefficientField = numberField("Coefficient", {...RANGES.coefficient, example: 1.5});
 
 export const firstRunSchema = z.object({
-    maxMark: z.literal(SCALES),
+    maxMark: z.literal(MAX_MARKS),
     gpaDisplay: z.enum(["percent", "four"]),
     level: z.enum(["middle", "high"]),
     yearName: yearNameField,

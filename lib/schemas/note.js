@@ -1,6 +1,6 @@
 import {z} from "zod";
-import {LIMITS} from "../limits.js";
-import {cleanNoteHtml, visibleCharacters} from "../noteHtml.js";
+import {LIMITS} from "../common/limits.js";
+import {cleanNoteHtml, visibleCharacters} from "../notes/html.js";
 import {lengthProblem, obeys, textField} from "./fields.js";
 
 function urlProblem(url) {

@@ -1,6 +1,6 @@
 import {z} from "zod";
-import {RANGES, REMINDER_LEADS} from "../limits.js";
-import {readTime} from "../typed.js";
+import {RANGES, REMINDER_LEADS} from "../common/limits.js";
+import {readTime} from "../common/typed.js";
 import {dayField, numberField} from "./fields.js";
 
 export const sessionSchema = z

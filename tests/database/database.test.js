@@ -1,10 +1,10 @@
-import {readFileSync} from "node:fs";
 import fc from "fast-check";
-import {MIGRATIONS} from "../../database/migrations";
-import {prepareConnection} from "../../database/prepare";
-import {createRepository} from "../../database/repository";
-import {changedRecords} from "../../lib/gradebook/changes";
-import {figuresOf} from "../../scripts/figures-of";
+import {readFileSync} from "node:fs";
+import {MIGRATIONS} from "@/database/migrations";
+import {prepareConnection} from "@/database/prepare";
+import {createRepository} from "@/database/repository";
+import {changedRecords} from "@/lib/gradebook/changes";
+import {figuresOf} from "@/scripts/figures-of";
 import {gradebookOn, toFiguresInput} from "../support/arbitraries";
 import {databaseOf, gradebook, subject} from "../support/school";
 import {createConnection, dump} from "../support/sqlite";
@@ -42,7 +42,7 @@ test("a format-1 database opens whole", async () => {
     expect(subjects).toMatchObject([...before.subjects].reverse());
     expect([...subjects[1].assessments, ...subjects[0].assessments]).toEqual(before.assessments);
     expect(await repository.listSessions({from: "2027"})).toMatchObject(before.sessions);
-    expect(await repository.getNote("note")).toEqual({...before.notes[0], references: before.references});
+    expect(await repository.readNote("note")).toEqual({...before.notes[0], references: before.references});
     expect(dump(db.raw).plans).toEqual(before.plans);
 });
 

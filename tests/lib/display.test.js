@@ -1,7 +1,7 @@
-import {averageDisplay, nearMissNote, subjectSummary, targetReport} from "../../lib/display";
-import {assessmentsByDate, gradeBand} from "../../lib/grades";
-import {formatPlain} from "../../lib/numbers";
-import {isolateNames} from "../../lib/text";
+import {formatPlain} from "@/lib/common/numbers";
+import {isolateNames} from "@/lib/common/text";
+import {assessmentsByDate, gradeBand} from "@/lib/grades/averages";
+import {averageDisplay, nearMissNote, subjectSummary, targetReport} from "@/lib/grades/display";
 import {gradebook, subject} from "../support/school";
 
 const built = (marks, targetMark) =>

@@ -1,9 +1,9 @@
-import {changedRecords} from "../../lib/gradebook/changes";
-import {schoolYearName, suggestSemester, suggestYearName} from "../../lib/gradebook/defaults";
-import * as edits from "../../lib/gradebook/edits";
-import {saveReportCard, suggestedSemester, suggestedYear} from "../../lib/gradebook/reportCard";
-import {reportCardRows} from "../../lib/gradebook/reportCardRows";
-import {forecastOf} from "../../lib/prediction/forecast";
+import {changedRecords} from "@/lib/gradebook/changes";
+import {schoolYearName, suggestSemester, suggestYearName} from "@/lib/gradebook/defaults";
+import * as edits from "@/lib/gradebook/edits";
+import {saveReportCard, suggestedSemester, suggestedYear} from "@/lib/gradebook/reportCard";
+import {reportCardRows} from "@/lib/gradebook/reportCardRows";
+import {forecastOf} from "@/lib/prediction/forecast";
 import {gradebook, subject} from "../support/school";
 
 let count = 0;

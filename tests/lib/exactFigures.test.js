@@ -1,6 +1,6 @@
-import {readFileSync} from "node:fs";
 import fc from "fast-check";
-import {figuresOf} from "../../scripts/figures-of";
+import {readFileSync} from "node:fs";
+import {figuresOf} from "@/scripts/figures-of";
 import {anyGradebook, mapSubjects, toFiguresInput} from "../support/arbitraries";
 
 const CASES = readFileSync("tests/fixtures/grade-cases.jsonl", "utf8").trim().split("\n").map(JSON.parse);

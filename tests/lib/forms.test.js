@@ -1,7 +1,7 @@
-import {filterNotes} from "../../lib/noteFilter";
-import {assessmentSchema, reportCardSchema, subjectSchema} from "../../lib/schemas/gradebook";
-import {noteSchema} from "../../lib/schemas/note";
-import {sessionSchema} from "../../lib/schemas/session";
+import {filterNotes} from "@/lib/notes/filter";
+import {assessmentSchema, reportCardSchema, subjectSchema} from "@/lib/schemas/gradebook";
+import {noteSchema} from "@/lib/schemas/note";
+import {sessionSchema} from "@/lib/schemas/session";
 import {gradebook, note, subject} from "../support/school";
 
 /** The value of one field, or the first message. */

@@ -1,10 +1,10 @@
-import {execFileSync} from "node:child_process";
 import {sum} from "es-toolkit/math";
 import fc from "fast-check";
-import {addDays, weekdayIndex} from "../../lib/dates";
-import {draftPlan, earliestStart, planProblem} from "../../lib/plan/draft";
-import {alternate, splitSessions, weightedNeed} from "../../lib/plan/split";
-import {findOverlap, suggestStart} from "../../lib/sessions";
+import {execFileSync} from "node:child_process";
+import {addDays, weekdayIndex} from "@/lib/common/dates";
+import {draftPlan, earliestStart, planProblem} from "@/lib/plan/draft";
+import {findOverlap, suggestStart} from "@/lib/plan/sessions";
+import {alternate, splitSessions, weightedNeed} from "@/lib/plan/split";
 import {planInputs, subjectsOn} from "../support/arbitraries";
 import {gradebook, session, subject} from "../support/school";
 
@@ -121,7 +121,7 @@ test.each([
 ])("in %s, a plan stays at 16:00 across the clock change", (TZ, startDate, remindersInUtc) => {
     const script = `
         import {draftPlan} from "./lib/plan/draft.js";
-        import {nearestReminders} from "./lib/reminders.js";
+        import {nearestReminders} from "./lib/plan/reminders.js";
         const now = new Date("2027-03-01");
         const inputs = ${JSON.stringify({subjects: built([subject("Math")]), hoursPerWeekday: [0, 0, 0, 0, 0, 1, 1], startDate})};
         const sessions = draftPlan({...inputs, maxMark: 100, sessionMin: 60, stored: [], now}).sessions.slice(0, 2);

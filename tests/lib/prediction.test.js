@@ -1,10 +1,10 @@
 import fc from "fast-check";
-import {columnScale, labelSlots, markTicks} from "../../lib/chartLayout";
-import {formatFigure, snap} from "../../lib/numbers";
-import {forecastOf, whatIfForecast, whatIfScope} from "../../lib/prediction/forecast";
-import {roundedRange} from "../../lib/prediction/range";
-import {predict, trendSegment} from "../../lib/prediction/trend";
-import * as wording from "../../lib/prediction/wording";
+import {columnScale, labelSlots, markTicks} from "@/lib/charts/layout";
+import {formatFigure, snap} from "@/lib/common/numbers";
+import {forecastOf, whatIfForecast, whatIfScope} from "@/lib/prediction/forecast";
+import {roundedRange} from "@/lib/prediction/range";
+import {predict, trendSegment} from "@/lib/prediction/trend";
+import * as wording from "@/lib/prediction/wording";
 import {anyGradebook} from "../support/arbitraries";
 import {gradebook, subject} from "../support/school";
 

@@ -2,7 +2,7 @@ import {openURL} from "expo-linking";
 import {act, fireEvent, screen} from "expo-router/testing-library";
 import {openDatabaseAsync} from "expo-sqlite";
 import {AppState, BackHandler, DeviceEventEmitter, KeyboardAvoidingView, Platform} from "react-native";
-import {adSlot} from "../../services/adSlot";
+import {adSlot} from "@/services/adSlot";
 import {prepareDevice} from "../support/device";
 import {openApp, settle, showApp, tap, type} from "../support/renderApp";
 import {gradebook, note, session, subject} from "../support/school";
@@ -58,7 +58,7 @@ test("Home takes the same few statements for 80 assessments as for 27,000", asyn
         counts.push(db.statements.filter((sql) => /^\s*SELECT/.test(sql)).length, db.statements.length);
         screen.unmount();
     }
-    expect(counts).toEqual([8, 17, 8, 17]);
+    expect(counts).toEqual([7, 16, 7, 16]);
 });
 
 test("two taps on Save save once", async () => {

@@ -1,5 +1,5 @@
 import {spawnSync} from "node:child_process";
-import {readHistories, scoreHistories} from "../../scripts/backtest-scores";
+import {readHistories, scoreHistories} from "@/scripts/backtest-scores";
 
 test("figures names each line that it cannot read, and exits with 1", () => {
     const good = JSON.stringify({maxMark: 100, years: []});

@@ -1,5 +1,5 @@
+import {adSlot} from "@/services/adSlot";
 import {expo} from "../../app.json";
-import {adSlot} from "../../services/adSlot";
 
 test("the app's configuration allows no backup, no updates and no network", () => {
     expect(expo).toMatchObject({

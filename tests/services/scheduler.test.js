@@ -1,7 +1,7 @@
 import {isRunningInExpoGo} from "expo";
 import * as Notifications from "expo-notifications";
 import {Platform} from "react-native";
-import {scheduler} from "../../services/scheduler";
+import {scheduler} from "@/services/scheduler";
 
 jest.mock("expo", () => ({...jest.requireActual("expo"), isRunningInExpoGo: jest.fn()}));
 jest.mock("expo-notifications", () => ({

@@ -1,8 +1,8 @@
-import {addDays} from "../../lib/dates";
-import {deletion, eraseAll, saveSubject} from "../../store/gradebook";
-import {syncReminders} from "../../store/reminders";
-import {saveSession, setSessionStatus} from "../../store/sessions";
-import {useApp} from "../../store/state";
+import {addDays} from "@/lib/common/dates";
+import {deleteRecord, eraseAll, saveSubject} from "@/store/gradebook";
+import {syncReminders} from "@/store/reminders";
+import {saveSession, setSessionStatus} from "@/store/sessions";
+import {useApp} from "@/store/state";
 import {gradebook, session} from "../support/school";
 import {bookInMemory, startStore} from "../support/startStore";
 
@@ -44,10 +44,10 @@ test("editing the session, or renaming its subject, reschedules", async () => {
 test.each([
     ["marking it done", () => setSessionStatus("one", "done")],
     ["skipping it", () => setSessionStatus("one", "skipped")],
-    ["deleting it", () => deletion.deleteRecord("sessions", "one")],
-    ["deleting its subject", () => deletion.deleteRecord("subjects", "y1s1j1")],
-    ["deleting its semester", () => deletion.deleteRecord("semesters", "y1s1")],
-    ["deleting its year", () => deletion.deleteRecord("years", "y1")],
+    ["deleting it", () => deleteRecord("sessions", "one")],
+    ["deleting its subject", () => deleteRecord("subjects", "y1s1j1")],
+    ["deleting its semester", () => deleteRecord("semesters", "y1s1")],
+    ["deleting its year", () => deleteRecord("years", "y1")],
     ["erasing everything", () => eraseAll()],
 ])("%s cancels a session's reminder", async (_, change) => {
     const {system} = await startWith([TOMORROW]);

@@ -1,6 +1,6 @@
 import {openDatabaseAsync} from "expo-sqlite";
-import {scheduler} from "../../services/scheduler";
-import {useApp} from "../../store/state";
+import {scheduler} from "@/services/scheduler";
+import {useApp} from "@/store/state";
 import {createFakeScheduler} from "./fakeScheduler";
 import {databaseOf} from "./school";
 import {createConnection, dump} from "./sqlite";

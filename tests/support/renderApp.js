@@ -1,5 +1,5 @@
 import {act, fireEvent, renderRouter, screen} from "expo-router/testing-library";
-import {useOverlays} from "../../components/overlays/overlays";
+import {useOverlays} from "@/components/overlays/overlays";
 import {NOW, prepareDevice} from "./device";
 
 /** Lets queued writes, their reminders and the covered screens finish. */

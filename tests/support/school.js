@@ -1,7 +1,7 @@
 import {saveChanges} from "../../database/gradebook.js";
 import {prepareConnection} from "../../database/prepare.js";
 import {save} from "../../database/tables.js";
-import {addDays} from "../../lib/dates.js";
+import {addDays} from "../../lib/common/dates.js";
 import {changedRecords} from "../../lib/gradebook/changes.js";
 import {DEFAULT_SETTINGS, SUBJECT_COLOURS} from "../../lib/gradebook/defaults.js";
 import {createConnection} from "./sqlite.js";

@@ -1,7 +1,7 @@
-import {randomUUID} from "node:crypto";
 import {range} from "es-toolkit/math";
+import {randomUUID} from "node:crypto";
+import {mondayOf, toDay} from "../../lib/common/dates.js";
 import {draftPlan} from "../../lib/plan/draft.js";
-import {mondayOf, toDay} from "../../lib/dates.js";
 import {gradebook, note, subject} from "./school.js";
 
 const NAMES = ["Math", "English", "History", "Biology", "French", "Physics", "Art", "Geography", "Music", "Chemistry"];

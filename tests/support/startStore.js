@@ -1,6 +1,6 @@
-import {syncReminders} from "../../store/reminders";
-import {start} from "../../store/start";
-import {useApp} from "../../store/state";
+import {syncReminders} from "@/store/reminders";
+import {start} from "@/store/start";
+import {useApp} from "@/store/state";
 import {NOW, prepareDevice} from "./device";
 
 export const bookInMemory = () => useApp.getState().book;

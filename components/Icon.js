@@ -1,6 +1,0 @@
-import Ionicons from "@expo/vector-icons/Ionicons";
-import {colours} from "./theme";
-
-export default function Icon({name, size = 24, colour = colours.accent}) {
-    return <Ionicons name={name} size={size} color={colour} aria-hidden />;
-}

@@ -1,0 +1,31 @@
+import {attempt} from "@/components/overlays/attempt";
+import {confirm} from "@/components/overlays/overlays";
+import {countOf, listOf} from "@/lib/common/text";
+import {countCascade, deleteRecord} from "@/store/gradebook";
+
+const NOUNS = {
+    semesters: "semester",
+    subjects: "subject",
+    assessments: "assessment",
+    sessions: "study session",
+    notes: "note",
+    references: "reference",
+};
+
+/** Asks with the counts of what goes along, then deletes. Gives whether it did. */
+export async function confirmDelete(kind, {id, name}) {
+    let confirmed = false;
+    const worked = await attempt(async () => {
+        const counts = Object.entries(await countCascade(kind, id)).filter(([, count]) => count > 0);
+        const along = listOf(counts.map(([child, count]) => countOf(count, NOUNS[child])));
+        confirmed = await confirm({
+            title: `Delete ${name}?`,
+            text: `${along && `This also deletes ${along}. `}You cannot undo this.`,
+            confirmLabel: "Delete",
+        });
+        if (confirmed) {
+            await deleteRecord(kind, id);
+        }
+    });
+    return worked && confirmed;
+}

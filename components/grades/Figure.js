@@ -1,0 +1,19 @@
+import {StyleSheet, View} from "react-native";
+import AppText from "@/components/ui/AppText";
+
+/** An average or a mark at the end of a row, from `averageDisplay` or `markDisplay`. */
+export default function Figure({main, unit, beside, strong}) {
+    return (
+        <View style={styles.figure}>
+            <AppText>
+                <AppText variant={strong ? "strong" : "body"}>{main}</AppText>
+                {unit}
+            </AppText>
+            {beside ? <AppText variant="detail">{beside}</AppText> : null}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    figure: {alignItems: "flex-end"},
+});

@@ -1,0 +1,3 @@
+import {headerOptions} from "@/components/theme";
+
+export const stackOptions = {...headerOptions, headerBackButtonDisplayMode: "minimal", freezeOnBlur: true};

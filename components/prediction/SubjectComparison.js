@@ -1,0 +1,32 @@
+import {useState} from "react";
+import Select from "@/components/inputs/Select";
+import AppText from "@/components/ui/AppText";
+import Section from "@/components/ui/Section";
+import {formatFigure, snap} from "@/lib/common/numbers";
+import {listOf} from "@/lib/common/text";
+import {semesterChoices, timeline} from "@/lib/gradebook/lookup";
+import {rankSubjects, semesterAverage} from "@/lib/grades/averages";
+import {useSettings} from "@/store/hooks";
+import SubjectBars from "./SubjectBars";
+
+export default function SubjectComparison({years}) {
+    const settings = useSettings();
+    const graded = timeline(years).filter(({semester}) => semesterAverage(semester) !== null);
+    const [chosenId, setChosenId] = useState(settings.currentSemesterId);
+    const {semester} = graded.find((place) => place.semester.id === chosenId) ?? graded.at(-1);
+    const ranking = rankSubjects(semester);
+
+    function describe({mark}) {
+        const tied = ranking.filter((other) => snap(other.mark) === snap(mark));
+        return `${listOf(tied.map(({subject}) => subject.name))} (${formatFigure(mark)})`;
+    }
+
+    return (
+        <Section heading="Your subjects">
+            <Select label="Semester" options={semesterChoices(graded)} value={semester.id} onChange={setChosenId} />
+            <AppText>Best subject: {describe(ranking[0])}</AppText>
+            <AppText>Weakest subject: {describe(ranking.at(-1))}</AppText>
+            <SubjectBars ranking={ranking} maxMark={settings.maxMark} />
+        </Section>
+    );
+}

@@ -1,3 +1,0 @@
-import {headerOptions} from "./theme";
-
-export const stackOptions = {...headerOptions, headerBackButtonDisplayMode: "minimal"};

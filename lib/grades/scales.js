@@ -1,0 +1,17 @@
+/**
+ * All that differs between the grading scales, by maximum mark. `unit` follows a figure and `outOf` a phrase.
+ * Estimates are shown to the `roughStep`.
+ */
+export const SCALES = {
+    100: {unit: "", outOf: "", bandFloors: [90, 80, 70, 60], tickSteps: [5, 10, 20], roughStep: 1, sliderStep: 0.5},
+    20: {
+        unit: " / 20",
+        outOf: " out of 20",
+        bandFloors: [16, 14, 12, 10],
+        tickSteps: [1, 2, 4],
+        roughStep: 0.5,
+        sliderStep: 0.1,
+    },
+};
+
+export const MAX_MARKS = Object.keys(SCALES).map(Number).reverse();
