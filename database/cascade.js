@@ -26,7 +26,7 @@ async function countCascade(db, table, id) {
 async function deleteCascade(db, table, id, changes) {
     const counts = await countCascade(db, table, id);
     await remove(db, table, [id]);
-    await saveChanges(db, changes);
+    await saveChanges(db, {...changes, removed: {}});
     return counts;
 }
 

@@ -1,13 +1,13 @@
 import {groupBy} from "es-toolkit/array";
 import {SNAP_UNITS} from "../lib/common/numbers.js";
 import {DEFAULT_SETTINGS} from "../lib/gradebook/defaults.js";
-import {COLUMNS, get, save} from "./tables.js";
+import {COLUMNS, get, remove, save} from "./tables.js";
 
 const SETTINGS_ID = 1;
 
 // The gradebook crosses from SQLite to JavaScript as one JSON text per column, with its decimals as whole numbers of
 // the smallest unit. At 27,000 assessments, rows or decimals as text are much slower.
-const DECIMALS = ["coefficient", "targetMark", "weight", "mark"];
+const DECIMALS = ["coefficient", "targetMark", "weight", "mark", "outOf", "counts", "goal"];
 
 /** In order of entry: NOT INDEXED makes SQLite walk the table by rowid. */
 async function readTable(db, table) {
@@ -40,11 +40,13 @@ async function loadSettings(db) {
 }
 
 export async function loadGradebook(db) {
-    const [settings, years, semesters, subjects, assessments] = await Promise.all([
-        loadSettings(db),
-        ...["years", "semesters", "subjects", "assessments"].map((table) => readTable(db, table)),
-    ]);
-    const fullSubjects = nest(subjects, "assessments", assessments, "subjectId");
+    // One after the other: on Android, statements that run side by side can lose each other's native objects.
+    const settings = await loadSettings(db);
+    const years = await readTable(db, "years");
+    const semesters = await readTable(db, "semesters");
+    const subjects = await readTable(db, "subjects");
+    const withCategories = nest(subjects, "categories", await readTable(db, "categories"), "subjectId");
+    const fullSubjects = nest(withCategories, "assessments", await readTable(db, "assessments"), "subjectId");
     const fullSemesters = nest(inOrder(semesters), "subjects", fullSubjects, "semesterId");
     return {
         settings,
@@ -52,9 +54,12 @@ export async function loadGradebook(db) {
     };
 }
 
-export async function saveChanges(db, {settings, ...records}) {
+export async function saveChanges(db, {settings, removed = {}, ...records}) {
     for (const [table, rows] of Object.entries(records)) {
         await save(db, table, rows);
+    }
+    for (const [table, ids] of Object.entries(removed)) {
+        await remove(db, table, ids);
     }
     await save(
         db,
@@ -63,16 +68,19 @@ export async function saveChanges(db, {settings, ...records}) {
     );
 }
 
+const ON_THE_SCALE = [
+    ["assessments", "mark", "outOf IS NULL"],
+    ["subjects", "targetMark", "true"],
+    ["years", "goal", "true"],
+];
+
 /** Rounding to 8 decimals makes the way back exact. Gives the gradebook on its new scale. */
 async function rescale(db, maxMark) {
-    for (const [table, column] of [
-        ["assessments", "mark"],
-        ["subjects", "targetMark"],
-    ]) {
-        await db.runAsync(`UPDATE ${table} SET ${column} = round(${column} * ? / (SELECT maxMark FROM settings)) / ?`, [
-            maxMark * SNAP_UNITS,
-            SNAP_UNITS,
-        ]);
+    for (const [table, column, rows] of ON_THE_SCALE) {
+        await db.runAsync(
+            `UPDATE ${table} SET ${column} = round(${column} * ? / (SELECT maxMark FROM settings)) / ? WHERE ${rows}`,
+            [maxMark * SNAP_UNITS, SNAP_UNITS],
+        );
     }
     await db.runAsync("UPDATE settings SET maxMark = ?", [maxMark]);
     return loadGradebook(db);

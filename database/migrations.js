@@ -92,4 +92,38 @@ export const MIGRATIONS = [
     ) STRICT;
     CREATE INDEX references_by_note ON "references" (noteId);
     `,
+    `
+    ALTER TABLE years ADD COLUMN goal REAL CHECK (goal BETWEEN 0 AND 100);
+
+    ALTER TABLE settings ADD COLUMN semesterCount INTEGER NOT NULL DEFAULT 2 CHECK (semesterCount IN (2, 3));
+    UPDATE settings SET semesterCount = 3 WHERE EXISTS (SELECT 1 FROM semesters GROUP BY yearId HAVING count(*) = 3);
+
+    CREATE TABLE categories (
+        id TEXT PRIMARY KEY,
+        subjectId TEXT NOT NULL REFERENCES subjects ON DELETE CASCADE,
+        name TEXT NOT NULL CHECK (name <> ''),
+        weight REAL NOT NULL CHECK (weight BETWEEN 1 AND 100)
+    ) STRICT;
+    CREATE INDEX categories_by_subject ON categories (subjectId);
+
+    -- SQLite cannot loosen a column's constraints in place.
+    ALTER TABLE assessments RENAME TO assessments_1;
+    CREATE TABLE assessments (
+        id TEXT PRIMARY KEY,
+        subjectId TEXT NOT NULL REFERENCES subjects ON DELETE CASCADE,
+        name TEXT NOT NULL CHECK (name <> ''),
+        weight REAL CHECK (weight BETWEEN 1 AND 100),
+        mark REAL CHECK (mark BETWEEN 0 AND coalesce(outOf, 100)),
+        date TEXT NOT NULL,
+        outOf REAL CHECK (outOf BETWEEN 1 AND 1000),
+        counts REAL NOT NULL DEFAULT 1 CHECK (counts BETWEEN 0 AND 100),
+        categoryId TEXT REFERENCES categories ON DELETE SET NULL,
+        CHECK (weight IS NULL OR (counts = 1 AND categoryId IS NULL))
+    ) STRICT;
+    INSERT INTO assessments (id, subjectId, name, weight, mark, date)
+        SELECT id, subjectId, name, weight, mark, date FROM assessments_1 ORDER BY rowid;
+    DROP TABLE assessments_1;
+    CREATE INDEX assessments_by_subject ON assessments (subjectId);
+    CREATE INDEX assessments_by_category ON assessments (categoryId) WHERE categoryId IS NOT NULL;
+    `,
 ];

@@ -2,7 +2,7 @@ import {chunk} from "es-toolkit/array";
 
 // Table and column names in SQL text come from here alone. Values are always bound. Parents come first.
 export const COLUMNS = {
-    years: ["id", "name", "order", "createdAt"],
+    years: ["id", "name", "order", "createdAt", "goal"],
     semesters: ["id", "yearId", "name", "order", "startDate", "endDate"],
     settings: [
         "id",
@@ -13,9 +13,11 @@ export const COLUMNS = {
         "onboarded",
         "adConsent",
         "currentSemesterId",
+        "semesterCount",
     ],
     subjects: ["id", "semesterId", "name", "coefficient", "colour", "targetMark"],
-    assessments: ["id", "subjectId", "name", "weight", "mark", "date"],
+    categories: ["id", "subjectId", "name", "weight"],
+    assessments: ["id", "subjectId", "name", "weight", "mark", "date", "outOf", "counts", "categoryId"],
     plans: ["id", "semesterId", "createdAt", "hoursPerWeekday", "sessionMin", "startDate"],
     sessions: ["id", "subjectId", "start", "durationMin", "status", "reminderMin", "notificationId", "planId"],
     notes: ["id", "subjectId", "title", "updatedAt", "bodyHtml"],

@@ -1,4 +1,3 @@
-import {changedRecords} from "@/lib/gradebook/changes";
 import * as edits from "@/lib/gradebook/edits";
 import * as reportCard from "@/lib/gradebook/reportCard";
 import {editing} from "./editing";
@@ -6,7 +5,7 @@ import {syncReminders} from "./reminders";
 import {action, revised, useApp} from "./state";
 
 /** For changes that can reach sessions and notes, through a subject's name or a cascade. */
-function showEverywhere(book) {
+export function showEverywhere(book) {
     useApp.setState({book, ...revised("sessionsRevision"), ...revised("notesRevision")});
     syncReminders();
 }
@@ -20,18 +19,6 @@ export const copySubjects = editing(edits.copySubjects);
 export const saveAssessment = editing(edits.saveAssessment);
 export const saveReportCard = editing(reportCard.saveReportCard);
 
-/** `kind` is a table's name, such as "years". */
-export const countCascade = action(({repository}, kind, id) => repository.countCascade(kind, id));
-
-export const deleteRecord = action(async ({repository, book}, kind, id) => {
-    const next = edits.removeRecord(book, kind, id);
-    const counts = await repository.deleteCascade(kind, id, changedRecords(book, next));
-    showEverywhere(next);
-    return counts;
-});
-
 export const changeScale = action(async ({repository}, maxMark) => {
     useApp.setState({book: await repository.rescale(maxMark)});
 });
-
-export const eraseAll = action(async ({repository}) => showEverywhere(await repository.eraseAll()));

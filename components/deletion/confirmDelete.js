@@ -1,7 +1,7 @@
 import {attempt} from "@/components/overlays/attempt";
 import {confirm} from "@/components/overlays/overlays";
 import {countOf, listOf} from "@/lib/common/text";
-import {countCascade, deleteRecord} from "@/store/gradebook";
+import {countCascade, deleteRecord} from "@/store/deletion";
 
 const NOUNS = {
     semesters: "semester",

@@ -4,10 +4,10 @@ const CURRENT = [
     subject(
         "Math",
         [
-            [70, 25, "Algebra test"],
-            [82.5, 15, "Quiz"],
-            [78, 20, "Project"],
-            [null, 30, "Final exam"],
+            [70, 25, {name: "Algebra test"}],
+            [82.5, 15, {name: "Quiz"}],
+            [78, 20, {name: "Project"}],
+            [null, 30, {name: "Final exam"}],
         ],
         {coefficient: 3, targetMark: 82},
     ),

@@ -5,6 +5,7 @@ export const LIMITS = {
     semesters: 3,
     subjects: 25,
     assessments: 30,
+    categories: 10,
     nameLength: 40,
     titleLength: 120,
     urlLength: 2000,
@@ -15,6 +16,8 @@ export const LIMITS = {
 export const RANGES = {
     coefficient: {min: 0.5, max: 10},
     weight: {min: 1, max: FULL_WEIGHT},
+    outOf: {min: 1, max: 1000},
+    counts: {min: 0, max: 100},
     durationMin: {min: 10, max: 240},
     hours: {min: 0, max: 8, step: 0.5},
 };

@@ -17,6 +17,7 @@ export const DEFAULT_SETTINGS = {
     onboarded: false,
     adConsent: false,
     currentSemesterId: null,
+    semesterCount: 2,
 };
 
 export const SUBJECT_COLOURS = [

@@ -61,7 +61,9 @@ function withAssessments(book, place, assessments) {
 }
 
 export function saveYear(book, {id, name, order}, {newId, now}) {
-    const base = id ? existing(findYear(book.years, id)) : {id: newId(), createdAt: now.toISOString(), semesters: []};
+    const base = id
+        ? existing(findYear(book.years, id))
+        : {id: newId(), createdAt: now.toISOString(), goal: null, semesters: []};
     return withYears(book, renumber(putAt("years", book.years, {...base, name, order})));
 }
 
@@ -98,14 +100,16 @@ export function saveSubject(book, {id, semesterId, name, coefficient, colour, ta
     refuseIf(subjectNameProblem(subjects, name, id));
     const base = id
         ? existing(subjects.find((subject) => subject.id === id))
-        : {id: context.newId(), semesterId: place.semester.id, assessments: []};
+        : {id: context.newId(), semesterId: place.semester.id, categories: [], assessments: []};
     return withSubjects(next, place, put("subjects", subjects, {...base, name, coefficient, colour, targetMark}));
 }
 
 export function saveAssessment(book, {id, subjectId, name, weight, mark, date}, {newId}) {
     const place = existing(findSubject(book.years, subjectId));
     const {assessments} = place.subject;
-    const base = id ? existing(assessments.find((assessment) => assessment.id === id)) : {id: newId(), subjectId};
+    const base = id
+        ? existing(assessments.find((assessment) => assessment.id === id))
+        : {id: newId(), subjectId, outOf: null, counts: 1, categoryId: null};
     const next = put("assessments", assessments, {...base, name, weight, mark, date});
     refuseIf(weightProblem(place.subject, weight, id));
     return withAssessments(book, place, next);

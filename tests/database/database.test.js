@@ -36,11 +36,14 @@ test("a format-1 database opens whole", async () => {
         onboarded: true,
         adConsent: true,
         currentSemesterId: "s2",
+        semesterCount: 2,
     });
     expect(years).toMatchObject([...before.years].reverse());
     expect(semesters).toMatchObject([...before.semesters].reverse());
     expect(subjects).toMatchObject([...before.subjects].reverse());
-    expect([...subjects[1].assessments, ...subjects[0].assessments]).toEqual(before.assessments);
+    expect([...subjects[1].assessments, ...subjects[0].assessments]).toEqual(
+        before.assessments.map((one) => ({...one, outOf: null, counts: 1, categoryId: null})),
+    );
     expect(await repository.listSessions({from: "2027"})).toMatchObject(before.sessions);
     expect(await repository.readNote("note")).toEqual({...before.notes[0], references: before.references});
     expect(dump(db.raw).plans).toEqual(before.plans);
@@ -94,7 +97,7 @@ test.each([
     ["no subject", {subjectId: "gone"}],
 ])("the database refuses an assessment with %s", async (_, change) => {
     const db = formatOne();
-    const assessments = [{...dump(db.raw).assessments[0], ...change}];
+    const assessments = [{...dump(db.raw).assessments[0], counts: 1, ...change}];
     await expect((await open(db)).saveChanges({assessments, settings: []})).rejects.toMatchObject({
         name: "DatabaseError",
         kind: "write",

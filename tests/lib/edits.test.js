@@ -100,7 +100,8 @@ test("an edit changes one row, and leaves other semesters as the objects that th
     const before = gradebook([[70, 75]]);
     const [assessment] = before.years[0].semesters[1].subjects[0].assessments;
     const after = edits.saveAssessment(before, {...assessment, mark: 90}, context);
-    expect(Object.values(changedRecords(before, after)).flat()).toEqual([{...assessment, mark: 90}]);
+    const {removed, ...changed} = changedRecords(before, after);
+    expect([removed, Object.values(changed).flat()]).toEqual([{}, [{...assessment, mark: 90}]]);
     expect(after.years[0].semesters[0]).toBe(before.years[0].semesters[0]);
 });
 

@@ -1,14 +1,6 @@
-import {filterNotes} from "@/lib/notes/filter";
 import {assessmentSchema, reportCardSchema, subjectSchema} from "@/lib/schemas/gradebook";
-import {noteSchema} from "@/lib/schemas/note";
-import {sessionSchema} from "@/lib/schemas/session";
-import {gradebook, note, subject} from "../support/school";
-
-/** The value of one field, or the first message. */
-function outcome(schema, valid, field, typed) {
-    const {data, error} = schema.safeParse({...valid, [field]: typed});
-    return error ? error.issues[0].message : data[field];
-}
+import {outcome} from "../support/outcome";
+import {gradebook, subject} from "../support/school";
 
 const book = gradebook([
     [
@@ -108,76 +100,5 @@ describe("a report card", () => {
         expect(read("y1s1", ...Array.from({length: 25}, (_, row) => [`S${row}`, "80"]))).toBe(
             "A semester can hold at most 25 subjects.",
         );
-    });
-});
-
-describe("a session", () => {
-    const valid = {subjectId: "s", day: "2027-01-06", time: "16:00", durationMin: "45", reminderMin: null};
-
-    test.each([
-        ["16:30", "16:30"],
-        [" 16.30", "16:30"],
-        ["16h30", "16:30"],
-        ["930", "09:30"],
-        ["16", "16:00"],
-        ["4:30 PM", "16:30"],
-        ["12am", "00:00"],
-        ["١٦:٣٠", "16:30"],
-    ])("reads the time %j as %s", (time, clock) =>
-        expect(sessionSchema.parse({...valid, time}).start).toBe(`2027-01-06T${clock}`),
-    );
-
-    test.each(["24:00", "16:60", "16:3", "13pm", "", "soon"])("refuses the time %j", (time) => {
-        expect(outcome(sessionSchema, valid, "time", time)).toBe("Type a time like 16:30 or 4:30 pm.");
-    });
-
-    test.each([
-        ["9", /from 10 to 240/],
-        ["241", /from 10 to 240/],
-        ["45.5", /whole number/],
-    ])("refuses %s minutes", (typed, message) => {
-        expect(outcome(sessionSchema, valid, "durationMin", typed)).toMatch(message);
-    });
-});
-
-describe("a note", () => {
-    const valid = {title: "T", subjectId: "s", bodyHtml: "", references: []};
-    const body = (html) => outcome(noteSchema, valid, "bodyHtml", html);
-    const link = (url) => outcome(noteSchema, valid, "references", [{title: "Book", url, source: ""}]);
-
-    test("keeps its formats and its words, and nothing that can run or load", () => {
-        const html =
-            '<h2 onclick="x()">A</h2><ul><li><b style="color:red">B</b></li></ul><img src="//x.test/a"><a href="//x.test">C</a><script>x()</script><div>a &lt; b &amp; c</div>';
-        expect(body(html)).toBe("<h2>A</h2><ul><li><b>B</b></li></ul>C<div>a &lt; b &amp; c</div>");
-    });
-
-    test("counts visible characters against its limit", () => {
-        const full = `<div><b>${"&amp;😀".repeat(10000)}</b></div>`;
-        expect(body(full)).toBe(full);
-        expect(body(`${full}x`)).toBe("A note can have at most 20,000 characters. This one has 20,001.");
-    });
-
-    test.each([
-        ["  HTTPS://Example.org/A ", [{title: "Book", url: "https://Example.org/A", source: null}]],
-        ["", [{title: "Book", url: null, source: null}]],
-        ["www.example.org", "Add https:// at the start of the link."],
-        ["javascript:alert(1)", "A link must start with http:// or https://."],
-        ["https://", "A link needs an address after the //, with no spaces in it."],
-    ])("reads the link %j", (url, result) => expect(link(url)).toEqual(result));
-
-    test("drops a reference that was left empty", () => {
-        expect(outcome(noteSchema, valid, "references", [{title: "", url: " ", source: ""}])).toEqual([]);
-    });
-
-    test("is found whatever the case and accents, and under its subject's name in any semester", () => {
-        const {years} = gradebook([[70, [subject("MATH"), subject("Art")]]]);
-        const notes = [
-            note("old", "y1s1j1", "Équations"),
-            note("new", "y1s2j1", "100% sure"),
-            note("art", "y1s2j2", "a_b"),
-        ];
-        const found = (search, under) => filterNotes(notes, years, {search, subject: under}).map(({id}) => id);
-        expect([found(" EQUA"), found("%"), found("_")]).toEqual([["old"], ["new"], ["art"]]);
-        expect(found("", years[0].semesters[1].subjects[0])).toEqual(["old", "new"]);
     });
 });

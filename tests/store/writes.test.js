@@ -1,28 +1,18 @@
 import fc from "fast-check";
 import {RuleError} from "@/lib/common/errors";
 import {timeline} from "@/lib/gradebook/lookup";
-import {draftPlan} from "@/lib/plan/draft";
-import {findOverlap} from "@/lib/plan/sessions";
+import {deleteRecord, eraseAll} from "@/store/deletion";
 import * as grades from "@/store/gradebook";
 import {saveNote} from "@/store/notes";
 import {syncReminders} from "@/store/reminders";
 import {applyPlan, saveSession, setSessionStatus} from "@/store/sessions";
 import {useApp} from "@/store/state";
-import {planInputs} from "../support/arbitraries";
-import {NOW} from "../support/device";
-import {gradebook, note, session, subject} from "../support/school";
-import {bookInMemory, startStore} from "../support/startStore";
+import {note, session} from "../support/school";
+import {bookInMemory, startSchool} from "../support/startStore";
 
-const {deleteRecord} = grades;
 const DATES = {startDate: "2027-01-01", endDate: "2027-06-01"};
 const PLAN = {hoursPerWeekday: [2, 0, 0, 0, 0, 0, 0], sessionMin: 60, startDate: "2027-01-06"};
 const SUBJECT = {name: "Art", coefficient: 1, colour: "#000000", targetMark: 10};
-const startSchool = () =>
-    startStore(gradebook([[70], [[subject("French", [[80, 40]], {targetMark: 90}), subject("History")]]]), {
-        sessions: [session("session", "y2s1j1", "2027-01-07T16:00")],
-        notes: [note("note", "y2s1j1", "Verbs")],
-    });
-
 const WRITES = {
     settings: () => grades.changeSettings({level: "middle"}),
     year: () => grades.saveYear({name: "Earlier", order: 1}),
@@ -34,7 +24,7 @@ const WRITES = {
     "report card": () => grades.saveReportCard({year: 1, yearName: "Y", semester: 1, rows: [{...SUBJECT, mark: 5}]}),
     "cascade delete": () => deleteRecord("years", "y2"),
     rescale: () => grades.changeScale(20),
-    erase: () => grades.eraseAll(),
+    erase: () => eraseAll(),
     session: () => saveSession(session(undefined, "y2s1j1", "2027-01-08T16:00")),
     status: () => setSessionStatus("session", "done"),
     plan: () => applyPlan(PLAN),
@@ -140,35 +130,6 @@ test("after every action in a random sequence, memory equals a fresh load", asyn
                 expect(db.raw.pragma("foreign_key_check")).toEqual([]);
             },
         ),
-        {numRuns: 25},
-    );
-});
-
-test("Apply writes the preview, and keeps every done, skipped, past and manual session", async () => {
-    await fc.assert(
-        fc.asyncProperty(planInputs, fc.array(fc.nat(), {minLength: 4, maxLength: 4}), async (inputs, picks) => {
-            fc.pre(inputs.hoursPerWeekday.some((hours) => hours >= 2));
-            const {stored} = await startSchool();
-            await applyPlan({...PLAN, hoursPerWeekday: [1, 1, 1, 1, 1, 1, 1]});
-            const planned = stored().sessions.filter(({planId}) => planId);
-            await setSessionStatus(planned[picks[0] % 28].id, "done");
-            await setSessionStatus(planned[picks[1] % 28].id, "skipped");
-            await saveSession(session(undefined, "y1s1j1", `2027-01-${20 + (picks[2] % 9)}T16:20`));
-            const now = new Date(NOW.getTime() + (picks[3] % 200) * 3600000);
-            jest.setSystemTime(now);
-
-            const before = stored().sessions.map(({notificationId, ...rest}) => rest);
-            const kept = before.filter(
-                ({status, planId, start}) => status !== "planned" || !planId || new Date(start) <= now,
-            );
-            const {subjects} = bookInMemory().years[1].semesters[0];
-            const preview = draftPlan({...inputs, subjects, maxMark: 100, stored: before, now});
-            await applyPlan(inputs);
-            await syncReminders();
-
-            expect(stored().sessions).toMatchObject([...kept, ...preview.sessions]);
-            expect(preview.sessions.filter((one) => findOverlap(one, kept))).toEqual([]);
-        }),
         {numRuns: 25},
     );
 });

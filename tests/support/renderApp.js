@@ -1,8 +1,22 @@
 import {act, fireEvent, renderRouter, screen} from "expo-router/testing-library";
 import {useOverlays} from "@/components/overlays/overlays";
 import {NOW, prepareDevice} from "./device";
+import {gradebook, subject} from "./school";
 
-/** Lets queued writes, their reminders and the covered screens finish. */
+export const SCHOOL = gradebook([[70, 75, [subject("Math", [[80, 40]], {targetMark: 85})]]]);
+
+// Any console error fails the test.
+beforeEach(() => {
+    jest.spyOn(console, "error").mockImplementation(() => {});
+});
+
+afterEach(() => {
+    const errors = console.error.mock.calls;
+    console.error.mockRestore();
+    expect(errors).toEqual([]);
+});
+
+/** Lets queued writes and their reminders finish. */
 export async function settle() {
     for (let round = 0; round < 3; round++) {
         await act(() => jest.advanceTimersByTimeAsync(200));

@@ -6,20 +6,33 @@ import {changedRecords} from "../../lib/gradebook/changes.js";
 import {DEFAULT_SETTINGS, SUBJECT_COLOURS} from "../../lib/gradebook/defaults.js";
 import {createConnection} from "./sqlite.js";
 
-/** `marks` are [mark, weight] pairs, with null for a pending mark. */
+/**
+ * `marks` are [mark, weight, more], with null for a pending mark and for a shared weight. `more` can hold a `name`,
+ * `outOf`, `counts` and the name of a `category`, one of the subject's `categories` ({name, weight}).
+ */
 export const subject = (name, marks = [], more = {}) => ({name, marks, coefficient: 1, targetMark: null, ...more});
 
-function toSubject({marks, ...rest}, {path, toId}, semester, position) {
+function toSubject({marks, categories = [], ...rest}, {path, toId}, semester, position) {
     const id = toId(path);
-    const assessments = marks.map(([mark, weight, name], index) => ({
+    const stored = categories.map((category, index) => ({
+        id: toId(`${path}c${index + 1}`),
+        subjectId: id,
+        ...category,
+    }));
+    const assessments = marks.map(([mark, weight = null, {category, ...more} = {}], index) => ({
         id: toId(`${path}a${index + 1}`),
         subjectId: id,
-        name: name ?? `Test ${index + 1}`,
+        name: `Test ${index + 1}`,
         weight,
         mark,
         date: addDays(semester.startDate, 7 + 3 * index),
+        outOf: null,
+        counts: 1,
+        categoryId: stored.find(({name}) => name === category)?.id ?? null,
+        ...more,
     }));
-    return {id, semesterId: semester.id, colour: SUBJECT_COLOURS[position % 10].value, ...rest, assessments};
+    const colour = SUBJECT_COLOURS[position % 10].value;
+    return {id, semesterId: semester.id, colour, ...rest, categories: stored, assessments};
 }
 
 function toSemester(content, {path, toId}, year, order) {
@@ -52,6 +65,7 @@ export function gradebook(yearContents, settings = {}, toId = (path) => path) {
             name: `${first}–${first - 1999}`,
             order: index + 1,
             createdAt: `${first}-09-01T08:00:00.000Z`,
+            goal: null,
         };
         return {
             ...year,

@@ -1,7 +1,6 @@
 import SubjectRow from "@/components/grades/SubjectRow";
 import AdBanner from "@/components/home/AdBanner";
 import HomeSummary from "@/components/home/HomeSummary";
-import {useNow} from "@/components/hooks/useNow";
 import Select from "@/components/inputs/Select";
 import ListScreen from "@/components/lists/ListScreen";
 import {attempt} from "@/components/overlays/attempt";
@@ -13,12 +12,11 @@ import {isOffTarget} from "@/lib/grades/targets";
 import {forecastOf} from "@/lib/prediction/forecast";
 import {changeSettings} from "@/store/gradebook";
 import {useBook} from "@/store/hooks";
-import {useNextSession} from "@/store/sessions";
 import {useAd} from "@/store/useAd";
 
 export default function Home() {
     const {years, settings} = useBook();
-    const nextSession = useNextSession(useNow());
+
     const ad = useAd();
     const place = findSemester(years, settings.currentSemesterId);
     const offTarget = place?.semester.subjects.filter(isOffTarget) ?? [];
@@ -40,7 +38,7 @@ export default function Home() {
                 </Section>
             ) : null}
             <HomeSummary place={place} forecast={forecastOf(years, settings.maxMark)} />
-            <NextSession query={nextSession} />
+            <NextSession />
             {offTarget.length > 0 ? <Section heading="Off target" /> : null}
         </>
     );

@@ -1,0 +1,46 @@
+import Choice from "@/components/inputs/Choice";
+import Row from "@/components/lists/Row";
+import {goTo} from "@/components/navigation/go";
+import {attempt} from "@/components/overlays/attempt";
+import {confirm} from "@/components/overlays/overlays";
+import Icon from "@/components/ui/Icon";
+import Section from "@/components/ui/Section";
+import {findSemester} from "@/lib/gradebook/lookup";
+import {changeScale, changeSettings} from "@/store/gradebook";
+import {useBook} from "@/store/hooks";
+import {CHOICES} from "./choices";
+
+const setter = (name) => (value) => attempt(() => changeSettings({[name]: value}));
+
+export default function SchoolSettings() {
+    const {years, settings} = useBook();
+    const year = findSemester(years, settings.currentSemesterId)?.year ?? years.at(-1);
+
+    async function handleScale(maxMark) {
+        const example = (scale) => `${0.8 * scale} out of ${scale}`;
+        const confirmed = await confirm({
+            title: `Change to marks out of ${maxMark}?`,
+            text: `Every mark and target is rescaled: ${example(settings.maxMark)} becomes ${example(maxMark)}. Changing back restores them exactly.`,
+            confirmLabel: "Rescale",
+        });
+        return confirmed && attempt(() => changeScale(maxMark));
+    }
+
+    return (
+        <>
+            <Section>
+                <Choice {...CHOICES.maxMark} value={settings.maxMark} onChange={handleScale} />
+                <Choice {...CHOICES.gpaDisplay} value={settings.gpaDisplay} onChange={setter("gpaDisplay")} />
+                <Choice {...CHOICES.level} value={settings.level} onChange={setter("level")} />
+            </Section>
+            {year ? (
+                <Row
+                    title="Current year"
+                    detail={year.name}
+                    figure={<Icon name="pencil" />}
+                    onPress={goTo(`/year/${year.id}/edit`)}
+                />
+            ) : null}
+        </>
+    );
+}

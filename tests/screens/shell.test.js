@@ -1,0 +1,48 @@
+import {act, fireEvent, screen} from "expo-router/testing-library";
+import {openDatabaseAsync} from "expo-sqlite";
+import {BackHandler, DeviceEventEmitter, KeyboardAvoidingView, Platform} from "react-native";
+import {prepareDevice} from "../support/device";
+import {openApp, SCHOOL, showApp, tap} from "../support/renderApp";
+
+test("two taps on Save save once", async () => {
+    const {stored} = await openApp("/assessment/create?subjectId=y1s3j1", SCHOOL);
+    fireEvent.press(screen.getByRole("button", {name: "Save"}));
+    await tap("Save");
+    expect(stored().assessments).toHaveLength(4);
+});
+
+test("a form makes room for the keyboard, and takes all of it back afterwards", async () => {
+    await openApp("/subject/create", SCHOOL);
+    const page = () => screen.UNSAFE_getAllByType(KeyboardAvoidingView).at(-1);
+    const top = page().props.keyboardVerticalOffset;
+    const frame = () => page().findAllByType("View")[0];
+    fireEvent(frame(), "layout", {persist() {}, nativeEvent: {layout: {x: 0, y: 0, width: 390, height: 800 - top}}});
+
+    async function keyboard(change, screenY) {
+        for (const phase of Platform.OS === "ios" ? ["Will", "Did"] : ["Did"]) {
+            await act(async () => DeviceEventEmitter.emit(`keyboard${phase}${change}`, {endCoordinates: {screenY}}));
+        }
+    }
+
+    await keyboard("Show", 500);
+    expect(frame()).toHaveStyle({paddingBottom: 300});
+    await keyboard("Hide", 728);
+    expect(frame()).toHaveStyle({paddingBottom: 0});
+});
+
+test("the back button closes the sheet, and stays on the screen", async () => {
+    const listening = jest.spyOn(BackHandler, "addEventListener");
+    await openApp("/subject/y1s3j1", SCHOOL);
+    await tap("Actions for Test 1");
+    expect(screen.getByText("Change mark")).toBeOnTheScreen();
+    act(() => void listening.mock.lastCall[1]());
+    expect(screen.queryByText("Change mark")).toBeNull();
+    expect(screen.getByText("Required mark: 88.34")).toBeOnTheScreen();
+});
+
+test("a database that cannot be opened gets a screen that says so", async () => {
+    await prepareDevice();
+    openDatabaseAsync.mockRejectedValue(new Error("file is not a database"));
+    await showApp("/");
+    expect(screen.getByText("Your marks could not be opened")).toBeOnTheScreen();
+});
