@@ -43,7 +43,7 @@ for (const [write, [url, table, typed, taps]] of Object.entries(FAILURES)) {
         for (const name of taps) {
             await student.button(name).or(page.getByRole("radio", {name})).tap();
         }
-        await expect(student.part("toast")).toHaveText("Could not save, try again");
+        await expect(student.part("toast")).toHaveText(`Could not ${write === "delete" ? write : "save"}, try again`);
         await expect(page).toHaveURL(url);
         for (const [name, value] of Object.entries(typed)) {
             await expect(student.field(name)).toHaveValue(value);
@@ -136,7 +136,7 @@ test("a link to a deleted record gets a clear screen", async ({student, page}) =
         await page.goto(url);
         await expect(student.text(`This ${what} no longer exists`)).toBeVisible();
     }
-    await student.tap(/^Go (back|to Home)$/);
+    await student.tap("Go to Home");
     await expect(student.part("predicted")).toBeVisible();
 });
 
@@ -147,3 +147,33 @@ test("a link leads to first run before it, and never back to it afterwards", asy
     await page.goto("/welcome");
     await expect(student.button("Add your first subject")).toBeVisible();
 });
+
+/** Gives a function that lists every text matching `pattern` that has been in the page since, however briefly. */
+async function watchFor(page, pattern) {
+    const seen = await page.evaluateHandle((wanted) => {
+        const found = [];
+        new MutationObserver(() => found.push(...(document.body.textContent.match(wanted) ?? []))).observe(
+            document.body,
+            {childList: true, subtree: true},
+        );
+        return found;
+    }, pattern);
+    return () => seen.jsonValue();
+}
+
+for (const [what, url, opener, typed] of [
+    ["assessment", "/subject/y2s2j1", /^Quiz/, {Name: "Changed"}],
+    ["note", "/notes", /^Quadratics/, {Title: "Changed"}],
+]) {
+    test(`an edited ${what} deleted from its own screen leaves cleanly`, async ({student, page}) => {
+        await student.open(url, ...SAMPLE);
+        await student.tap(opener);
+        await student.fill(typed);
+        const flashes = await watchFor(page, /no longer exists|Discard your changes/);
+        await student.tap("Delete");
+        await student.inDialog("Delete");
+        await expect(page).toHaveURL(url);
+        await expect(student.button(opener)).toBeHidden();
+        expect(await flashes()).toEqual([]);
+    });
+}

@@ -1,3 +1,4 @@
+import {noteDeletion} from "@/components/navigation/openScreens";
 import {attempt} from "@/components/overlays/attempt";
 import {confirm} from "@/components/overlays/overlays";
 import {countOf, listOf} from "@/lib/common/text";
@@ -12,7 +13,10 @@ const NOUNS = {
     references: "reference",
 };
 
-/** Asks with the counts of what goes along, then deletes. Gives whether it did. */
+/**
+ * Asks with the counts of what goes along, then deletes. Gives whether it did. Every open screen that loses its record
+ * leaves by itself (see Missing), so a caller never goes back.
+ */
 export async function confirmDelete(kind, {id, name}) {
     let confirmed = false;
     const worked = await attempt(async () => {
@@ -22,10 +26,12 @@ export async function confirmDelete(kind, {id, name}) {
             title: `Delete ${name}?`,
             text: `${along && `This also deletes ${along}. `}You cannot undo this.`,
             confirmLabel: "Delete",
+            destructive: true,
         });
         if (confirmed) {
+            noteDeletion();
             await deleteRecord(kind, id);
         }
-    });
+    }, "delete");
     return worked && confirmed;
 }

@@ -59,7 +59,7 @@ export default function FormScreen({form, question, saveLabel = "Save", replaces
             <FormProvider {...form}>
                 <ReturnKeyContext value={returnKey}>{children}</ReturnKeyContext>
             </FormProvider>
-            {onDelete ? <Button secondary label="Delete" onPress={handleDelete} /> : null}
+            {onDelete ? <Button destructive label="Delete" onPress={handleDelete} /> : null}
         </KeyboardScroll>
     );
 }

@@ -1,12 +1,13 @@
 import {useNavigation, usePreventRemove} from "@react-navigation/native";
-import {useRef} from "react";
-import {goBack} from "@/components/navigation/go";
+import {useLayoutEffect, useRef} from "react";
+import {closeScreen} from "@/components/navigation/go";
 import {confirm} from "@/components/overlays/overlays";
 
 const QUESTION = {
     title: "Discard your changes?",
     text: "What you changed here has not been saved.",
     confirmLabel: "Discard",
+    destructive: true,
     cancelLabel: "Keep editing",
 };
 
@@ -14,6 +15,14 @@ const QUESTION = {
 export function useLeaveGuard(unsaved) {
     const navigation = useNavigation();
     const finished = useRef(false);
+
+    // A form whose record was deleted has nothing to lose, and React Navigation's listener outlives it by a moment.
+    useLayoutEffect(() => {
+        finished.current = false;
+        return () => {
+            finished.current = true;
+        };
+    }, []);
 
     usePreventRemove(unsaved, async ({data}) => {
         if (finished.current || (await confirm(QUESTION))) {
@@ -23,9 +32,6 @@ export function useLeaveGuard(unsaved) {
 
     return function leave() {
         finished.current = true;
-        // The student may have gone back already, while the save was under way.
-        if (navigation.isFocused()) {
-            goBack();
-        }
+        closeScreen(navigation);
     };
 }

@@ -6,3 +6,18 @@ export const goTo = (href) => () => router.navigate(href);
 export function goBack() {
     return router.canGoBack() ? router.back() : router.replace("/");
 }
+
+/** Goes back from the screen that owns `navigation`, within this frame. Does nothing if it has been left already. */
+export function closeScreen(navigation) {
+    if (navigation.isFocused()) {
+        (navigation.canGoBack() ? navigation.goBack : goBack)();
+    }
+}
+
+/** Closes the screens on the way, so that Back does not return to them. */
+export function goHome() {
+    if (router.canDismiss()) {
+        router.dismissAll();
+    }
+    router.navigate("/");
+}

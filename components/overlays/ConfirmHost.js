@@ -19,7 +19,12 @@ export default function ConfirmHost() {
                 <Section>
                     <AppText variant="title">{question.title}</AppText>
                     <AppText>{question.text}</AppText>
-                    <Button secondary label={question.confirmLabel} onPress={answer(true)} />
+                    <Button
+                        secondary
+                        destructive={question.destructive}
+                        label={question.confirmLabel}
+                        onPress={answer(true)}
+                    />
                     <Button label={question.cancelLabel ?? "Cancel"} onPress={answer(false)} />
                 </Section>
             </ScrollView>

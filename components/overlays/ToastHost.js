@@ -1,41 +1,26 @@
-import {useEffect} from "react";
-import {AccessibilityInfo, StyleSheet, View} from "react-native";
+import {getDefaultHeaderHeight} from "@react-navigation/elements";
+import {StyleSheet, useWindowDimensions, View} from "react-native";
 import {useSafeAreaInsets} from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
-import {colours, radius, space} from "@/components/theme";
-import AppText from "@/components/ui/AppText";
+import {space} from "@/components/theme";
+import ToastMessage from "./ToastMessage";
 
-function Message({text}) {
-    useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+const CONFIG = {
+    success: ({text1, props, isVisible}) => (isVisible ? <ToastMessage text={text1} action={props.action} /> : null),
+};
+// An action that slid into place would be a moving target.
+const AT_ONCE = {type: "timing", duration: 0};
 
-    return (
-        <View role="alert" testID="toast" style={styles.toast}>
-            <AppText style={styles.text}>{text}</AppText>
-        </View>
-    );
-}
-
-const CONFIG = {success: ({text1, isVisible}) => (isVisible ? <Message text={text1} /> : null)};
-
-/** At the top, where no keyboard covers it. Taps go through it. */
+/** Just under the header: the one place that no keyboard, tab bar or pinned button takes. */
 export default function ToastHost() {
-    const {top} = useSafeAreaInsets();
+    const headerHeight = getDefaultHeaderHeight(useWindowDimensions(), false, useSafeAreaInsets().top);
     return (
-        <View style={styles.layer}>
-            <Toast config={CONFIG} topOffset={top + space.small} swipeable={false} />
+        <View style={[styles.layer, {top: headerHeight}]}>
+            <Toast config={CONFIG} topOffset={space.small} animationConfig={AT_ONCE} swipeable={false} />
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    layer: {...StyleSheet.absoluteFillObject, pointerEvents: "none"},
-    toast: {
-        alignSelf: "stretch",
-        marginHorizontal: space.normal,
-        padding: space.normal,
-        borderRadius: radius,
-        backgroundColor: colours.toast,
-        pointerEvents: "none",
-    },
-    text: {color: colours.surface},
+    layer: {...StyleSheet.absoluteFillObject, overflow: "hidden", pointerEvents: "box-none"},
 });

@@ -3,13 +3,17 @@ import {create} from "zustand";
 
 export const useOverlays = create(() => ({question: null, sheet: null}));
 
-const READING_MS_PER_CHARACTER = 50;
+const TOAST_MS = {toNotice: 2500, perCharacter: 50, toAct: 4000};
 
-export function showToast(text) {
-    Toast.show({text1: text, visibilityTime: 2500 + READING_MS_PER_CHARACTER * text.length});
+/** `action` is an optional {label, onPress}, such as Undo. */
+export function showToast(text, action) {
+    const visibilityTime = TOAST_MS.toNotice + TOAST_MS.perCharacter * text.length + (action ? TOAST_MS.toAct : 0);
+    Toast.show({text1: text, props: {action}, visibilityTime});
 }
 
-/** Asks {title, text, confirmLabel, cancelLabel} in a dialog, and gives the answer. */
+export const hideToast = () => Toast.hide();
+
+/** Asks {title, text, confirmLabel, cancelLabel, destructive} in a dialog, and gives the answer. */
 export function confirm(question) {
     return new Promise((resolve) => useOverlays.setState({question: {...question, resolve}}));
 }

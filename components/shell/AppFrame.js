@@ -1,12 +1,14 @@
 import {StatusBar} from "expo-status-bar";
 import {StyleSheet, View} from "react-native";
 import {GestureHandlerRootView} from "react-native-gesture-handler";
+import {useOpenScreens} from "@/components/navigation/openScreens";
 import ConfirmHost from "@/components/overlays/ConfirmHost";
 import SheetHost from "@/components/overlays/SheetHost";
 import ToastHost from "@/components/overlays/ToastHost";
 import {colours, columnWidth} from "@/components/theme";
 
 export default function AppFrame({children}) {
+    useOpenScreens();
     return (
         <GestureHandlerRootView style={styles.ground}>
             <StatusBar style="dark" />

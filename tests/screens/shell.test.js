@@ -1,8 +1,11 @@
+import {router} from "expo-router";
 import {act, fireEvent, screen} from "expo-router/testing-library";
 import {openDatabaseAsync} from "expo-sqlite";
 import {BackHandler, DeviceEventEmitter, KeyboardAvoidingView, Platform} from "react-native";
+import {confirmDelete} from "@/components/deletion/confirmDelete";
+import {showToast} from "@/components/overlays/overlays";
 import {prepareDevice} from "../support/device";
-import {openApp, SCHOOL, showApp, tap} from "../support/renderApp";
+import {openApp, SCHOOL, settle, showApp, tap, type} from "../support/renderApp";
 
 test("two taps on Save save once", async () => {
     const {stored} = await openApp("/assessment/create?subjectId=y1s3j1", SCHOOL);
@@ -45,4 +48,39 @@ test("a database that cannot be opened gets a screen that says so", async () => 
     openDatabaseAsync.mockRejectedValue(new Error("file is not a database"));
     await showApp("/");
     expect(screen.getByText("Your marks could not be opened")).toBeOnTheScreen();
+});
+
+test("a toast's action runs, and takes the toast away", async () => {
+    await openApp("/", SCHOOL);
+    const onPress = jest.fn();
+    act(() => showToast("Saved.", {label: "Undo", onPress}));
+    expect(screen.getByTestId("toast")).toHaveTextContent("Saved.");
+    await tap("Undo");
+    expect(onPress).toHaveBeenCalledTimes(1);
+    expect(screen.queryByTestId("toast")).toBeNull();
+});
+
+test("a record deleted from its own edited form leaves that form alone, without a question", async () => {
+    const {stored} = await openApp("/subject/y1s3j1", SCHOOL);
+    act(() => router.navigate("/assessment/y1s3j1a1/edit"));
+    await type("Name", "Changed");
+    await tap("Delete");
+    await tap("Delete");
+    expect(stored().assessments).toHaveLength(2);
+    expect(screen).toHavePathname("/subject/y1s3j1");
+    expect(screen.queryByText("Discard your changes?")).toBeNull();
+});
+
+test("deleting a year closes its screens in every tab", async () => {
+    await openApp("/grades", SCHOOL);
+    for (const url of ["/(grades)/year/y1", "/(grades)/semester/y1s3", "/(grades)/subject/y1s3j1", "/(home)/year/y1"]) {
+        act(() => router.navigate(url));
+    }
+    confirmDelete("years", SCHOOL.years[0]);
+    await settle();
+    await tap("Delete");
+    expect(screen).toHavePathname("/");
+    await tap("Grades");
+    expect(screen).toHavePathname("/grades");
+    expect(screen.queryByText(/no longer exists/, {includeHiddenElements: true})).toBeNull();
 });
