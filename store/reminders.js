@@ -1,9 +1,10 @@
+import {isEqual} from "es-toolkit/predicate";
 import pLimit from "p-limit";
 import {useEffect} from "react";
 import {AppState} from "react-native";
 import {toMinute} from "@/lib/common/dates";
 import {changeSettings} from "@/lib/gradebook/edits";
-import {nearestReminders} from "@/lib/plan/reminders";
+import {remindersFor} from "@/lib/plan/reminders";
 import {scheduler} from "@/services/scheduler";
 import {editing} from "./editing";
 import {useApp} from "./state";
@@ -14,32 +15,39 @@ const storeEnabled = editing((book, remindersEnabled) =>
 );
 const inTurn = pLimit(1);
 
-/** Compares with what the system holds, not with stored ids, so a crash between a save and this leaves no stray. */
-async function schedule(reminders) {
-    const wantedKeys = new Set(reminders.map(({content}) => content.key));
-    const idsByKey = new Map();
+/**
+ * Compares with what the system lists, not with stored ids, so a crash between a save and this leaves no stray. Gives
+ * the ids that it then holds. An overdue reminder that is still listed is one that Android has yet to deliver, so it is
+ * left alone: scheduling it again would drop it.
+ */
+async function schedule({ahead, overdue}, renew) {
+    const wantedKeys = new Map([...ahead, ...overdue].map(({id, key}) => [id, key]));
+    const held = new Set();
     for (const {id, key} of await scheduler.pending()) {
-        if (wantedKeys.has(key) && !idsByKey.has(key)) {
-            idsByKey.set(key, id);
+        if (wantedKeys.has(id) && wantedKeys.get(id) === key) {
+            held.add(id);
         } else {
             await scheduler.cancel(id);
         }
     }
-    const idsBySession = {};
-    for (const {sessionId, date, content} of reminders) {
-        idsBySession[sessionId] = idsByKey.get(content.key) ?? (await scheduler.schedule(date, content));
+    for (const {date, ...content} of ahead) {
+        if (renew || !held.has(content.id)) {
+            held.add(await scheduler.schedule(date, content));
+        }
     }
-    return idsBySession;
+    return [...held];
 }
 
-async function reconcile(ask) {
-    const {repository} = useApp.getState();
+async function reconcile({ask, renew}) {
+    const {repository, reminders: last} = useApp.getState();
     const permission = await scheduler.permission({ask});
     const granted = permission === "granted";
     const now = new Date();
     const sessions = await repository.listSessionsToRemind(toMinute(now));
     if (!["browser", "expo-go"].includes(permission)) {
-        await repository.storeNotificationIds(await schedule(granted ? nearestReminders(sessions, now) : []));
+        // A force stop on Android clears the alarms but not the list, so it is trusted only after a sync has worked.
+        const held = await schedule(remindersFor(granted ? sessions : [], now), renew || last.permission !== "granted");
+        await repository.storeNotificationIds(held);
     }
     if (useApp.getState().book.settings.remindersEnabled !== granted) {
         await storeEnabled(granted);
@@ -49,19 +57,27 @@ async function reconcile(ask) {
 
 /**
  * Brings the scheduled reminders in line with the database. Saves do not wait for it, and it never throws: a failure
- * shows in the banner, and the next run makes up for it.
+ * shows in the banner, and the next run makes up for it. `renew` schedules even those that are listed already.
  */
-export function syncReminders({ask = false} = {}) {
+export function syncReminders({ask = false, renew = false} = {}) {
     return inTurn(async () => {
-        const reminders = await reconcile(ask).catch(() => ({permission: "failed", wanted: true}));
-        useApp.setState({reminders});
+        const reminders = await reconcile({ask, renew}).catch(() => ({permission: "failed", wanted: true}));
+        if (!isEqual(reminders, useApp.getState().reminders)) {
+            useApp.setState({reminders});
+        }
     });
 }
 
-/** Tops reminders up on return to the foreground, which also notices a permission granted meanwhile. */
+/**
+ * Tops reminders up on return to the foreground, which also notices a permission granted meanwhile. It renews them, as
+ * Android decides whether an alarm is exact when it is set, and does not tell the app that "Alarms & reminders" is on.
+ */
 export function useReminderUpkeep() {
     useEffect(() => {
-        const subscription = AppState.addEventListener("change", (state) => state === "active" && syncReminders());
+        const subscription = AppState.addEventListener(
+            "change",
+            (state) => state === "active" && syncReminders({renew: true}),
+        );
         return () => subscription.remove();
     }, []);
 }

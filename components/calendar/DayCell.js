@@ -2,20 +2,20 @@ import {StyleSheet, View} from "react-native";
 import Touchable from "@/components/inputs/Touchable";
 import {colours, radius} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
-import {formatDate, today, weekdayIndex, WEEKDAYS} from "@/lib/common/dates";
+import {formatDate, weekdayIndex, WEEKDAYS} from "@/lib/common/dates";
 
 const MOST_DOTS = 4;
 
-/** A day for react-native-calendars. `marking` is {selected, dots, description}. */
+/** A day for react-native-calendars. `marking` is {selected, today, dots, description}. */
 export default function DayCell({date, earliest = "", marking = {}, onPress}) {
-    const {selected = false, dots, description = ""} = marking;
+    const {selected = false, today, dots, description = ""} = marking;
     return (
         <Touchable
             aria-label={`${WEEKDAYS[weekdayIndex(date.dateString)]} ${formatDate(date.dateString)}${description}`}
             aria-pressed={selected}
             accessibilityState={{selected}}
             disabled={date.dateString < earliest}
-            style={[styles.day, date.dateString === today() && styles.today, selected && styles.selected]}
+            style={[styles.day, today && styles.today, selected && styles.selected]}
             onPress={() => onPress(date)}
         >
             <AppText variant={selected ? "strong" : "body"}>{date.day}</AppText>

@@ -1,5 +1,6 @@
 import {useCallback} from "react";
 import Calendar from "react-native-calendars/src/calendar";
+import {today} from "@/lib/common/dates";
 import DayCell from "./DayCell";
 import MonthHeader from "./MonthHeader";
 
@@ -13,7 +14,7 @@ export default function MonthPicker({value, earliest, onPick}) {
             firstDay={1}
             hideExtraDays
             theme={THEME}
-            markedDates={{[value]: {selected: true}}}
+            markedDates={{[today()]: {today: true}, [value]: {selected: true, today: value === today()}}}
             customHeader={MonthHeader}
             dayComponent={renderDay}
             onDayPress={({dateString}) => onPick(dateString)}

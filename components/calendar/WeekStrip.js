@@ -8,11 +8,13 @@ import WeekdayNames from "./WeekdayNames";
 const THEME = {calendarBackground: "transparent"};
 
 /** `days` is the week's seven {day, sessions}. */
-export default function WeekStrip({days, selectedDay, onPick}) {
+export default function WeekStrip({days, today, selectedDay, onPick}) {
     const markings = days.map(({day, sessions}) => [
         day,
         {
             selected: day === selectedDay,
+            // The library draws a day again only when its marking changes.
+            today: day === today,
             dots: uniq(sessions.map(({colour}) => colour)),
             description: `, ${countOf(sessions.length, "session")}`,
         },

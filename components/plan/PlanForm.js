@@ -1,41 +1,50 @@
-import {useDeferredValue, useMemo} from "react";
 import {useForm, useWatch} from "react-hook-form";
 import FormField from "@/components/forms/FormField";
 import FormScreen from "@/components/forms/FormScreen";
 import Choice from "@/components/inputs/Choice";
 import DateField from "@/components/inputs/DateField";
+import {showToast} from "@/components/overlays/overlays";
 import Notice from "@/components/ui/Notice";
+import {formatWeekday} from "@/lib/common/dates";
 import {SESSION_LENGTHS} from "@/lib/common/limits";
+import {countOf} from "@/lib/common/text";
 import {draftPlan, earliestStart, PLAN_DEFAULTS, planProblem} from "@/lib/plan/draft";
+import {useSettings} from "@/store/hooks";
+import {applyPlan} from "@/store/sessions";
 import HoursSliders from "./HoursSliders";
 import PlanPreview from "./PlanPreview";
 
 const LENGTHS = SESSION_LENGTHS.map((minutes) => ({value: minutes, label: `${minutes} min`}));
 
-export default function PlanForm({subjects, settings, stored, now, onApply}) {
-    const form = useForm({defaultValues: {...PLAN_DEFAULTS[settings.level], startDate: earliestStart(now)}});
-    // The sliders move first, and the preview follows.
-    const inputs = useDeferredValue(useWatch({control: form.control}));
+async function handleApply(inputs) {
+    const sessions = await applyPlan(inputs);
+    showToast(`Added ${countOf(sessions.length, "session")}, from ${formatWeekday(sessions[0].start)}.`);
+}
 
-    const preview = useMemo(() => {
-        if (!stored) {
-            return null;
-        }
-        const draft = draftPlan({...inputs, subjects, maxMark: settings.maxMark, stored, now});
-        const problem = planProblem(inputs, draft, now);
-        return problem ? (
-            <Notice role="alert" text={problem} />
-        ) : (
-            <PlanPreview draft={draft} sessionMin={inputs.sessionMin} />
-        );
-    }, [inputs, subjects, settings.maxMark, stored, now]);
+/** It opens with the last plan's `habits`, and before the first plan with those of the school level. */
+export default function PlanForm({subjects, habits, stored, now}) {
+    const {level, maxMark} = useSettings();
+    const form = useForm({defaultValues: {...(habits ?? PLAN_DEFAULTS[level]), startDate: earliestStart(now)}});
+    const inputs = useWatch({control: form.control});
+    const draft = draftPlan({...inputs, subjects, maxMark, stored, now});
+    const problem = planProblem(inputs, draft, now);
+    const replaced = problem ? 0 : draft.replaced.length;
 
     return (
-        <FormScreen form={form} question="How much time do you have?" saveLabel="Apply" onSave={onApply}>
+        <FormScreen
+            form={form}
+            question="How much time do you have?"
+            saveLabel={replaced > 0 ? `Apply (replaces ${countOf(replaced, "session")})` : "Apply"}
+            onSave={handleApply}
+        >
             <FormField as={HoursSliders} name="hoursPerWeekday" />
             <FormField as={Choice} name="sessionMin" label="Session length" options={LENGTHS} />
             <FormField as={DateField} name="startDate" label="Start date" earliest={earliestStart(now)} />
-            {preview}
+            {problem ? (
+                <Notice role="alert" text={problem} />
+            ) : (
+                <PlanPreview draft={draft} sessionMin={inputs.sessionMin} />
+            )}
         </FormScreen>
     );
 }

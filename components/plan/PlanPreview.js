@@ -6,7 +6,7 @@ import AppText from "@/components/ui/AppText";
 import Notice from "@/components/ui/Notice";
 import {countOf, formatCount, listOf} from "@/lib/common/text";
 
-export default function PlanPreview({draft: {shares, sessions, leftOut}, sessionMin}) {
+export default function PlanPreview({draft: {shares, sessions, leftOut, covered}, sessionMin}) {
     const without = shares.filter(({count}) => count === 0).map(({subject}) => subject.name);
     return (
         <View testID="preview" style={styles.preview}>
@@ -30,9 +30,13 @@ export default function PlanPreview({draft: {shares, sessions, leftOut}, session
                     />
                 ))}
             </View>
+            {covered > 0 ? (
+                <Notice
+                    text={`Your own, done and skipped sessions stay, and use up the time of ${countOf(covered, "session")} in this plan.`}
+                />
+            ) : null}
             <AppText variant="detail">
-                Apply adds {countOf(sessions.length, "session")} over 4 weeks, from 16:00 each day. They replace what an
-                earlier plan still has ahead.
+                Apply adds {countOf(sessions.length, "session")} over 4 weeks, from 16:00 each day.
             </AppText>
         </View>
     );

@@ -1,16 +1,18 @@
 import Row from "@/components/lists/Row";
 import Section from "@/components/ui/Section";
 import {useReminders} from "@/store/hooks";
+import ExactAlarmHint from "./ExactAlarmHint";
 import ReminderBanner from "./ReminderBanner";
 import {REMINDER_WORDING} from "./reminderWording";
 
 export default function ReminderSettings() {
-    const reminders = useReminders();
+    const {permission} = useReminders();
     return (
         <>
-            <Row title="Reminders" detail={REMINDER_WORDING[reminders.permission]?.status ?? "Checking…"} />
+            <Row title="Reminders" detail={REMINDER_WORDING[permission]?.status ?? "Checking…"} />
             <Section>
-                <ReminderBanner {...reminders} />
+                <ReminderBanner />
+                {permission === "granted" ? <ExactAlarmHint /> : null}
             </Section>
         </>
     );

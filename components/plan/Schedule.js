@@ -1,86 +1,74 @@
-import {range} from "es-toolkit/math";
-import {useState} from "react";
-import {StyleSheet, View} from "react-native";
+import {useEffect, useRef} from "react";
+import {useNow} from "@/components/hooks/useNow";
 import Button from "@/components/inputs/Button";
 import ListScreen from "@/components/lists/ListScreen";
 import Row from "@/components/lists/Row";
-import {goTo} from "@/components/navigation/go";
-import {space} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
 import ReadFailure from "@/components/ui/ReadFailure";
 import Section from "@/components/ui/Section";
-import {addDays, dayOf, formatWeekday} from "@/lib/common/dates";
+import {addDays, mondayOf, toDay} from "@/lib/common/dates";
 import {formatCount} from "@/lib/common/text";
+import {agendaFrom, weekOf} from "@/lib/plan/agenda";
+import {reminderText} from "@/lib/plan/reminders";
 import {weekMinutes} from "@/lib/plan/sessions";
-import ReminderBanner from "./ReminderBanner";
+import {useReminders} from "@/store/hooks";
+import {showDay, useSchedule, useShownDay} from "@/store/schedule";
+import {useSessions} from "@/store/sessions";
+import DayHeading from "./DayHeading";
+import ScheduleHeader from "./ScheduleHeader";
 import SessionRow from "./SessionRow";
-import WeekHeader from "./WeekHeader";
+import {showSessionActions} from "./showSessionActions";
 
-/** A week of sessions. Tapping a day shows that day alone, and tapping it again the whole week. */
-export default function Schedule({monday, today, query, reminders, onWeek, onSession}) {
-    const [pickedDay, setPickedDay] = useState(null);
-    const days = range(7)
-        .map((offset) => addDays(monday, offset))
-        .map((day) => ({day, sessions: (query.data ?? []).filter(({start}) => dayOf(start) === day)}));
-    const inWeek = (wanted) => days.find(({day}) => day === wanted);
-    const picked = inWeek(pickedDay);
-    const {planned, done} = weekMinutes(days.flatMap(({sessions}) => sessions));
-    const records = (picked ? [picked] : days).flatMap(({day, sessions}) =>
-        sessions.length > 0 ? [{id: day, day}, ...sessions] : [],
-    );
-    const newSessionDay = (picked ?? inWeek(today) ?? days[0]).day;
+// In screens. A full week has 133 sessions, and every row that is drawn slows each change.
+const DRAWN_HEIGHT = 3;
 
-    const header = (
-        <Section>
-            <View style={styles.buttons}>
-                <Button label="Make a study plan" style={styles.wide} onPress={goTo("/plan/create")} />
-                <Button
-                    secondary
-                    label="+"
-                    aria-label="Add a session"
-                    style={styles.square}
-                    onPress={goTo(`/session/create?day=${newSessionDay}`)}
-                />
-            </View>
-            <ReminderBanner {...reminders} />
-            <WeekHeader
-                days={days}
-                selectedDay={pickedDay}
-                onPickDay={(day) => setPickedDay(day === pickedDay ? null : day)}
-                onStep={(step) => onWeek(addDays(monday, 7 * step))}
-            />
-        </Section>
-    );
+/** A week of sessions, listed from the picked day on, so that this day is at the top. */
+export default function Schedule() {
+    const now = useNow();
+    const {permission} = useReminders();
+    const today = toDay(now);
+    const shownDay = useShownDay(today);
+    const monday = mondayOf(shownDay);
+    const {data, failed, stale} = useSessions({from: monday, until: addDays(monday, 7)});
+    const week = weekOf(shownDay, data ?? []);
+    const sessions = week.flatMap((day) => day.sessions);
+    const {planned, done} = weekMinutes(sessions);
+    const hasEarlier = sessions.some(({start}) => start < shownDay);
 
+    const list = useRef(null);
+    const pick = useSchedule();
+    useEffect(() => {
+        list.current.scrollToOffset({offset: 0, animated: false});
+    }, [pick, today]);
+
+    const freeText =
+        sessions.length > 0 ? "No sessions on this day." : "No sessions this week. Make a plan, or add one with +.";
     const renderRow = (record) =>
         record.day ? (
-            <AppText variant="heading" style={styles.day}>
-                {formatWeekday(record.day)}
-            </AppText>
+            <DayHeading day={record.day} isToday={record.day === today} detail={record.isFree && freeText} />
         ) : (
-            <SessionRow session={record} onPress={onSession} />
+            <SessionRow
+                session={record}
+                reminder={reminderText(record, permission, now)}
+                onPress={showSessionActions}
+            />
         );
 
+    const wholeWeek = hasEarlier ? (
+        <Section>
+            <Button secondary label="Show the whole week" onPress={() => showDay(monday)} />
+        </Section>
+    ) : null;
     const minutes = <AppText variant="strong">Done {formatCount(done)} min</AppText>;
     return (
         <ListScreen
-            header={header}
-            records={records}
+            ref={list}
+            windowSize={DRAWN_HEIGHT}
+            header={<ScheduleHeader week={week} shownDay={shownDay} today={today} />}
+            records={data && !stale ? agendaFrom(shownDay, week) : []}
             renderRow={renderRow}
-            emptyText={
-                query.data &&
-                !query.stale &&
-                `No sessions ${picked ? "on this day" : "this week"}. Make a plan, or add one with +.`
-            }
-            footer={query.failed ? <ReadFailure what="schedule" /> : null}
+            footer={failed ? <ReadFailure what="schedule" /> : wholeWeek}
             pinned={<Row strong title={`Planned ${formatCount(planned)} min`} figure={minutes} />}
         />
     );
 }
-
-const styles = StyleSheet.create({
-    buttons: {flexDirection: "row", gap: space.small},
-    wide: {flex: 1},
-    square: {minWidth: 56},
-    day: {paddingTop: space.medium, paddingHorizontal: space.normal},
-});

@@ -1,24 +1,36 @@
+import {useMemo} from "react";
+import {useWatch} from "react-hook-form";
 import FormField from "@/components/forms/FormField";
 import FormScreen from "@/components/forms/FormScreen";
 import FormText from "@/components/forms/FormText";
 import {useSchemaForm} from "@/components/forms/useSchemaForm";
+import {useNow} from "@/components/hooks/useNow";
 import Choice from "@/components/inputs/Choice";
 import DateField from "@/components/inputs/DateField";
 import Select from "@/components/inputs/Select";
 import {showToast} from "@/components/overlays/overlays";
-import {dayOf, timeOf} from "@/lib/common/dates";
+import {dayOf, timeOf, toDay} from "@/lib/common/dates";
 import {REMINDER_LEADS} from "@/lib/common/limits";
-import {subjectChoices} from "@/lib/gradebook/lookup";
 import {PLAN_DEFAULTS} from "@/lib/plan/draft";
-import {overlapText, suggestStart} from "@/lib/plan/sessions";
+import {suggestStart} from "@/lib/plan/sessions";
+import {sessionSubjects} from "@/lib/plan/subjects";
+import {sessionWarnings} from "@/lib/plan/warnings";
 import {sessionSchema} from "@/lib/schemas/session";
-import OverlapWarning from "./OverlapWarning";
+import {useBook} from "@/store/hooks";
+import {useShownDay} from "@/store/schedule";
+import {saveSession, useNearbySessions} from "@/store/sessions";
+import ReminderNotice from "./ReminderNotice";
+import SessionWarnings from "./SessionWarnings";
 
 const REMINDERS = [{value: null, label: "None"}, ...REMINDER_LEADS.map((value) => ({value, label: `${value} min`}))];
 
-export default function SessionForm({book, session, day, onSave}) {
-    const subjects = subjectChoices(book, session?.subjectId);
-    const start = session?.start ?? suggestStart(day, new Date());
+/** Edits `session`, or adds one on the day that the schedule shows. */
+export default function SessionForm({session}) {
+    const book = useBook();
+    const now = useNow();
+    const shownDay = useShownDay(toDay(now));
+    const subjects = useMemo(() => sessionSubjects(book, session?.subjectId), [book, session?.subjectId]);
+    const start = session?.start ?? suggestStart(shownDay, now);
     const form = useSchemaForm(sessionSchema, {
         subjectId: session?.subjectId ?? subjects[0].value,
         day: dayOf(start),
@@ -26,11 +38,15 @@ export default function SessionForm({book, session, day, onSave}) {
         durationMin: String(session?.durationMin ?? PLAN_DEFAULTS[book.settings.level].sessionMin),
         reminderMin: session?.reminderMin ?? null,
     });
+    const {data: nearby = []} = useNearbySessions(useWatch({control: form.control, name: "day"}));
+    const warningsFor = (values) => sessionWarnings(values, {stored: session, nearby, now});
 
+    // The return key saves at once, so the warnings may not have been read.
     async function handleSave(values) {
-        const overlap = await onSave({...values, id: session?.id});
-        if (overlap) {
-            showToast(`Saved. ${overlapText(overlap)}`);
+        const warnings = warningsFor(values);
+        await saveSession({...values, id: session?.id});
+        if (warnings.length > 0) {
+            showToast(`Saved. ${warnings.join(" ")}`);
         }
     }
 
@@ -49,7 +65,8 @@ export default function SessionForm({book, session, day, onSave}) {
             />
             <FormText name="durationMin" label="Duration (minutes)" numeric inputMode="numeric" />
             <FormField as={Choice} name="reminderMin" label="Reminder before the start" options={REMINDERS} />
-            <OverlapWarning id={session?.id} />
+            <SessionWarnings warningsFor={warningsFor} />
+            <ReminderNotice />
         </FormScreen>
     );
 }

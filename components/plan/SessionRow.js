@@ -8,15 +8,14 @@ import {timeSpanText} from "@/lib/plan/sessions";
 
 const ICONS = {planned: "ellipse-outline", done: "checkmark-circle", skipped: "remove-circle-outline"};
 
-function SessionRow({session, dayText, onPress}) {
-    const {subjectName, colour, status, reminderMin} = session;
-    const reminder = status === "planned" && reminderMin !== null && `reminder ${reminderMin} min before`;
+function SessionRow({session, when, reminder, onPress}) {
+    const {subjectName, colour, status} = session;
     return (
         <Row
             testID="session"
             leading={<Icon name={ICONS[status]} colour={colour} />}
             title={subjectName}
-            detail={[dayText, timeSpanText(session), reminder].filter(Boolean).join(" · ")}
+            detail={[when, timeSpanText(session), reminder].filter(Boolean).join(" · ")}
             figure={status === "planned" ? null : <AppText variant="detail">{upperFirst(status)}</AppText>}
             band={colour}
             onPress={() => onPress(session)}

@@ -1,7 +1,10 @@
+import {confirmDelete} from "@/components/deletion/confirmDelete";
 import {goTo} from "@/components/navigation/go";
+import {attempt} from "@/components/overlays/attempt";
 import {showSheet} from "@/components/overlays/overlays";
 import {formatWeekday} from "@/lib/common/dates";
 import {timeSpanText} from "@/lib/plan/sessions";
+import {setSessionStatus} from "@/store/sessions";
 
 const STATUS_ACTIONS = [
     {status: "done", icon: "checkmark-circle", label: "Mark as done"},
@@ -9,7 +12,8 @@ const STATUS_ACTIONS = [
     {status: "planned", icon: "ellipse-outline", label: "Set back to planned"},
 ];
 
-export function showSessionActions(session, {onStatus, onDelete}) {
+export function showSessionActions(session) {
+    const handleDelete = () => confirmDelete("sessions", {id: session.id, name: `this ${session.subjectName} session`});
     const statusActions = STATUS_ACTIONS.filter(({status}) => status !== session.status);
     showSheet({
         title: session.subjectName,
@@ -18,10 +22,10 @@ export function showSessionActions(session, {onStatus, onDelete}) {
             ...statusActions.map(({status, ...action}) => ({
                 ...action,
                 inPlace: true,
-                onPress: () => onStatus(status),
+                onPress: () => attempt(() => setSessionStatus(session.id, status)),
             })),
             {icon: "pencil", label: "Edit", onPress: goTo(`/session/${session.id}/edit`)},
-            {icon: "trash", label: "Delete", onPress: onDelete},
+            {icon: "trash", label: "Delete", onPress: handleDelete},
         ],
     });
 }

@@ -7,9 +7,6 @@ export const toDay = (moment) => dayjs(moment).format("YYYY-MM-DD");
 export const toMinute = (moment) => dayjs(moment).format("YYYY-MM-DD[T]HH:mm");
 export const today = () => toDay(new Date());
 
-/** For a day from a link, which can be missing or wrong. */
-export const dayOrToday = (text) => (dayjs(text).isValid() ? toDay(text) : today());
-
 export const dayOf = (start) => start.slice(0, 10);
 export const timeOf = (start) => start.slice(11);
 

@@ -1,20 +1,10 @@
+import {partition} from "es-toolkit/array";
 import {sum} from "es-toolkit/math";
-import {
-    addDays,
-    clockTime,
-    MINUTES_PER_DAY,
-    minutesOf,
-    timeOf,
-    toDay,
-    toMinute,
-    weekdayIndex,
-} from "../common/dates.js";
-import {spanOn} from "./sessions.js";
+import {addDays, dayOf, timeOf, toDay, toMinute, weekdayIndex} from "../common/dates.js";
+import {FIRST_START, planDay} from "./day.js";
 import {alternate, splitSessions} from "./split.js";
 
 const PLAN_DAYS = 28;
-const FIRST_START = "16:00";
-const REMINDER_MIN = 15;
 
 const schoolDays = (hours) => [hours, hours, hours, hours, hours, 0, 0];
 
@@ -27,56 +17,39 @@ export function earliestStart(now) {
     return addDays(toDay(now), timeOf(toMinute(now)) < FIRST_START ? 0 : 1);
 }
 
-/** A new plan replaces what earlier plans still have ahead, and keeps everything else. */
-export const isReplaced = (session, nowMinute) =>
-    session.planId !== null && session.status === "planned" && session.start > nowMinute;
-
-/** Back to back from 16:00, stepping over the `busy` spans. What would pass midnight is left out. */
-function placeDay(day, subjects, sessionMin, busy) {
-    const sessions = [];
-    let from = minutesOf(FIRST_START);
-    for (const subject of subjects) {
-        for (const span of busy) {
-            from = span.from < from + sessionMin && from < span.to ? span.to : from;
-        }
-        if (from + sessionMin > MINUTES_PER_DAY) {
-            break;
-        }
-        sessions.push({
-            subjectId: subject.id,
-            start: `${day}T${clockTime(from)}`,
-            durationMin: sessionMin,
-            status: "planned",
-            reminderMin: sessions.length === 0 ? REMINDER_MIN : null,
-        });
-        from += sessionMin;
-    }
-    return sessions;
-}
+/** A new plan replaces what earlier plans still have ahead from its start on, and keeps everything else. */
+const isReplaced = ({planId, status, start}, startDate, nowMinute) =>
+    planId !== null && status === "planned" && start >= startDate && start > nowMinute;
 
 /**
- * The preview and Apply both call this. It gives the weekly `shares`, the `sessions` of all four weeks, and how many
- * are `leftOut` because kept sessions pushed them past midnight.
+ * The preview and Apply both call this. It gives the weekly `shares`, the new `sessions` of all four weeks and the
+ * `stored` ones that are `replaced`. Of the full four weeks, some are `covered` by sessions that stay, and some are
+ * `leftOut` because those pushed them past midnight.
  */
 export function draftPlan({subjects, maxMark, hoursPerWeekday, sessionMin, startDate, stored, now}) {
     const slots = hoursPerWeekday.map((hours) => Math.floor((hours * 60) / sessionMin));
     const shares = splitSessions(subjects, sum(slots), maxMark);
-    const week = alternate(shares);
+    const week = alternate(shares).map(({id}) => id);
     const weekdays = slots.map((count) => week.splice(0, count));
     const nowMinute = toMinute(now);
-    const kept = stored.filter((session) => !isReplaced(session, nowMinute));
+    const [replaced, kept] = partition(stored, (session) => isReplaced(session, startDate, nowMinute));
 
-    const sessions = Array.from({length: PLAN_DAYS}, (_, offset) => addDays(startDate, offset)).flatMap((day) => {
-        const busy = kept
-            .filter(({start}) => start.startsWith(day))
-            .map((session) => spanOn(day, session))
-            .sort((a, b) => a.from - b.from);
-        return placeDay(day, weekdays[weekdayIndex(day)], sessionMin, busy);
+    const days = Array.from({length: PLAN_DAYS}, (_, offset) => {
+        const day = addDays(startDate, offset);
+        const weekday = weekdayIndex(day);
+        return planDay(day, {
+            subjectIds: weekdays[weekday],
+            minutes: hoursPerWeekday[weekday] * 60,
+            sessionMin,
+            kept: kept.filter(({start}) => dayOf(start) === day),
+        });
     });
-    return {shares, sessions, leftOut: (sum(slots) * PLAN_DAYS) / 7 - sessions.length};
+    const sessions = days.flatMap((day) => day.sessions);
+    const leftOut = sum(days.map((day) => day.leftOut));
+    return {shares, sessions, replaced, leftOut, covered: (sum(slots) * PLAN_DAYS) / 7 - sessions.length - leftOut};
 }
 
-export function planProblem({hoursPerWeekday, sessionMin, startDate}, {sessions, leftOut}, now) {
+export function planProblem({hoursPerWeekday, sessionMin, startDate}, {sessions, leftOut, covered}, now) {
     if (startDate < earliestStart(now)) {
         return `Sessions begin at ${FIRST_START}, so that start date has passed. Pick a later one.`;
     }
@@ -85,6 +58,9 @@ export function planProblem({hoursPerWeekday, sessionMin, startDate}, {sessions,
     }
     if (leftOut > 0) {
         return "No session fits before midnight beside those that you already have.";
+    }
+    if (covered > 0) {
+        return "The sessions that you already have use up these hours. Give a day more time.";
     }
     return sum(hoursPerWeekday) === 0
         ? "You have no study hours yet. Give at least one day some time."

@@ -4,17 +4,30 @@ import {timeOf} from "../common/dates.js";
 // iOS keeps only 64 pending notifications.
 const MOST_SCHEDULED = 60;
 
-/** The nearest reminders that are still ahead. The `key` changes whenever a reminder has to be scheduled anew. */
-export function nearestReminders(sessions, now) {
-    return sessions
-        .map((session) => ({session, date: dayjs(session.start).subtract(session.reminderMin, "minute").toDate()}))
-        .filter(({date}) => date > now)
-        .sort((a, b) => a.date - b.date)
-        .slice(0, MOST_SCHEDULED)
-        .map(({session, date}) => {
-            // Android can deliver late, so the text gives the start time and no countdown.
-            const body = `${session.subjectName} at ${timeOf(session.start)}`;
-            const key = [session.id, date.getTime(), body].join(" ");
-            return {sessionId: session.id, date, content: {title: "Study session", body, key}};
-        });
+export const reminderDate = ({start, reminderMin}) => dayjs(start).subtract(reminderMin, "minute").toDate();
+
+/** A session's `id` is its notification's too. The `key` changes whenever the reminder has to be scheduled anew. */
+function reminderOf(session) {
+    const date = reminderDate(session);
+    // Android can deliver late, so the text gives the start time and no countdown.
+    const body = `${session.subjectName} at ${timeOf(session.start)}`;
+    return {id: session.id, date, title: "Study session", body, key: `${date.getTime()} ${body}`};
+}
+
+/** The nearest reminders that are still `ahead`, and those that are `overdue`. */
+export function remindersFor(sessions, now) {
+    const all = sessions.map(reminderOf).sort((a, b) => a.date - b.date);
+    return {
+        ahead: all.filter(({date}) => date > now).slice(0, MOST_SCHEDULED),
+        overdue: all.filter(({date}) => date <= now),
+    };
+}
+
+/** What a row says of its session's reminder, if anything. The `permission` is null until it is known. */
+export function reminderText(session, permission, now) {
+    if (session.reminderMin === null || session.status !== "planned" || !permission || dayjs(session.start) <= now) {
+        return null;
+    }
+    const willCome = permission === "granted" && reminderDate(session) > now;
+    return willCome ? `reminder ${session.reminderMin} min before` : "no reminder will come";
 }

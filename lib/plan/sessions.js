@@ -7,15 +7,17 @@ export function spanOn(day, {start, durationMin}) {
     return {from, to: from + durationMin};
 }
 
-/** The days on which a session that overlaps this one can start. */
-export const overlapDays = ({start}) => ({from: addDays(dayOf(start), -1), until: addDays(dayOf(start), 2)});
+/** The days on which a session that overlaps one of this `day` can start. */
+export const overlapDays = (day) => ({from: addDays(day, -1), until: addDays(day, 2)});
 
+/** A skipped session overlaps nothing. */
 export function findOverlap(session, others) {
+    const counts = ({status}) => status !== "skipped";
     const day = dayOf(session.start);
     const own = spanOn(day, session);
     return others.find((other) => {
         const span = spanOn(day, other);
-        return other.id !== session.id && span.from < own.to && own.from < span.to;
+        return other.id !== session.id && [session, other].every(counts) && span.from < own.to && own.from < span.to;
     });
 }
 
@@ -23,7 +25,11 @@ export function timeSpanText({start, durationMin}) {
     return `${timeOf(start)}–${clockTime(minutesOf(timeOf(start)) + durationMin)}`;
 }
 
-export const overlapText = (other) => `This session overlaps ${other.subjectName}, ${timeSpanText(other)}.`;
+/** The session that a form's `values` make of the `stored` one, if any. Moving a skipped session plans it again. */
+export function withValues(stored, values) {
+    const session = {status: "planned", planId: null, ...stored, ...values};
+    return stored?.status === "skipped" && session.start !== stored.start ? {...session, status: "planned"} : session;
+}
 
 /** A skipped session was planned too. */
 export function weekMinutes(sessions) {
@@ -31,10 +37,9 @@ export function weekMinutes(sessions) {
     return {planned: minutes(sessions), done: minutes(sessions.filter(({status}) => status === "done"))};
 }
 
-/** 16:00 on `day`, or the next full hour if that has passed today. */
+/** 16:00 on `day`, but never in the past: then today, and the next full hour once 16:00 has passed. */
 export function suggestStart(day, now) {
-    const usual = `${day}T16:00`;
     const nowMinute = toMinute(now);
-    const hasPassed = day === dayOf(nowMinute) && usual <= nowMinute;
-    return hasPassed ? `${toMinute(now.getTime() + 3600000).slice(0, -2)}00` : usual;
+    const usual = `${day < dayOf(nowMinute) ? dayOf(nowMinute) : day}T16:00`;
+    return usual > nowMinute ? usual : `${toMinute(now.getTime() + 3600000).slice(0, -2)}00`;
 }

@@ -72,7 +72,9 @@ test("subjects alternate whenever their counts allow it", () => {
 });
 
 test("only a day's first session has a reminder, and a kept session pushes the others along", () => {
-    const {sessions} = draft(MONDAYS, undefined, [session("kept", "s", "2027-01-11T16:30")]);
+    const {sessions} = draft({...MONDAYS, hoursPerWeekday: [3, 0, 0, 0, 0, 0, 0]}, undefined, [
+        session("kept", "s", "2027-01-11T16:30"),
+    ]);
     expect(sessions.slice(0, 4).map(({start, reminderMin}) => [start, reminderMin])).toEqual([
         ["2027-01-11T17:15", 15],
         ["2027-01-11T18:15", null],
@@ -83,11 +85,30 @@ test("only a day's first session has a reminder, and a kept session pushes the o
 
 test("what no longer fits before midnight is counted", () => {
     const kept = [
-        session("a", "s", "2027-01-11T16:00", {durationMin: 240}),
-        session("b", "s", "2027-01-11T20:00", {durationMin: 180}),
+        session("a", "s", "2027-01-11T16:30", {durationMin: 30}),
+        session("b", "s", "2027-01-11T17:30", {durationMin: 30}),
     ];
-    const {sessions, leftOut} = draft(MONDAYS, undefined, kept);
-    expect([sessions[0].start, sessions.length, leftOut]).toEqual(["2027-01-11T23:00", 7, 1]);
+    const {sessions, leftOut, covered} = draft({...MONDAYS, hoursPerWeekday: [8, 0, 0, 0, 0, 0, 0]}, undefined, kept);
+    expect([sessions[0].start, sessions.length, leftOut, covered]).toEqual(["2027-01-11T18:00", 30, 1, 1]);
+});
+
+test("a session that stays uses up its day's hours, in place of its own subject", () => {
+    const firstMonday = (kept) =>
+        draft(MONDAYS, undefined, [kept])
+            .sessions.filter(({start}) => start < "2027-01-12")
+            .map(({subjectId, start}) => [subjectId, start]);
+    expect(firstMonday(session("a", "y1s1j1", "2027-01-11T09:00"))).toEqual([["y1s1j2", "2027-01-11T16:00"]]);
+    expect(firstMonday(session("a", "y1s1j2", "2027-01-11T16:00"))).toEqual([["y1s1j1", "2027-01-11T16:45"]]);
+    expect(firstMonday(session("a", "y1s1j2", "2027-01-11T16:00", {status: "skipped"}))).toEqual([
+        ["y1s1j1", "2027-01-11T16:00"],
+    ]);
+});
+
+test("a plan is refused when the sessions that stay leave it no time", () => {
+    const kept = [0, 7, 14, 21].map((days) =>
+        session("a", "s", `${addDays("2027-01-11", days)}T09:00`, {durationMin: 90}),
+    );
+    expect(planProblem(MONDAYS, draft(MONDAYS, undefined, kept), now)).toMatch(/use up these hours/);
 });
 
 test.each([
@@ -108,6 +129,11 @@ test("suggested starts move on at 16:00", () => {
     ]);
 });
 
+test("a suggested start is never in the past", () => {
+    expect(suggestStart("2026-12-28", now)).toBe("2027-01-06T16:00");
+    expect(suggestStart("2027-01-06", new Date(2027, 0, 6, 23, 30))).toBe("2027-01-07T00:00");
+});
+
 test("sessions overlap across midnight, but not when they only touch", () => {
     const late = session("late", "s", "2027-01-06T23:30");
     expect(findOverlap(session("a", "s", "2027-01-07T00:14"), [late])).toBe(late);
@@ -121,11 +147,11 @@ test.each([
 ])("in %s, a plan stays at 16:00 across the clock change", (TZ, startDate, remindersInUtc) => {
     const script = `
         import {draftPlan} from "./lib/plan/draft.js";
-        import {nearestReminders} from "./lib/plan/reminders.js";
+        import {remindersFor} from "./lib/plan/reminders.js";
         const now = new Date("2027-03-01");
         const inputs = ${JSON.stringify({subjects: built([subject("Math")]), hoursPerWeekday: [0, 0, 0, 0, 0, 1, 1], startDate})};
         const sessions = draftPlan({...inputs, maxMark: 100, sessionMin: 60, stored: [], now}).sessions.slice(0, 2);
-        const reminders = nearestReminders(sessions, now).map(({date}) => date.toISOString().slice(0, 16));
+        const reminders = remindersFor(sessions, now).ahead.map(({date}) => date.toISOString().slice(0, 16));
         console.log(JSON.stringify([sessions.map(({start}) => start), reminders]));`;
     const output = execFileSync(process.execPath, ["--input-type=module", "-e", script], {env: {...process.env, TZ}});
     expect(JSON.parse(output)).toEqual([[`${startDate}T16:00`, `${addDays(startDate, 1)}T16:00`], remindersInUtc]);

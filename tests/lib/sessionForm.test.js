@@ -1,5 +1,9 @@
+import {reminderText} from "@/lib/plan/reminders";
+import {sessionSubjects} from "@/lib/plan/subjects";
+import {sessionWarnings} from "@/lib/plan/warnings";
 import {sessionSchema} from "@/lib/schemas/session";
 import {outcome} from "../support/outcome";
+import {gradebook, session, subject} from "../support/school";
 
 describe("a session", () => {
     const valid = {subjectId: "s", day: "2027-01-06", time: "16:00", durationMin: "45", reminderMin: null};
@@ -28,4 +32,47 @@ describe("a session", () => {
     ])("refuses %s minutes", (typed, message) => {
         expect(outcome(sessionSchema, valid, "durationMin", typed)).toMatch(message);
     });
+});
+
+describe("at 15:50", () => {
+    const now = new Date(2027, 0, 6, 15, 50);
+    const at = (time, more) => session("one", "s", `2027-01-06T${time}`, more);
+    const other = (status) => at("18:00", {id: "other", subjectName: "Art", status});
+
+    test.each([
+        ["nothing for a reminder still ahead", ["16:00", 5], {}, []],
+        ["a reminder that is too late", ["16:00", 15], {}, ["No reminder will come, as its time has passed."]],
+        ["a start in the past", ["04:30", null], {}, ["04:30 on Wednesday 6 January is in the past."]],
+        ["nothing for a past start that is left alone", ["04:30", null], {stored: at("04:30")}, []],
+        ["an overlap", ["18:30", null], {nearby: [other("done")]}, ["This session overlaps Art, 18:00–18:45."]],
+        ["no overlap with a skipped session", ["18:30", null], {nearby: [other("skipped")]}, []],
+        [
+            "that a session which stays skipped has no reminder",
+            ["18:30", 15],
+            {stored: at("18:30", {status: "skipped"}), nearby: [other("planned")]},
+            ["No reminder will come, as this session is skipped."],
+        ],
+        ["nothing for a skipped one that is moved", ["19:00", 15], {stored: at("18:30", {status: "skipped"})}, []],
+    ])("the form says %s", (_, [time, reminderMin], context, warnings) => {
+        const values = {start: `2027-01-06T${time}`, durationMin: 45, reminderMin};
+        expect(sessionWarnings(values, {nearby: [], now, ...context})).toEqual(warnings);
+    });
+
+    test.each([
+        [{reminderMin: 5}, "granted", "reminder 5 min before"],
+        [{reminderMin: 15}, "granted", "no reminder will come"],
+        [{reminderMin: 5}, "denied", "no reminder will come"],
+        [{reminderMin: 5}, "failed", "no reminder will come"],
+        [{reminderMin: 5}, null, null],
+        [{reminderMin: 5, status: "done"}, "granted", null],
+        [{reminderMin: 5, start: "2027-01-06T15:00"}, "granted", null],
+    ])("the row of a 16:00 session with %j and permission %s says %j", (more, permission, text) => {
+        expect(reminderText(at("16:00", more), permission, now)).toBe(text);
+    });
+});
+
+test("subjects say their year once there are two years", () => {
+    const labels = (years) => sessionSubjects(gradebook(years)).map(({label}) => label);
+    expect(labels([[[subject("Maths")]]])).toEqual(["Maths"]);
+    expect(labels([[[subject("Maths")]], [[subject("Math")]]])).toEqual(["Math · 2026–27", "Maths · 2025–26"]);
 });

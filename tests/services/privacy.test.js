@@ -6,7 +6,11 @@ test("the app's configuration allows no backup, no updates and no network", () =
         updates: {enabled: false},
         android: {
             allowBackup: false,
-            permissions: ["android.permission.POST_NOTIFICATIONS", "android.permission.RECEIVE_BOOT_COMPLETED"],
+            permissions: [
+                "android.permission.POST_NOTIFICATIONS",
+                "android.permission.RECEIVE_BOOT_COMPLETED",
+                "android.permission.SCHEDULE_EXACT_ALARM",
+            ],
             blockedPermissions: expect.arrayContaining(["android.permission.INTERNET"]),
         },
     });

@@ -35,12 +35,17 @@ test.each([
     expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(prompts);
 });
 
-test("the channel exists before the prompt, and reminders show in the foreground", async () => {
-    await scheduler.permission({ask: true});
-    const firstCall = (mock) => mock.mock.invocationCallOrder[0];
-    expect(firstCall(Notifications.setNotificationChannelAsync)).toBeLessThan(
-        firstCall(Notifications.requestPermissionsAsync),
-    );
+test("the channel and the foreground handler are set before the prompt, once per launch", async () => {
+    let launched;
+    jest.isolateModules(() => (launched = require("@/services/scheduler").scheduler));
+    Notifications.setNotificationChannelAsync.mockRejectedValueOnce(new Error("No channel"));
+    await expect(launched.permission({ask: true})).rejects.toThrow("No channel");
+    expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+
+    await launched.permission({ask: true});
+    await launched.permission();
+    expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(2);
+    expect(Notifications.setNotificationHandler).toHaveBeenCalledTimes(2);
     const [{handleNotification}] = Notifications.setNotificationHandler.mock.calls[0];
     expect(await handleNotification()).toMatchObject({shouldShowBanner: true, shouldShowList: true});
 });
@@ -48,13 +53,15 @@ test("the channel exists before the prompt, and reminders show in the foreground
 test("a reminder has a trigger that the library accepts, and is found and cancelled by its id", async () => {
     const date = new Date(2027, 0, 7, 15, 45);
     Notifications.scheduleNotificationAsync.mockResolvedValue("id");
-    expect(await scheduler.schedule(date, {title: "Study session", body: "Math at 16:00", key: "key"})).toBe("id");
+    expect(await scheduler.schedule(date, {id: "id", title: "Study session", body: "Math at 16:00", key: "key"})).toBe(
+        "id",
+    );
 
-    const [{content, trigger}] = Notifications.scheduleNotificationAsync.mock.calls[0];
+    const [{identifier, content, trigger}] = Notifications.scheduleNotificationAsync.mock.calls[0];
     const {parseTrigger} = jest.requireActual("expo-notifications/build/scheduleNotificationAsync");
     expect(parseTrigger(trigger)).toEqual({type: "date", timestamp: date.getTime(), channelId: "study-reminders"});
 
-    Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([{identifier: "id", content}]);
+    Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([{identifier, content}]);
     expect(await scheduler.pending()).toEqual([{id: "id", key: "key"}]);
     await scheduler.cancel("id");
     expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith("id");

@@ -54,7 +54,7 @@ test.each([
     const {system} = await startWith([TOMORROW]);
     await change();
     await jest.advanceTimersByTimeAsync(0);
-    expect(system.calls.slice(1)).toEqual([["cancel", "notification-1"]]);
+    expect(system.calls.slice(1)).toEqual([["cancel", "one"]]);
 });
 
 test("erasing leaves no row behind, though permission is granted", async () => {
@@ -67,9 +67,9 @@ test("erasing leaves no row behind, though permission is granted", async () => {
 test("a scheduler that fails loses no session, and the next run makes up for it", async () => {
     const {system, stored} = await startWith([]);
     system.broken = true;
-    await saveSession(TOMORROW);
+    await saveSession({...TOMORROW, id: undefined});
     await syncReminders();
-    expect(stored().sessions).toMatchObject([{id: "one", notificationId: null}]);
+    expect(stored().sessions).toMatchObject([{start: TOMORROW.start, notificationId: null}]);
     expect(useApp.getState().reminders.permission).toBe("failed");
 
     system.broken = false;

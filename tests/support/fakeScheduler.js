@@ -1,6 +1,5 @@
 /** The scheduler interface, with a system that records its `calls`. Asking for permission gives the `answer`. */
 export function createFakeScheduler({status = "granted", answer = "granted"} = {}) {
-    let count = 0;
     const fake = {
         status,
         broken: false,
@@ -13,11 +12,10 @@ export function createFakeScheduler({status = "granted", answer = "granted"} = {
             }
             return fake.status;
         },
-        async schedule(date, content) {
+        async schedule(date, {id, ...content}) {
             if (fake.broken) {
                 throw new Error("Too many alarms");
             }
-            const id = `notification-${++count}`;
             fake.calls.push(["schedule", date, content.body]);
             fake.held.set(id, {date, ...content});
             return id;
