@@ -94,6 +94,26 @@ test("the schedule opens on today, and turns to what Home names and to what is s
     await expect(student.part("session")).toHaveText([/09:50/]);
 });
 
+test("a schedule that was scrolled away comes back to Home's session and to a moved one", async ({student}) => {
+    await student.open("/plan", gradebook([[70]], {level: "middle"}));
+    await student.tap("Make a study plan");
+    await student.tap("Apply");
+    await student.tap("Next week");
+    await student.part("session").nth(8).scrollIntoViewIfNeeded();
+    await student.tab("Home");
+    await student.tap(/Next session: today/);
+    await expect(student.text("Wednesday 6 January (today)")).toBeInViewport();
+    await expect(student.button("Today")).toBeInViewport();
+
+    await student.part("session").nth(8).tap();
+    await student.inDialog("Edit");
+    await student.tap("Date: 8 Jan 2027");
+    await student.inDialog("Monday 11 Jan 2027");
+    await student.save({"Start time": "9:00"});
+    await expect(student.button(/09:00–09:25/)).toBeInViewport();
+    await expect(student.button("Make a study plan")).toBeInViewport();
+});
+
 for (const timezoneId of ["Europe/Paris", "America/Los_Angeles", "Pacific/Auckland"]) {
     test.describe(timezoneId, () => {
         test.use({timezoneId});
