@@ -1,3 +1,4 @@
+import {isSameNote} from "@/lib/notes/changes";
 import {action, revised, useApp} from "./state";
 import {useQuery} from "./useQuery";
 
@@ -6,7 +7,11 @@ export {openInBrowser as openReference} from "@/services/links";
 export const useNotes = () => useQuery("listNotes", null, "notesRevision");
 export const useNote = (id) => useQuery("readNote", id, "notesRevision");
 
+/** A note that has not changed keeps its date. */
 export const saveNote = action(async ({repository, newId, now}, values) => {
+    if (values.id && isSameNote(values, await repository.readNote(values.id))) {
+        return;
+    }
     const id = values.id ?? newId();
     const references = values.references.map((reference) => ({...reference, id: newId(), noteId: id}));
     await repository.saveNote({...values, id, references, updatedAt: now.toISOString()});

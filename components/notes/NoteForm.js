@@ -1,4 +1,5 @@
 import {useRef} from "react";
+import {confirmDelete} from "@/components/deletion/confirmDelete";
 import FormField from "@/components/forms/FormField";
 import FormScreen from "@/components/forms/FormScreen";
 import FormText from "@/components/forms/FormText";
@@ -6,16 +7,21 @@ import {useSchemaForm} from "@/components/forms/useSchemaForm";
 import Select from "@/components/inputs/Select";
 import {subjectChoices} from "@/lib/gradebook/lookup";
 import {cleanNoteHtml} from "@/lib/notes/html";
+import {subjectForNewNote} from "@/lib/notes/subjects";
 import {noteSchema} from "@/lib/schemas/note";
+import {useBook} from "@/store/hooks";
+import {saveNote} from "@/store/notes";
 import BodyEditor from "./BodyEditor";
 import ReferenceFields from "./ReferenceFields";
 
-export default function NoteForm({book, note, subjectId = note?.subjectId, onSave, onDelete, onOpenLink}) {
+/** Edits `note`, or starts a new one under the subject that has the name of `subjectId`'s. */
+export default function NoteForm({note, subjectId}) {
+    const book = useBook();
     const body = useRef(null);
-    const subjects = subjectChoices(book, subjectId);
+    const subjects = subjectChoices(book, note?.subjectId);
     const form = useSchemaForm(noteSchema, {
         title: note?.title ?? "",
-        subjectId: (subjects.find(({value}) => value === subjectId) ?? subjects[0]).value,
+        subjectId: note?.subjectId ?? subjectForNewNote(book, subjectId),
         bodyHtml: cleanNoteHtml(note?.bodyHtml ?? ""),
         references: (note?.references ?? []).map(({title, url, source}) => ({
             title,
@@ -29,13 +35,13 @@ export default function NoteForm({book, note, subjectId = note?.subjectId, onSav
             form={form}
             question="What do you want to remember?"
             beforeSave={() => body.current.flush()}
-            onSave={(values) => onSave({...values, id: note?.id})}
-            onDelete={onDelete}
+            onSave={(values) => saveNote({...values, id: note?.id})}
+            onDelete={note && (() => confirmDelete("notes", {id: note.id, name: note.title}))}
         >
             <FormText name="title" label="Title" autoFocus={!note} next={() => body.current.focus()} />
             <FormField as={Select} name="subjectId" label="Subject" options={subjects} />
             <FormField as={BodyEditor} ref={body} name="bodyHtml" />
-            <ReferenceFields onOpen={onOpenLink} />
+            <ReferenceFields />
         </FormScreen>
     );
 }

@@ -1,53 +1,83 @@
-import {useState} from "react";
+import {useEffect, useRef, useState} from "react";
 import NeedsSubjects from "@/components/grades/NeedsSubjects";
 import Button from "@/components/inputs/Button";
 import Select from "@/components/inputs/Select";
 import TextField from "@/components/inputs/TextField";
 import ListScreen from "@/components/lists/ListScreen";
 import {goTo} from "@/components/navigation/go";
+import {showToast} from "@/components/overlays/overlays";
 import ReadFailure from "@/components/ui/ReadFailure";
 import Section from "@/components/ui/Section";
 import {findSubject, hasSubjects, subjectChoices} from "@/lib/gradebook/lookup";
-import {filterNotes} from "@/lib/notes/filter";
+import {savedBetween} from "@/lib/notes/changes";
+import {filterNotes, widenFilter} from "@/lib/notes/filter";
+import {MARK_FLOOD, REFUSALS} from "@/lib/notes/size";
+import {choiceFor, subjectKeyOf} from "@/lib/notes/subjects";
+import {useBook} from "@/store/hooks";
+import {useNotes} from "@/store/notes";
 import NoteRow from "./NoteRow";
 
 const ALL = {value: "", label: "All subjects"};
 
-export default function NoteList({book, query: {data: notes, failed}, subjectId, onFilter}) {
+/** All notes, or at first those of `subjectId`'s name. */
+export default function NoteList({subjectId}) {
+    const book = useBook();
     const {years} = book;
-    const [search, setSearch] = useState("");
-    const subject = findSubject(years, subjectId)?.subject;
+    const {data: notes, failed} = useNotes();
+    const list = useRef(null);
+    const [filter, setFilter] = useState({subject: subjectKeyOf(years, subjectId), search: ""});
+    const [seen, setSeen] = useState({notes});
+
+    // A note that was just saved must not seem lost, behind the filter or above the rows in view.
+    if (notes !== seen.notes) {
+        const saved = notes && seen.notes && savedBetween(seen.notes, notes);
+        setSeen({notes, saved});
+        if (saved) {
+            setFilter(widenFilter(filter, years, saved));
+        }
+    }
+    useEffect(() => {
+        if (seen.saved) {
+            list.current?.scrollToOffset({offset: 0, animated: false});
+        }
+    }, [seen]);
 
     if (!hasSubjects(years)) {
         return <ListScreen header={<NeedsSubjects text="Each note belongs to a subject." />} />;
     }
 
+    function handleSearch(search) {
+        return MARK_FLOOD.test(search) ? showToast(REFUSALS.marks) : setFilter({...filter, search});
+    }
+
+    const choice = choiceFor(book, filter.subject);
     const header = (
         <Section>
             <Button
                 label="Add a note"
-                onPress={goTo(subject ? `/note/create?subjectId=${subject.id}` : "/note/create")}
+                onPress={goTo(choice ? `/note/create?subjectId=${choice.value}` : "/note/create")}
             />
             <Select
                 label="Subject"
-                options={[ALL, ...subjectChoices(book, subjectId)]}
-                value={subject?.id ?? ALL.value}
-                onChange={onFilter}
+                options={[ALL, ...subjectChoices(book)]}
+                value={(choice ?? ALL).value}
+                onChange={(id) => setFilter({...filter, subject: subjectKeyOf(years, id)})}
             />
             <TextField
                 label="Search by title"
                 inputMode="search"
                 autoCorrect={false}
-                value={search}
-                onChange={setSearch}
+                value={filter.search}
+                onChange={handleSearch}
             />
         </Section>
     );
 
     return (
         <ListScreen
+            ref={list}
             header={header}
-            records={filterNotes(notes ?? [], years, {subject, search})}
+            records={filterNotes(notes ?? [], years, {subject: choice && filter.subject, search: filter.search})}
             renderRow={(note) => <NoteRow note={note} subject={findSubject(years, note.subjectId).subject} />}
             emptyText={notes && (notes.length > 0 ? "No note matches. Try another subject or word." : "No notes yet.")}
             footer={failed ? <ReadFailure what="notes" /> : null}

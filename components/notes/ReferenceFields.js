@@ -7,15 +7,16 @@ import {showToast} from "@/components/overlays/overlays";
 import {space} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
 import {urlSchema} from "@/lib/schemas/note";
+import {openReference} from "@/store/notes";
 
-export default function ReferenceFields({onOpen}) {
+export default function ReferenceFields() {
     const {getValues} = useFormContext();
     const {fields, append, remove} = useFieldArray({name: "references"});
 
     function open(index) {
         const {data: url, error} = urlSchema.safeParse(getValues(`references.${index}.url`));
         return url
-            ? onOpen(url).catch(() => showToast("Could not open the link"))
+            ? openReference(url).catch(() => showToast("Could not open the link"))
             : showToast(error?.issues[0].message ?? "This reference has no link.");
     }
 

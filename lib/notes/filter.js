@@ -1,14 +1,24 @@
 import {memoizeByIdentity} from "../common/memoize.js";
 import {searchKey} from "../common/text.js";
-import {findSubject, subjectKey} from "../gradebook/lookup.js";
+import {subjectKeyOf} from "./subjects.js";
 
 const titleKey = memoizeByIdentity((note) => searchKey(note.title));
 
-/** Notes whose title holds `search`, under any semester's subject of the same name as `subject`. */
-export function filterNotes(notes, years, {subject, search}) {
-    const wanted = searchKey(search);
+/** Notes whose title holds each word of `search`, under any semester's subject whose name has the key `subject`. */
+export function filterNotes(notes, years, {subject, search = ""}) {
+    const words = searchKey(search).split(" ");
     return notes.filter((note) => {
-        const owner = findSubject(years, note.subjectId)?.subject;
-        return owner && (!subject || subjectKey(owner) === subjectKey(subject)) && titleKey(note).includes(wanted);
+        const owner = subjectKeyOf(years, note.subjectId);
+        return (
+            owner !== undefined &&
+            (!subject || owner === subject) &&
+            words.every((word) => titleKey(note).includes(word))
+        );
     });
+}
+
+/** The filter without the parts that hide `note`. */
+export function widenFilter({subject, search}, years, note) {
+    const shows = (part) => filterNotes([note], years, part).length > 0;
+    return {subject: shows({subject}) ? subject : undefined, search: shows({search}) ? search : ""};
 }

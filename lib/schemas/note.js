@@ -1,6 +1,7 @@
 import {z} from "zod";
 import {LIMITS} from "../common/limits.js";
 import {cleanNoteHtml, visibleCharacters} from "../notes/html.js";
+import {MARK_FLOOD} from "../notes/size.js";
 import {lengthProblem, obeys, textField} from "./fields.js";
 
 function urlProblem(url) {
@@ -13,6 +14,13 @@ function urlProblem(url) {
     return /^[^\s:/]+\.[^\s:/]+/.test(url)
         ? "Add https:// at the start of the link."
         : "A link must start with http:// or https://.";
+}
+
+function bodyProblem(html) {
+    const text = visibleCharacters(html);
+    return MARK_FLOOD.test(text)
+        ? "This note has too many accents on one letter."
+        : lengthProblem("A note", text, LIMITS.noteLength);
 }
 
 const titleField = textField("Title", {limit: LIMITS.titleLength});
@@ -33,10 +41,7 @@ const isEmpty = ({title, url, source}) => `${title}${url}${source}`.trim() === "
 export const noteSchema = z.object({
     title: titleField,
     subjectId: z.string("Choose a subject."),
-    bodyHtml: z
-        .string()
-        .transform(cleanNoteHtml)
-        .superRefine(obeys((html) => lengthProblem("A note", visibleCharacters(html), LIMITS.noteLength))),
+    bodyHtml: z.string().transform(cleanNoteHtml).superRefine(obeys(bodyProblem)),
     references: z
         .array(z.preprocess((reference) => (isEmpty(reference) ? null : reference), referenceSchema.nullable()))
         .transform((references) => references.filter(Boolean)),

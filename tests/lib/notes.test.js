@@ -1,4 +1,5 @@
 import {filterNotes} from "@/lib/notes/filter";
+import {subjectForNewNote} from "@/lib/notes/subjects";
 import {noteSchema} from "@/lib/schemas/note";
 import {outcome} from "../support/outcome";
 import {gradebook, note, subject} from "../support/school";
@@ -20,6 +21,12 @@ describe("a note", () => {
         expect(body(`${full}x`)).toBe("A note can have at most 20,000 characters. This one has 20,001.");
     });
 
+    test("refuses a flood of accents, but not the marks that real scripts stack", () => {
+        const words = "<div>Việt e\u0323\u0302 བསྒྲུབས 👨‍👩‍👧‍👦</div>";
+        expect(body(words)).toBe(words);
+        expect(body(`a${"\u0301\u200d".repeat(25000)}`)).toBe("This note has too many accents on one letter.");
+    });
+
     test.each([
         ["  HTTPS://Example.org/A ", [{title: "Book", url: "https://Example.org/A", source: null}]],
         ["", [{title: "Book", url: null, source: null}]],
@@ -32,6 +39,27 @@ describe("a note", () => {
         expect(outcome(noteSchema, valid, "references", [{title: "", url: " ", source: ""}])).toEqual([]);
     });
 
+    test.each([
+        ["causes war", 1],
+        [" WAR  first ", 1],
+        ["causes peace", 0],
+    ])("the search %j finds it %i times", (search, count) => {
+        const notes = [note("war", "y1s1j1", "Causes of the First World War")];
+        expect(filterNotes(notes, gradebook([[70]]).years, {search})).toHaveLength(count);
+    });
+
+    test("is filed under the current semester's subject of the name, else the latest", () => {
+        const book = gradebook([
+            [
+                [subject("Math"), subject("Art")],
+                [subject("ART"), subject("Latin")],
+                [subject("Latin"), subject("math")],
+            ],
+        ]);
+        const filed = ["y1s1j1", "y1s1j2", "deleted", undefined].map((id) => subjectForNewNote(book, id));
+        expect(filed).toEqual(["y1s3j2", "y1s2j1", "y1s3j1", "y1s3j1"]);
+    });
+
     test("is found whatever the case and accents, and under its subject's name in any semester", () => {
         const {years} = gradebook([[70, [subject("MATH"), subject("Art")]]]);
         const notes = [
@@ -41,6 +69,6 @@ describe("a note", () => {
         ];
         const found = (search, under) => filterNotes(notes, years, {search, subject: under}).map(({id}) => id);
         expect([found(" EQUA"), found("%"), found("_")]).toEqual([["old"], ["new"], ["art"]]);
-        expect(found("", years[0].semesters[1].subjects[0])).toEqual(["old", "new"]);
+        expect(found("", "math")).toEqual(["old", "new"]);
     });
 });
