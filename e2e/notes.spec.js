@@ -102,3 +102,29 @@ test("a subject's notes span semesters, can be searched, and deleted", async ({s
     await student.inDialog("Delete");
     await expect(student.text("No note matches. Try another subject or word.")).toBeVisible();
 });
+
+test("the search refuses a flood, and keeps what it had", async ({student}) => {
+    await student.open("/notes", ...SAMPLE);
+    await student.fill({"Search by title": "quad"});
+    for (const [text, message] of [
+        [`a${"\u0301".repeat(500)}`, /too many accents/],
+        [`a${"\u0301".repeat(50000)}`, /too long/],
+        ["x".repeat(10_000_000), /too long/],
+    ]) {
+        await student.page.evaluate((copied) => navigator.clipboard.writeText(copied), text);
+        await student.field("Search by title").press("Control+V");
+        await expect(student.text(message)).toBeVisible();
+        await expect(student.field("Search by title")).toHaveValue("quad");
+    }
+});
+
+test("a double tap on a reference's trash removes only that one", async ({student, page}) => {
+    const references = ["First", "Second", "Third"].map((title) => ({id: title, noteId: "note", title}));
+    await student.open("/note/note/edit", SAMPLE[0], {...SAMPLE[1], references});
+    const trash = student.button("Remove Reference 1");
+    await trash.scrollIntoViewIfNeeded();
+    const {x, y} = await trash.boundingBox();
+    await page.mouse.dblclick(x + 22, y + 22, {delay: 60});
+    await student.save();
+    expect((await student.stored()).references.map(({title}) => title).sort()).toEqual(["Second", "Third"]);
+});

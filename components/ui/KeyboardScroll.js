@@ -1,9 +1,10 @@
 import {useHeaderHeight} from "@react-navigation/elements";
-import {useCallback, useRef} from "react";
+import {useCallback, useRef, useState} from "react";
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from "react-native";
 import {useKeyboardOpen} from "@/components/hooks/useKeyboardOpen";
 import {RevealContext} from "@/components/hooks/useReveal";
 import {space} from "@/components/theme";
+import {VisibleHeightContext} from "./VisibleHeightContext";
 
 // For an error that appears under the field.
 const ROOM_BELOW = 48;
@@ -13,6 +14,7 @@ export default function KeyboardScroll({footer, footerInset = 0, contentStyle, c
     const headerHeight = useHeaderHeight();
     // Android reports a closed keyboard as being as tall as the system bars, which would leave a gap.
     const keyboardOpen = useKeyboardOpen();
+    const [visibleHeight, setVisibleHeight] = useState(0);
     const scroll = useRef(null);
     const content = useRef(null);
     const view = useRef({target: null, offset: 0, height: 0}).current;
@@ -34,6 +36,7 @@ export default function KeyboardScroll({footer, footerInset = 0, contentStyle, c
     function handleLayout({nativeEvent: {layout}}) {
         const keyboardCame = layout.height < view.height;
         view.height = layout.height;
+        setVisibleHeight(layout.height);
         if (keyboardCame) {
             reveal(view.target);
         }
@@ -58,7 +61,9 @@ export default function KeyboardScroll({footer, footerInset = 0, contentStyle, c
                 onScroll={handleScroll}
             >
                 <View ref={content} collapsable={false} style={contentStyle}>
-                    <RevealContext value={reveal}>{children}</RevealContext>
+                    <RevealContext value={reveal}>
+                        <VisibleHeightContext value={visibleHeight}>{children}</VisibleHeightContext>
+                    </RevealContext>
                 </View>
             </ScrollView>
             {footer}
