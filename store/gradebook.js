@@ -1,5 +1,9 @@
+import * as calendar from "@/lib/calendar/edits";
+import * as movingOn from "@/lib/calendar/movingOn";
+import * as assessments from "@/lib/gradebook/assessmentEdits";
 import * as edits from "@/lib/gradebook/edits";
 import * as reportCard from "@/lib/gradebook/reportCard";
+import * as subjects from "@/lib/gradebook/subjectEdits";
 import {editing} from "./editing";
 import {syncReminders} from "./reminders";
 import {action, revised, useApp} from "./state";
@@ -10,13 +14,16 @@ export function showEverywhere(book) {
     syncReminders();
 }
 
-export const finishFirstRun = editing(edits.finishFirstRun);
 export const changeSettings = editing(edits.changeSettings);
-export const saveYear = editing(edits.saveYear);
-export const saveSemester = editing(edits.saveSemester);
-export const saveSubject = editing(edits.saveSubject, showEverywhere);
-export const copySubjects = editing(edits.copySubjects);
-export const saveAssessment = editing(edits.saveAssessment);
+export const finishFirstRun = editing(calendar.finishFirstRun);
+export const saveYear = editing(calendar.saveYear);
+export const saveGoal = editing(calendar.saveGoal);
+export const saveSemester = editing(calendar.saveSemester);
+export const startNextSemester = editing(movingOn.startNextSemester);
+export const saveSubject = editing(subjects.saveSubject, showEverywhere);
+export const copySubjects = editing(subjects.copySubjects);
+export const saveAssessment = editing(assessments.saveAssessment);
+export const undoSave = editing(assessments.undoSave);
 export const saveReportCard = editing(reportCard.saveReportCard);
 
 export const changeScale = action(async ({repository}, maxMark) => {

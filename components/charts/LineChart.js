@@ -12,8 +12,7 @@ import ColumnLabels from "./ColumnLabels";
 import {Curve, LineSegment, Point} from "./marks";
 import {useChartWidth} from "./useChartWidth";
 
-const HEIGHT = 190;
-const MARGIN = 18;
+const MARGIN = 14;
 const AXIS_WIDTH = 28;
 // Room outside the first and last columns, for their labels and for the predicted figure.
 const EDGE = 58;
@@ -23,17 +22,19 @@ const STYLES = {
     grid: {stroke: colours.grid, strokeWidth: 1},
     line: {stroke: colours.accent, strokeWidth: 2.5, strokeLinejoin: "round"},
     dot: {fill: colours.accent},
+    unfinished: {fill: colours.surface, stroke: colours.accent, strokeWidth: 2},
     cursor: {stroke: colours.text, strokeWidth: 1},
 };
 
 /**
- * A solid line through the `columns` ({label, sublabel, value, caption}) that have a value. The axis also takes in
- * `alsoShown`. `renderBehind` and `renderInFront` get the scales, and draw under and over the line.
+ * A solid line through the `columns` ({label, sublabel, value, caption, unfinished}) that have a value. The axis also
+ * takes in `alsoShown`. `renderBehind` and `renderInFront` get the scales, and draw under and over the line.
  */
 export default function LineChart({
     name,
     columns,
     maxMark,
+    height = 190,
     alsoShown = [],
     leastLastStep,
     renderBehind,
@@ -47,7 +48,7 @@ export default function LineChart({
     const points = columns.map(({value}, column) => ({_x: column, _y: value})).filter(({_y}) => _y !== null);
     const ticks = markTicks([...points.map(({_y}) => _y), ...alsoShown], maxMark);
     const x = columnScale(columns.length, [EDGE, width - EDGE], leastLastStep);
-    const y = linearScale([ticks[0], ticks.at(-1)], [HEIGHT - MARGIN, MARGIN]);
+    const y = linearScale([ticks[0], ticks.at(-1)], [height - MARGIN, MARGIN]);
     // Whatever is drawn in front has the right edge to itself.
     const gridEnd = renderInFront ? x(last) : width;
     const dotSize = columns.length > CROWDED ? 2.5 : 4.5;
@@ -70,7 +71,7 @@ export default function LineChart({
                 onResponderRelease={handleTap}
             >
                 <View aria-hidden style={styles.drawing}>
-                    <Svg width={width} height={HEIGHT}>
+                    <Svg width={width} height={height}>
                         {ticks.map((tick) => (
                             <G key={tick} testID="tick">
                                 <LineSegment
@@ -90,7 +91,7 @@ export default function LineChart({
                                 x1={x(selected)}
                                 x2={x(selected)}
                                 y1={MARGIN}
-                                y2={HEIGHT}
+                                y2={height}
                                 style={STYLES.cursor}
                             />
                         )}
@@ -100,7 +101,13 @@ export default function LineChart({
                         </G>
                         <G testID="points">
                             {points.map(({_x, _y}) => (
-                                <Point key={_x} x={x(_x)} y={y(_y)} size={dotSize} style={STYLES.dot} />
+                                <Point
+                                    key={_x}
+                                    x={x(_x)}
+                                    y={y(_y)}
+                                    size={dotSize}
+                                    style={columns[_x].unfinished ? STYLES.unfinished : STYLES.dot}
+                                />
                             ))}
                         </G>
                         {renderInFront?.({x, y})}

@@ -1,25 +1,27 @@
-import {memo, useDeferredValue, useMemo} from "react";
+import {memo} from "react";
 import LineChart from "@/components/charts/LineChart";
 import {formatDate, formatShortDate} from "@/lib/common/dates";
 import {formatFigure} from "@/lib/common/numbers";
 import {assessmentsByDate} from "@/lib/grades/averages";
+import {scoreOf} from "@/lib/grades/parts";
+import {useSettings} from "@/store/hooks";
 
-const Chart = memo(function Chart({subject, maxMark}) {
+const HEIGHT = 110;
+
+export default memo(function SubjectChart({subject}) {
+    const {maxMark} = useSettings();
     const columns = assessmentsByDate(subject)
-        .filter(({mark}) => mark !== null)
-        .map(({name, mark, date}) => ({
-            label: formatShortDate(date),
-            value: mark,
-            caption: `${name}, ${formatDate(date)}: ${formatFigure(mark)}`,
-        }));
-    return columns.length > 0 ? <LineChart name="Your marks by date" columns={columns} maxMark={maxMark} /> : null;
+        .filter(({mark, counts}) => mark !== null && counts > 0)
+        .map((assessment) => {
+            const {name, date} = assessment;
+            const value = scoreOf(assessment, maxMark);
+            return {
+                label: formatShortDate(date),
+                value,
+                caption: `${name}, ${formatDate(date)}: ${formatFigure(value)}`,
+            };
+        });
+    return columns.length > 0 ? (
+        <LineChart name="Your marks by date" columns={columns} maxMark={maxMark} height={HEIGHT} />
+    ) : null;
 });
-
-/** Drawn a moment after the list and the average above it, so that those answer first. */
-export default function SubjectChart({subject, maxMark}) {
-    const shown = useDeferredValue(
-        useMemo(() => ({subject, maxMark}), [subject, maxMark]),
-        null,
-    );
-    return shown && <Chart {...shown} />;
-}

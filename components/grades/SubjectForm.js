@@ -1,28 +1,47 @@
+import {useWatch} from "react-hook-form";
 import FormField from "@/components/forms/FormField";
 import FormScreen from "@/components/forms/FormScreen";
 import FormText from "@/components/forms/FormText";
 import {useSchemaForm} from "@/components/forms/useSchemaForm";
+import Toggle from "@/components/inputs/Toggle";
 import {formatPlain} from "@/lib/common/numbers";
+import {cleanLine, countOf} from "@/lib/common/text";
 import {leastUsedColour} from "@/lib/gradebook/defaults";
-import {subjectSchema} from "@/lib/schemas/gradebook";
+import {namesakesToRename} from "@/lib/gradebook/subjectEdits";
+import {subjectSchema} from "@/lib/schemas/subject";
+import {saveSubject} from "@/store/gradebook";
+import {useBook} from "@/store/hooks";
+import CategoryList from "./CategoryList";
 import ColourChoice from "./ColourChoice";
 
-export default function SubjectForm({semester, subject, maxMark, onSave}) {
+export default function SubjectForm({semester, subject}) {
+    const {years, settings} = useBook();
     const siblings = semester?.subjects ?? [];
-    const form = useSchemaForm(subjectSchema(siblings, subject, maxMark), {
+    const form = useSchemaForm(subjectSchema(siblings, subject, settings.maxMark), {
         name: subject?.name ?? "",
         coefficient: formatPlain(subject?.coefficient ?? 1),
         targetMark: formatPlain(subject?.targetMark ?? null),
         colour: subject?.colour ?? leastUsedColour(siblings),
+        categories: (subject?.categories ?? []).map(({id, name, weight}) => ({id, name, weight: formatPlain(weight)})),
+        renameOthers: true,
     });
+    const name = useWatch({control: form.control, name: "name"});
+    const namesakes = subject ? namesakesToRename(years, subject, cleanLine(name)) : [];
 
     return (
         <FormScreen
             form={form}
             question={subject ? "What should change in this subject?" : "Which subject do you want to add?"}
-            onSave={(values) => onSave({...values, id: subject?.id, semesterId: semester?.id})}
+            onSave={(values) => saveSubject({...values, id: subject?.id, semesterId: semester?.id})}
         >
             <FormText name="name" label="Name" autoFocus next="coefficient" />
+            {namesakes.length > 0 ? (
+                <FormField
+                    as={Toggle}
+                    name="renameOthers"
+                    label={`Also rename ${subject.name} in ${countOf(namesakes.length, "other semester")}, so that its notes and history follow`}
+                />
+            ) : null}
             <FormText
                 name="coefficient"
                 label="Coefficient"
@@ -30,8 +49,9 @@ export default function SubjectForm({semester, subject, maxMark, onSave}) {
                 numeric
                 next="targetMark"
             />
-            <FormText name="targetMark" label="Target mark" hint={`Optional, out of ${maxMark}.`} numeric />
+            <FormText name="targetMark" label="Target mark" hint={`Optional, out of ${settings.maxMark}.`} numeric />
             <FormField as={ColourChoice} name="colour" label="Colour" />
+            <CategoryList subject={subject} />
         </FormScreen>
     );
 }

@@ -1,26 +1,30 @@
 import {StyleSheet, View} from "react-native";
+import SubjectOutlook from "@/components/prediction/SubjectOutlook";
 import {colours, radius, space} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
-import {formatPlain} from "@/lib/common/numbers";
-import {weightLeft} from "@/lib/gradebook/rules";
-import {targetReport} from "@/lib/grades/display";
+import {isFinished} from "@/lib/gradebook/lookup";
+import {targetReport} from "@/lib/grades/targetWording";
+import {unassignedText} from "@/lib/grades/weightWording";
+import {useBook} from "@/store/hooks";
 
-export default function TargetPanel({subject, maxMark}) {
-    const {heading, detail} = targetReport(subject, maxMark);
-    const unassigned = weightLeft(subject);
+export default function TargetPanel({subject}) {
+    const book = useBook();
+    const {maxMark} = book.settings;
+    const {heading, detail, aside} = targetReport(subject, maxMark, isFinished(book, subject.semesterId));
+
     return (
-        <View testID="target" style={styles.panel}>
-            <AppText variant="heading">{heading}</AppText>
-            <AppText variant="detail">{detail}</AppText>
-            {unassigned > 0 ? (
+        <View style={styles.panel}>
+            <View testID="target">
+                <AppText variant="heading">{heading}</AppText>
                 <AppText variant="detail">
-                    {formatPlain(unassigned)}% of the weight has no assessment yet, and counts as pending.
+                    {[detail, aside, unassignedText(subject, maxMark)].filter(Boolean).join(" ")}
                 </AppText>
-            ) : null}
+            </View>
+            <SubjectOutlook subject={subject} />
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    panel: {padding: space.medium, gap: space.tiny, borderRadius: radius, backgroundColor: colours.surface},
+    panel: {padding: space.medium, gap: space.small, borderRadius: radius, backgroundColor: colours.surface},
 });

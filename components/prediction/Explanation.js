@@ -3,7 +3,8 @@ import {StyleSheet, View} from "react-native";
 import {colours, space} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
 import {formatFigure} from "@/lib/common/numbers";
-import * as wording from "@/lib/prediction/wording";
+import * as wording from "@/lib/prediction/explanation";
+import {placeName} from "@/lib/prediction/wording";
 import {useSettings} from "@/store/hooks";
 
 function tableRow(key, [name, average, line], variant = "body") {
@@ -27,22 +28,28 @@ export default function Explanation({forecast}) {
     const lastTime = wording.lastTimeText(forecast, settings);
 
     function pointRow({index, average}) {
-        const name = upperFirst(wording.placeName(forecast, index));
+        const name = upperFirst(placeName(forecast, index));
         const cells = [name, formatFigure(average), formatFigure(forecast.lineAt(index))];
         return tableRow(index, cells, average === null ? "strong" : "body");
     }
 
     return (
         <View testID="explanation" style={styles.steps}>
-            <AppText variant="strong">1. A line through your averages</AppText>
+            {forecast.outlook ? (
+                <>
+                    <AppText variant="strong">Where this semester is heading</AppText>
+                    <AppText>{wording.outlookExplanation(forecast)}</AppText>
+                </>
+            ) : null}
+            <AppText variant="strong">A line through your averages</AppText>
             <AppText>{wording.lineExplanation(forecast, settings)}</AppText>
             <View>
                 {tableRow("heading", ["Semester", "Average", "Line"], "detail")}
                 {[...forecast.points, {index: forecast.index, average: null}].map(pointRow)}
             </View>
-            <AppText variant="strong">2. One semester further</AppText>
+            <AppText variant="strong">One semester further</AppText>
             <AppText>{wording.nextStepExplanation(forecast, settings)}</AppText>
-            <AppText variant="strong">3. The likely range</AppText>
+            <AppText variant="strong">The likely range</AppText>
             <AppText>{wording.rangeExplanation(forecast, settings)}</AppText>
             {lastTime ? (
                 <>

@@ -1,46 +1,38 @@
 import {StyleSheet, View} from "react-native";
-import {colours, radius, space} from "@/components/theme";
+import {space} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
 import Wrap from "@/components/ui/Wrap";
+import {formatPlain} from "@/lib/common/numbers";
 import {averageDisplay, nearMissNote} from "@/lib/grades/display";
-import {placeName, rangeText} from "@/lib/prediction/wording";
+import {roughly} from "@/lib/prediction/range";
+import {outlookLabel, predictionLabel, rangeText} from "@/lib/prediction/wording";
 import {useSettings} from "@/store/hooks";
 
+/** The one large figure: the prediction, or the outlook while that is an early estimate. */
 export default function Headline({forecast}) {
     const settings = useSettings();
-    const {main, unit, beside} = averageDisplay(forecast.value, settings);
-    const nearMiss = settings.gpaDisplay === "four" && nearMissNote(forecast.value, settings.maxMark);
+    const {early, outlook, value} = forecast;
+    const {main, unit, beside} = early
+        ? averageDisplay(roughly(outlook, settings.maxMark).value, settings, formatPlain)
+        : averageDisplay(value, settings);
+    const nearMiss = !early && settings.gpaDisplay === "four" && nearMissNote(value, settings.maxMark);
+
     return (
         <View testID="headline">
-            <AppText variant="detail">Predicted average for {placeName(forecast, forecast.index)}</AppText>
+            <AppText variant="detail">{early ? outlookLabel(forecast) : predictionLabel(forecast)}</AppText>
             <Wrap style={styles.figures}>
-                <AppText testID="predicted" variant="hero" style={forecast.supposed && styles.supposed}>
+                <AppText testID={early ? "outlook" : "predicted"} variant="hero">
                     {main}
                 </AppText>
                 {unit ? <AppText style={styles.unit}>{unit.trim()}</AppText> : null}
-                {beside ? <AppText variant="detail">{beside}</AppText> : null}
-                {forecast.early ? <AppText style={styles.tag}>Early estimate</AppText> : null}
-                {forecast.supposed ? <AppText style={[styles.tag, styles.supposedTag]}>What-if</AppText> : null}
+                {beside ? <AppText variant="detail">{[beside, nearMiss].filter(Boolean).join(" · ")}</AppText> : null}
+                <AppText variant="strong">likely {rangeText(early ? outlook : forecast, settings)}</AppText>
             </Wrap>
-            {nearMiss ? <AppText variant="detail">{nearMiss}</AppText> : null}
-            <AppText variant="strong">Likely {rangeText(forecast, settings)}</AppText>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    figures: {alignItems: "baseline", rowGap: 0},
+    figures: {alignItems: "baseline", rowGap: 0, columnGap: space.small},
     unit: {fontSize: 20},
-    supposed: {color: colours.whatIf},
-    tag: {
-        alignSelf: "center",
-        overflow: "hidden",
-        paddingVertical: space.tiny,
-        paddingHorizontal: space.small,
-        borderRadius: radius,
-        fontSize: 14,
-        fontWeight: "bold",
-        backgroundColor: colours.secondary,
-    },
-    supposedTag: {color: colours.surface, backgroundColor: colours.whatIf},
 });

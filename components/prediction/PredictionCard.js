@@ -2,28 +2,59 @@ import {StyleSheet, View} from "react-native";
 import Touchable from "@/components/inputs/Touchable";
 import {goTo} from "@/components/navigation/go";
 import {colours, radius, space} from "@/components/theme";
-import AppText from "@/components/ui/AppText";
 import Icon from "@/components/ui/Icon";
+import {today} from "@/lib/common/dates";
+import {goalText, yearText} from "@/lib/prediction/adviceWording";
+import {yearOutlook} from "@/lib/prediction/goal";
+import {clampText, directionText, outlookText, predictionText} from "@/lib/prediction/wording";
+import {useBook} from "@/store/hooks";
 import Headline from "./Headline";
 import Remarks from "./Remarks";
+import {useForecast} from "./useForecast";
 
-export default function PredictionCard({forecast}) {
+/** One large figure and at most three lines: about the trend, this semester and this year. */
+export default function PredictionCard() {
+    const book = useBook();
+    const forecast = useForecast();
+    if (!forecast) {
+        return null;
+    }
+    const {settings} = book;
+    const year = yearOutlook(book, today());
+    const lines = [
+        ...(forecast.early
+            ? [predictionText(forecast, settings), clampText(forecast)]
+            : [
+                  clampText(forecast) ?? directionText(forecast, settings),
+                  forecast.outlook && outlookText(forecast, settings),
+              ]),
+        goalText(year, settings) ?? (year.names.length > 0 && forecast.basis === "trend" && yearText(year, settings)),
+    ];
+
     return (
-        <Touchable style={styles.card} onPress={goTo("/performance")}>
-            <Headline forecast={forecast} />
-            <Remarks forecast={forecast} />
-            <View style={styles.more}>
-                <AppText variant="strong" style={styles.link}>
-                    See your performance
-                </AppText>
-                <Icon name="chevron-forward" size={20} />
+        <Touchable
+            testID="prediction-card"
+            accessibilityHint="Opens your performance"
+            style={styles.card}
+            onPress={goTo("/performance")}
+        >
+            <View style={styles.words}>
+                <Headline forecast={forecast} />
+                <Remarks lines={lines} />
             </View>
+            <Icon name="chevron-forward" size={20} />
         </Touchable>
     );
 }
 
 const styles = StyleSheet.create({
-    card: {padding: space.normal, gap: space.small, borderRadius: radius, backgroundColor: colours.surface},
-    more: {flexDirection: "row", alignItems: "center", justifyContent: "space-between"},
-    link: {flex: 1, color: colours.accent},
+    card: {
+        flexDirection: "row",
+        alignItems: "center",
+        padding: space.medium,
+        paddingRight: space.tiny,
+        borderRadius: radius,
+        backgroundColor: colours.surface,
+    },
+    words: {flex: 1},
 });

@@ -7,9 +7,10 @@ import {LineSegment, Point} from "@/components/charts/marks";
 import {colours} from "@/components/theme";
 import {formatFigure} from "@/lib/common/numbers";
 import {averageDisplay, averageText} from "@/lib/grades/display";
-import {roundedRange} from "@/lib/prediction/range";
+import {toPercent} from "@/lib/grades/scales";
+import {roughly} from "@/lib/prediction/range";
 import {trendSegment} from "@/lib/prediction/trend";
-import {placeLabel, placeName, predictionText} from "@/lib/prediction/wording";
+import {placeLabel, placeName, predictionText, rangeText} from "@/lib/prediction/wording";
 import {useSettings} from "@/store/hooks";
 import {PREDICTION_STYLES as STYLES} from "./predictionStyles";
 
@@ -17,34 +18,46 @@ const LABEL_OFFSET = 12;
 const LEAST_DASHED_STEP = 32;
 
 function columnsOf(forecast, settings) {
-    const {points, places, supposed} = forecast;
+    const {points, terms, outlook} = forecast;
     const averages = new Map(points.map(({index, average}) => [index, average]));
-    const spansYears = places
+    const spansYears = terms
         .slice(points[0].index, forecast.index + 1)
-        .some(({year}) => year !== places[points[0].index].year);
+        .some(({year}) => year !== terms[points[0].index].year);
 
     return range(points[0].index, forecast.index + 1).map((index) => {
         const value = averages.get(index) ?? null;
         const column = {
             label: placeLabel(forecast, index),
-            sublabel: spansYears ? places[index]?.year.name : undefined,
+            sublabel: spansYears ? terms[index]?.year.name : undefined,
             value,
         };
         if (index === forecast.index) {
-            return {...column, caption: predictionText(forecast, settings)};
+            return {
+                ...column,
+                caption: `${predictionText(forecast, settings)}, likely ${rangeText(forecast, settings)}`,
+            };
         }
-        const name = `${upperFirst(placeName(forecast, index))}${index === supposed?.index ? " (what-if)" : ""}`;
-        return {...column, caption: `${name}: ${value === null ? "no marks" : averageText(value, settings)}`};
+        const caption = `${upperFirst(placeName(forecast, index))}: ${value === null ? "no marks" : averageText(value, settings)}`;
+        return outlook && index === points.at(-1).index
+            ? {
+                  ...column,
+                  unfinished: true,
+                  caption: `${caption} so far, likely to end on ${rangeText(outlook, settings)}`,
+              }
+            : {...column, caption};
     });
 }
 
-export default function PredictionChart({forecast}) {
+/** `supposed` are the what-if's points ({index, value}). They are drawn over the real chart, which keeps its layout. */
+export default function PredictionChart({forecast, supposed}) {
     const settings = useSettings();
     const {maxMark} = settings;
     const {points, index, value} = forecast;
     const first = points[0].index;
     const latest = points.at(-1);
-    const {low, high} = roundedRange(forecast, maxMark);
+    const likely = roughly(forecast, maxMark);
+    const outlook = forecast.outlook && roughly(forecast.outlook, maxMark);
+    const tried = supposed.filter((point) => point.index <= index);
     const trend = trendSegment(forecast, maxMark);
     const {main} = averageDisplay(value, settings);
 
@@ -55,6 +68,7 @@ export default function PredictionChart({forecast}) {
         y2: y(to.value),
     });
 
+    const bar = (scale, at, {low, high}) => segment(scale, {index: at, value: low}, {index: at, value: high});
     const dashedStep = (scale) => segment(scale, {index: latest.index, value: latest.average}, {index, value});
 
     function renderBehind(scale) {
@@ -71,8 +85,13 @@ export default function PredictionChart({forecast}) {
                 ) : null}
                 <LineSegment {...dashedStep(scale)} style={STYLES.gaps} />
                 <G testID="likely-range">
-                    <LineSegment {...segment(scale, {index, value: low}, {index, value: high})} style={STYLES.range} />
+                    <LineSegment {...bar(scale, index, likely)} style={STYLES.range} />
                 </G>
+                {outlook ? (
+                    <G testID="outlook-range">
+                        <LineSegment {...bar(scale, latest.index, outlook)} style={STYLES.outlook} />
+                    </G>
+                ) : null}
             </>
         );
     }
@@ -86,11 +105,20 @@ export default function PredictionChart({forecast}) {
                 <G testID="predicted-segment">
                     <LineSegment {...ends} style={STYLES.dashed} />
                 </G>
-                {forecast.supposed ? (
-                    <Point x={ends.x1} y={ends.y1} size={5} symbol="diamond" style={STYLES.supposed} />
-                ) : null}
                 <G testID="predicted-point">
                     <Point x={ends.x2} y={ends.y2} size={7} style={STYLES.predicted} />
+                </G>
+                <G testID="what-if-points">
+                    {tried.map((point) => (
+                        <Point
+                            key={point.index}
+                            x={scale.x(point.index - first)}
+                            y={scale.y(point.value)}
+                            size={4}
+                            symbol="diamond"
+                            style={STYLES.supposed}
+                        />
+                    ))}
                 </G>
                 <ChartText
                     x={labelX}
@@ -103,7 +131,7 @@ export default function PredictionChart({forecast}) {
                 </ChartText>
                 {showsMark ? (
                     <ChartText x={labelX} y={ends.y2 + 8}>
-                        {formatFigure(value)}
+                        {`${formatFigure(toPercent(value, maxMark))}%`}
                     </ChartText>
                 ) : null}
             </>
@@ -115,7 +143,12 @@ export default function PredictionChart({forecast}) {
             name="Your semester averages, and the prediction as a dashed point"
             columns={columnsOf(forecast, settings)}
             maxMark={maxMark}
-            alsoShown={[low, high, ...trend.map((end) => end.value)]}
+            alsoShown={[likely, outlook ?? likely]
+                .flatMap(({low, high}) => [low, high])
+                .concat(
+                    value,
+                    [...trend, ...tried].map((point) => point.value),
+                )}
             leastLastStep={LEAST_DASHED_STEP}
             renderBehind={renderBehind}
             renderInFront={renderInFront}

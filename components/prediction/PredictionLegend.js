@@ -11,22 +11,25 @@ const ACROSS = {x1: 0, x2: 16, y1: 8, y2: 8};
 
 const KEYS = {
     Average: <Point x={8} y={8} size={4.5} style={{fill: colours.accent}} />,
+    "So far": <Point x={8} y={8} size={4.5} style={STYLES.unfinished} />,
     Trend: <LineSegment {...ACROSS} style={STYLES.trend} />,
     Predicted: <Point x={8} y={8} size={6} style={STYLES.predicted} />,
     Likely: <LineSegment {...ACROSS} style={STYLES.range} />,
 };
 
-export default memo(function PredictionLegend() {
+export default memo(function PredictionLegend({inProgress}) {
     return (
         <Wrap aria-hidden style={styles.legend}>
-            {Object.entries(KEYS).map(([name, mark]) => (
-                <View key={name} style={styles.key}>
-                    <Svg width={16} height={16}>
-                        {mark}
-                    </Svg>
-                    <AppText variant="axis">{name}</AppText>
-                </View>
-            ))}
+            {Object.entries(KEYS)
+                .filter(([name]) => inProgress || name !== "So far")
+                .map(([name, mark]) => (
+                    <View key={name} style={styles.key}>
+                        <Svg width={16} height={16}>
+                            {mark}
+                        </Svg>
+                        <AppText variant="axis">{name}</AppText>
+                    </View>
+                ))}
         </Wrap>
     );
 });

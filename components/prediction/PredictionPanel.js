@@ -1,47 +1,47 @@
 import {useState} from "react";
 import {View} from "react-native";
-import Disclosure from "@/components/inputs/Disclosure";
-import ReportCardButton from "@/components/reportCard/ReportCardButton";
-import AppText from "@/components/ui/AppText";
 import Section from "@/components/ui/Section";
-import {needsHistory} from "@/lib/prediction/forecast";
+import {whatIfScope, whatIfTrend} from "@/lib/prediction/whatIf";
+import {clampText, directionText, outlookText, predictionText} from "@/lib/prediction/wording";
 import {useSettings} from "@/store/hooks";
-import Explanation from "./Explanation";
 import Headline from "./Headline";
 import PredictionChart from "./PredictionChart";
 import PredictionLegend from "./PredictionLegend";
 import Remarks from "./Remarks";
-import {useWhatIf} from "./useWhatIf";
-import WhatIfControls from "./WhatIfControls";
+import {readSupposed} from "./supposed";
+import WhatIf from "./WhatIf";
 
+/** Nothing above the what-if's slider changes size with it, so the slider stays under the finger. */
 export default function PredictionPanel({forecast}) {
     const settings = useSettings();
-    const whatIf = useWhatIf(forecast, settings.maxMark);
-    const {shown} = whatIf;
-    // The words above the slider never shrink during a what-if, so the slider stays under the finger.
-    const [wordsHeight, setWordsHeight] = useState(0);
+    const [text, setText] = useState("");
+    const scope = whatIfScope(forecast, settings.maxMark);
+    const {value: average, error} = readSupposed("The average", text, scope);
+    const trend = average === null ? null : whatIfTrend(forecast, scope.index, average, settings.maxMark);
+    const second = forecast.early
+        ? predictionText(forecast, settings)
+        : forecast.outlook && outlookText(forecast, settings);
 
     return (
         <Section>
-            <View
-                style={shown.supposed && {minHeight: wordsHeight}}
-                onLayout={({nativeEvent}) => setWordsHeight(nativeEvent.layout.height)}
-            >
-                <Headline forecast={shown} />
-                <Remarks forecast={shown} />
+            <View>
+                <Headline forecast={forecast} />
+                <Remarks lines={[directionText(forecast, settings), second, clampText(forecast)]} />
             </View>
             <View>
-                <PredictionLegend />
-                <PredictionChart forecast={shown} />
+                <PredictionLegend inProgress={forecast.outlook !== null} />
+                <PredictionChart
+                    forecast={forecast}
+                    supposed={trend ? [{index: scope.index, value: average}, trend] : []}
+                />
             </View>
-            {needsHistory(forecast) ? <ReportCardButton /> : null}
-            <WhatIfControls forecast={forecast} whatIf={whatIf} />
-            <Disclosure label="How is this worked out?">
-                {shown.supposed ? (
-                    <AppText variant="detail">This is about your real marks, not the what-if.</AppText>
-                ) : null}
-                <Explanation forecast={forecast} />
-            </Disclosure>
+            <WhatIf
+                forecast={forecast}
+                scope={scope}
+                trend={trend}
+                entry={{text, value: average, error}}
+                onChange={setText}
+            />
         </Section>
     );
 }

@@ -1,17 +1,14 @@
 import {StyleSheet, View} from "react-native";
-import {space} from "@/components/theme";
+import {colours, space} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
-import {clampText, progressText, summaryText} from "@/lib/prediction/wording";
-import {useSettings} from "@/store/hooks";
 
-export default function Remarks({forecast}) {
-    const settings = useSettings();
+/** Short `lines` under the large figure. Empty ones are left out. */
+export default function Remarks({lines}) {
     return (
         <View testID="remarks" style={styles.remarks}>
-            <AppText>{summaryText(forecast, settings)}</AppText>
-            {[clampText(forecast), progressText(forecast)].filter(Boolean).map((text, line) => (
-                <AppText key={line} variant="detail">
-                    {text}
+            {lines.filter(Boolean).map((line) => (
+                <AppText key={line} variant="detail" style={styles.line}>
+                    {line}.
                 </AppText>
             ))}
         </View>
@@ -20,4 +17,5 @@ export default function Remarks({forecast}) {
 
 const styles = StyleSheet.create({
     remarks: {gap: space.tiny},
+    line: {color: colours.text},
 });

@@ -6,15 +6,17 @@ import {formatFigure, snap} from "@/lib/common/numbers";
 import {listOf} from "@/lib/common/text";
 import {semesterChoices, timeline} from "@/lib/gradebook/lookup";
 import {rankSubjects, semesterAverage} from "@/lib/grades/averages";
-import {useSettings} from "@/store/hooks";
+import {useBook} from "@/store/hooks";
 import SubjectBars from "./SubjectBars";
 
-export default function SubjectComparison({years}) {
-    const settings = useSettings();
-    const graded = timeline(years).filter(({semester}) => semesterAverage(semester) !== null);
+export default function SubjectComparison() {
+    const {years, settings} = useBook();
+    const {maxMark} = settings;
+    const graded = timeline(years).filter(({semester}) => semesterAverage(semester, maxMark) !== null);
     const [chosenId, setChosenId] = useState(settings.currentSemesterId);
     const {semester} = graded.find((place) => place.semester.id === chosenId) ?? graded.at(-1);
-    const ranking = rankSubjects(semester);
+    const ranking = rankSubjects(semester, maxMark);
+    const differ = snap(ranking[0].mark) > snap(ranking.at(-1).mark);
 
     function describe({mark}) {
         const tied = ranking.filter((other) => snap(other.mark) === snap(mark));
@@ -24,9 +26,13 @@ export default function SubjectComparison({years}) {
     return (
         <Section heading="Your subjects">
             <Select label="Semester" options={semesterChoices(graded)} value={semester.id} onChange={setChosenId} />
-            <AppText>Best subject: {describe(ranking[0])}</AppText>
-            <AppText>Weakest subject: {describe(ranking.at(-1))}</AppText>
-            <SubjectBars ranking={ranking} maxMark={settings.maxMark} />
+            {differ ? (
+                <>
+                    <AppText>Best subject: {describe(ranking[0])}</AppText>
+                    <AppText>Weakest subject: {describe(ranking.at(-1))}</AppText>
+                </>
+            ) : null}
+            <SubjectBars ranking={ranking} maxMark={maxMark} />
         </Section>
     );
 }

@@ -4,8 +4,10 @@ import AppText from "@/components/ui/AppText";
 import Icon from "@/components/ui/Icon";
 import {formatFigure} from "@/lib/common/numbers";
 import {subjectMark} from "@/lib/grades/averages";
+import {useSettings} from "@/store/hooks";
 
 export default function LockedRow({subject}) {
+    const {maxMark} = useSettings();
     return (
         <View accessible style={styles.row}>
             <Icon name="lock-closed-outline" />
@@ -13,7 +15,7 @@ export default function LockedRow({subject}) {
                 <AppText>{subject.name}</AppText>
                 <AppText variant="detail">Already has assessments. Change them under Grades.</AppText>
             </View>
-            <AppText>{formatFigure(subjectMark(subject))}</AppText>
+            <AppText>{formatFigure(subjectMark(subject, maxMark))}</AppText>
         </View>
     );
 }

@@ -1,83 +1,68 @@
-import {useCallback, useDeferredValue} from "react";
+import {useCallback, useState} from "react";
 import {useFieldArray, useWatch} from "react-hook-form";
 import FormField from "@/components/forms/FormField";
 import FormScreen from "@/components/forms/FormScreen";
-import FormText from "@/components/forms/FormText";
 import {useSchemaForm} from "@/components/forms/useSchemaForm";
 import Select from "@/components/inputs/Select";
+import {showToast} from "@/components/overlays/overlays";
 import AppText from "@/components/ui/AppText";
-import {today} from "@/lib/common/dates";
-import {suggestYearName} from "@/lib/gradebook/defaults";
-import * as reportCard from "@/lib/gradebook/reportCard";
+import {pastPlaces} from "@/lib/calendar/past";
+import {countOf} from "@/lib/common/text";
+import {semesterTitle} from "@/lib/gradebook/lookup";
+import {isLocked, suggestedPlace} from "@/lib/gradebook/reportCard";
 import {BLANK_ROW, reportCardRows} from "@/lib/gradebook/reportCardRows";
-import {reportCardSchema} from "@/lib/schemas/gradebook";
+import {reportCardSchema} from "@/lib/schemas/reportCard";
+import {saveReportCard} from "@/store/gradebook";
+import {useBook} from "@/store/hooks";
 import LockedRow from "./LockedRow";
 import ReportCardRow from "./ReportCardRow";
 
-const FIRST_SCREENFUL = 6;
+const entryField = (row) => (row.prefilled.name ? "mark" : "name");
 
-function startingValues(book, year, rows) {
-    const destination = {year, semester: reportCard.suggestedSemester(book, year)};
-    return {
-        ...destination,
-        yearName: reportCard.isNew(year) ? suggestYearName(book.years, year, today()) : "",
-        rows: reportCardRows(book.years, destination, rows),
-    };
+function opening(book, yearId) {
+    const places = pastPlaces(book, new Date());
+    const place = suggestedPlace(places, book.settings.maxMark, yearId);
+    return {places, values: {key: place.key, rows: reportCardRows(places, places.indexOf(place))}};
 }
 
-const entryField = (row) => (row.prefilled ? "mark" : "name");
-
-export default function ReportCardForm({book, yearId, onSave}) {
-    const {years, settings} = book;
-    const form = useSchemaForm(reportCardSchema(book), startingValues(book, yearId ?? reportCard.suggestedYear(book)));
-    const {control, getValues, setValue} = form;
+export default function ReportCardForm({yearId}) {
+    const book = useBook();
+    const {maxMark} = book.settings;
+    const [{places, values}] = useState(() => opening(book, yearId));
+    const form = useSchemaForm(reportCardSchema(places, maxMark), values);
+    const {control, getValues} = form;
     const {fields, append, replace} = useFieldArray({control, name: "rows"});
-    const [year, semester] = useWatch({control, name: ["year", "semester"]});
-    const locked = reportCard.destinationSubjects(years, {year, semester}).own.filter(reportCard.isLocked);
-    // The rows below the first screenful are drawn a moment after the screen opens.
-    const drawsAll = useDeferredValue(true, false);
+    const indexOf = (key) => places.findIndex((place) => place.key === key);
+    const place = places[indexOf(useWatch({control, name: "key"}))];
+    const options = places.map((one) => ({
+        value: one.key,
+        label: `${semesterTitle(one)}${one === places.at(-1) ? " (current)" : ""}`,
+    }));
 
-    function handleYear(picked) {
-        const values = startingValues(book, picked, getValues("rows"));
-        setValue("semester", values.semester);
-        setValue("yearName", values.yearName);
-        replace(values.rows);
-    }
-
-    function handleSemester(picked) {
-        replace(reportCardRows(years, {year, semester: picked}, getValues("rows")));
+    async function handleSave(card) {
+        await saveReportCard(card);
+        showToast(`Saved ${countOf(card.rows.length, "final mark")} in ${semesterTitle(place)}.`);
     }
 
     // There is always one empty row, so the next key never runs out and no tap is needed to add one.
     const addRow = useCallback(() => append(BLANK_ROW, {shouldFocus: false}), [append]);
 
     return (
-        <FormScreen form={form} question="Which report card do you want to add?" onSave={onSave}>
+        <FormScreen form={form} question="Which semester is it for?" onSave={handleSave}>
             <FormField
                 as={Select}
-                name="year"
-                label="Year"
-                options={reportCard.reportCardYears(years)}
-                onPicked={handleYear}
-            />
-            {reportCard.isNew(year) ? (
-                <FormText name="yearName" label="Name of the new year" next={`rows.0.${entryField(fields[0])}`} />
-            ) : null}
-            <FormField
-                as={Select}
-                name="semester"
+                name="key"
                 label="Semester"
-                hint={reportCard.isNew(semester) && !reportCard.isNew(year) && "Semesters after it are renumbered."}
-                options={reportCard.reportCardSemesters(years, year)}
-                onPicked={handleSemester}
+                options={options}
+                onPicked={(key) => replace(reportCardRows(places, indexOf(key), getValues("rows")))}
             />
             <AppText variant="detail">
-                Type each subject’s final mark, out of {settings.maxMark}. Rows without a mark are skipped.
+                Type each subject’s final mark, out of {maxMark}. Rows without a mark are skipped.
             </AppText>
-            {locked.map((subject) => (
+            {place.semester.subjects.filter(isLocked).map((subject) => (
                 <LockedRow key={subject.id} subject={subject} />
             ))}
-            {(drawsAll ? fields : fields.slice(0, FIRST_SCREENFUL)).map((row, index) => (
+            {fields.map((row, index) => (
                 <ReportCardRow
                     key={row.id}
                     index={index}

@@ -3,8 +3,9 @@ import Button from "@/components/inputs/Button";
 import {attempt} from "@/components/overlays/attempt";
 import {showToast} from "@/components/overlays/overlays";
 import {countOf, listOf} from "@/lib/common/text";
-import {subjectsToCopy} from "@/lib/gradebook/edits";
-import {copySource, semesterTitle} from "@/lib/gradebook/lookup";
+import {semesterTitle} from "@/lib/gradebook/lookup";
+import {subjectsToCopy} from "@/lib/gradebook/subjectEdits";
+import {copySubjects} from "@/store/gradebook";
 
 const MOST_NAMED = 4;
 
@@ -14,20 +15,18 @@ function report({source, fresh, skipped}) {
     return `Copied ${countOf(fresh.length, "subject")} from ${semesterTitle(source)}.${names && ` Skipped ${names}: already here.`}`;
 }
 
-export default function CopySubjectsButton({years, semesterId, onCopy}) {
+export default function CopySubjectsButton({semesterId, secondary}) {
     const busy = useRef(false);
 
     async function handlePress() {
         if (!busy.current) {
             busy.current = true;
-            if (await attempt(() => onCopy({semesterId}))) {
-                showToast(report(subjectsToCopy(years, semesterId)));
-            }
+            await attempt(async () =>
+                showToast(report(subjectsToCopy((await copySubjects({semesterId})).before.years, semesterId))),
+            );
             busy.current = false;
         }
     }
 
-    return copySource(years, semesterId) ? (
-        <Button secondary label="Copy the previous subjects" onPress={handlePress} />
-    ) : null;
+    return <Button secondary={secondary} label="Copy the previous subjects" onPress={handlePress} />;
 }

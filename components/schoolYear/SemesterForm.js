@@ -3,33 +3,41 @@ import {useWatch} from "react-hook-form";
 import FormField from "@/components/forms/FormField";
 import FormScreen from "@/components/forms/FormScreen";
 import FormText from "@/components/forms/FormText";
-import {suggest} from "@/components/forms/suggest";
 import {useSchemaForm} from "@/components/forms/useSchemaForm";
+import {useSuggestions} from "@/components/forms/useSuggestions";
 import DateField from "@/components/inputs/DateField";
 import Toggle from "@/components/inputs/Toggle";
+import {suggestNamedSemester, suggestNewSemester} from "@/lib/calendar/suggestions";
 import {today} from "@/lib/common/dates";
-import {currentSemesterHasMarks, suggestSemester} from "@/lib/gradebook/defaults";
-import {moveSemester} from "@/lib/gradebook/edits";
-import {semesterIndex, timelineIndexAt} from "@/lib/gradebook/lookup";
-import {semesterSchema} from "@/lib/schemas/gradebook";
+import {without} from "@/lib/gradebook/edits";
+import {currentPlace} from "@/lib/gradebook/lookup";
+import {semesterSchema} from "@/lib/schemas/calendar";
+import {saveSemester} from "@/store/gradebook";
+import {useBook} from "@/store/hooks";
 import PositionField from "./PositionField";
 
-export default function SemesterForm({book, year, semester, onSave}) {
-    const {years, settings} = book;
-    const valuesAt = (order) =>
-        semester
-            ? pick(moveSemester(semester, order), ["name", "startDate", "endDate"])
-            : suggestSemester(years, year.order, order, today());
-    const firstOrder = semester?.order ?? year.semesters.length + 1;
-    const form = useSchemaForm(semesterSchema, {
-        ...valuesAt(firstOrder),
-        order: firstOrder,
-        makeCurrent: !semester && currentSemesterHasMarks(book),
-    });
+/** A new semester's name, position and dates follow each other until the student sets them. */
+export default function SemesterForm({year, semester}) {
+    const book = useBook();
+    const start = semester
+        ? pick(semester, ["name", "order", "startDate", "endDate"])
+        : suggestNewSemester(book, year, today());
+    const form = useSchemaForm(semesterSchema(year, semester), {...start, makeCurrent: !semester});
+    const {suggest, settle} = useSuggestions(form);
 
     const order = useWatch({control: form.control, name: "order"});
-    const currentIndex = semesterIndex(years, settings.currentSemesterId);
-    const isLater = currentIndex >= 0 && timelineIndexAt(years, year.order, order) > currentIndex;
+    const current = currentPlace(book);
+    const isLater = current && (year.order - current.year.order || order - current.semester.order) > 0;
+
+    function handleName(name) {
+        settle("name");
+        suggest(semester ? {} : suggestNamedSemester(book, year, today(), name));
+    }
+
+    function handlePosition(picked) {
+        settle("order");
+        suggest(semester ? {} : suggestNewSemester(book, year, today(), picked));
+    }
 
     return (
         <FormScreen
@@ -37,18 +45,13 @@ export default function SemesterForm({book, year, semester, onSave}) {
             question={
                 semester ? "What should change in this semester?" : `Which semester do you want to add to ${year.name}?`
             }
-            onSave={(values) => onSave({...values, id: semester?.id, yearId: year.id})}
+            onSave={(values) => saveSemester({...values, id: semester?.id, yearId: year.id})}
         >
-            <FormText name="name" label="Name" autoFocus replacing={!semester} />
-            <PositionField
-                what="semester"
-                siblings={year.semesters}
-                ownId={semester?.id}
-                onPicked={(picked) => suggest(form, valuesAt(picked))}
-            />
-            <FormField as={DateField} name="startDate" label="Start date" />
-            <FormField as={DateField} name="endDate" label="End date" />
-            {isLater && semester?.id !== settings.currentSemesterId ? (
+            <FormText name="name" label="Name" autoFocus replacing={!semester} onTyped={handleName} />
+            <PositionField what="semester" others={without(year.semesters, semester?.id)} onPicked={handlePosition} />
+            <FormField as={DateField} name="startDate" label="Start date" onPicked={() => settle("startDate")} />
+            <FormField as={DateField} name="endDate" label="End date" onPicked={() => settle("endDate")} />
+            {isLater && semester?.id !== current.semester.id ? (
                 <FormField as={Toggle} name="makeCurrent" label="Make this the current semester" />
             ) : null}
         </FormScreen>

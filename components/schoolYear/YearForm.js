@@ -1,30 +1,43 @@
 import FormScreen from "@/components/forms/FormScreen";
 import FormText from "@/components/forms/FormText";
-import {suggest} from "@/components/forms/suggest";
 import {useSchemaForm} from "@/components/forms/useSchemaForm";
+import {useSuggestions} from "@/components/forms/useSuggestions";
+import {orderForName} from "@/lib/calendar/names";
+import {suggestYearName} from "@/lib/calendar/suggestions";
 import {today} from "@/lib/common/dates";
-import {suggestYearName} from "@/lib/gradebook/defaults";
-import {yearSchema} from "@/lib/schemas/gradebook";
+import {without} from "@/lib/gradebook/edits";
+import {yearSchema} from "@/lib/schemas/calendar";
+import {saveYear} from "@/store/gradebook";
+import {useBook} from "@/store/hooks";
 import PositionField from "./PositionField";
 
-export default function YearForm({years, year, onSave}) {
+/** The name and the position follow each other until the student sets them. */
+export default function YearForm({year}) {
+    const {years} = useBook();
+    const others = without(years, year?.id);
     const nameAt = (order) => year?.name ?? suggestYearName(years, order, today());
     const order = year?.order ?? years.length + 1;
-    const form = useSchemaForm(yearSchema, {name: nameAt(order), order});
+    const form = useSchemaForm(yearSchema(years, year), {name: nameAt(order), order});
+    const {suggest, settle} = useSuggestions(form);
+
+    function handleName(name) {
+        settle("name");
+        suggest({order: orderForName(others, name, year) ?? order});
+    }
+
+    function handlePosition(picked) {
+        settle("order");
+        suggest({name: nameAt(picked)});
+    }
 
     return (
         <FormScreen
             form={form}
             question={year ? "What should change in this year?" : "Which year do you want to add?"}
-            onSave={(values) => onSave({...values, id: year?.id})}
+            onSave={(values) => saveYear({...values, id: year?.id})}
         >
-            <FormText name="name" label="Name" autoFocus replacing={!year} />
-            <PositionField
-                what="year"
-                siblings={years}
-                ownId={year?.id}
-                onPicked={(picked) => suggest(form, {name: nameAt(picked)})}
-            />
+            <FormText name="name" label="Name" autoFocus replacing={!year} onTyped={handleName} />
+            <PositionField what="year" others={others} onPicked={handlePosition} />
         </FormScreen>
     );
 }

@@ -2,7 +2,7 @@ import FormScreen from "@/components/forms/FormScreen";
 import FormText from "@/components/forms/FormText";
 import {useSchemaForm} from "@/components/forms/useSchemaForm";
 import AppText from "@/components/ui/AppText";
-import {ERASE_WORD, eraseSchema} from "@/lib/schemas/gradebook";
+import {ERASE_WORD, eraseSchema} from "@/lib/schemas/erase";
 
 export default function EraseForm({onErase}) {
     const form = useSchemaForm(eraseSchema, {word: ""});

@@ -20,7 +20,7 @@ export default function SchoolSettings() {
         const example = (scale) => `${0.8 * scale} out of ${scale}`;
         const confirmed = await confirm({
             title: `Change to marks out of ${maxMark}?`,
-            text: `Every mark and target is rescaled: ${example(settings.maxMark)} becomes ${example(maxMark)}. Changing back restores them exactly.`,
+            text: `Every mark, target and goal is rescaled: ${example(settings.maxMark)} becomes ${example(maxMark)}. A mark with its own total, like 7 / 10, stays as it is. Changing back restores them exactly.`,
             confirmLabel: "Rescale",
         });
         return confirmed && attempt(() => changeScale(maxMark));
@@ -32,6 +32,7 @@ export default function SchoolSettings() {
                 <Choice {...CHOICES.maxMark} value={settings.maxMark} onChange={handleScale} />
                 <Choice {...CHOICES.gpaDisplay} value={settings.gpaDisplay} onChange={setter("gpaDisplay")} />
                 <Choice {...CHOICES.level} value={settings.level} onChange={setter("level")} />
+                <Choice {...CHOICES.semesterCount} value={settings.semesterCount} onChange={setter("semesterCount")} />
             </Section>
             {year ? (
                 <Row

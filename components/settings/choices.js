@@ -1,3 +1,4 @@
+import {SEMESTER_COUNTS} from "@/lib/common/limits";
 import {MAX_MARKS} from "@/lib/grades/scales";
 
 /** The settings that both first run and Settings offer. */
@@ -9,6 +10,10 @@ export const CHOICES = {
             {value: "percent", label: "Percentage"},
             {value: "four", label: "4.0 GPA"},
         ],
+    },
+    semesterCount: {
+        label: "Semesters in a year",
+        options: SEMESTER_COUNTS.map((value) => ({value, label: `${value} semesters`})),
     },
     level: {
         label: "School level",

@@ -24,3 +24,4 @@ export const RANGES = {
 
 export const SESSION_LENGTHS = [25, 45, 60];
 export const REMINDER_LEADS = [5, 15, 30];
+export const SEMESTER_COUNTS = [2, 3];

@@ -2,7 +2,8 @@ import {uniqBy} from "es-toolkit/array";
 import {memoizeByIdentity} from "../common/memoize.js";
 import {nameKey} from "../common/text.js";
 
-// A gradebook is {settings, years}. Years hold semesters, semesters subjects, and subjects assessments.
+// A gradebook is {settings, years}. Years hold semesters, semesters subjects, and subjects assessments
+// and categories.
 // A "place" is a record together with the records above it, such as {year, semester, subject}.
 
 /** Every semester's place, by year order and then semester order. */
@@ -39,10 +40,11 @@ export const semesterTitle = ({year, semester}) => `${year.name} · ${semester.n
 export const semesterChoices = (places) =>
     places.map((place) => ({value: place.semester.id, label: semesterTitle(place)}));
 
-/** The timeline index that a semester gets when it is put at `order` in a year. */
-export function timelineIndexAt(years, yearOrder, order) {
-    return timeline(years).filter(({year}) => year.order < yearOrder).length + order - 1;
-}
+export const currentPlace = ({years, settings}) => findSemester(years, settings.currentSemesterId);
+
+/** A semester before the current one is finished. */
+export const isFinished = ({years, settings}, semesterId) =>
+    semesterIndex(years, semesterId) < semesterIndex(years, settings.currentSemesterId);
 
 /** The nearest earlier semester that has subjects, across years too. */
 export function copySource(years, semesterId) {
@@ -51,7 +53,8 @@ export function copySource(years, semesterId) {
         .findLast(({semester}) => semester.subjects.length > 0);
 }
 
-export const subjectKey = memoizeByIdentity((subject) => nameKey(subject.name));
+export const recordKey = memoizeByIdentity((record) => nameKey(record.name));
+export const subjectKey = recordKey;
 
 /** One choice per subject name. It stands for `preferredId`'s subject, else the current semester's, else the latest. */
 export function subjectChoices({years, settings}, preferredId) {

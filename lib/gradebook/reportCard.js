@@ -1,93 +1,50 @@
 import {minBy} from "es-toolkit/array";
+import {withPastSemester} from "../calendar/past.js";
 import {refuseIf} from "../common/errors.js";
 import {FULL_WEIGHT} from "../common/limits.js";
 import {semesterAverage} from "../grades/averages.js";
-import {leastUsedColour, positionChoices} from "./defaults.js";
-import {addSuggestedSemester, saveAssessment, saveSubject, saveYear} from "./edits.js";
-import {findYear, semesterIndex, timeline, timelineIndexAt} from "./lookup.js";
-import {roomProblem, subjectNamed} from "./rules.js";
+import {saveAssessment} from "./assessmentEdits.js";
+import {leastUsedColour} from "./defaults.js";
+import {findSemester, semesterIndex, timeline} from "./lookup.js";
+import {findNamed} from "./rules.js";
+import {saveSubject} from "./subjectEdits.js";
 
-// A report card's destination is a year and a semester. Each is the id of an existing one (text), or the order that a
-// new one will take (a number).
-
-export const isNew = (choice) => typeof choice === "number";
-
-function choicesAmong(kind, records, newLabel) {
-    const slots = roomProblem(kind, records) ? [] : positionChoices(records);
-    const slotChoices = slots.map(({value, label}) => ({
-        value,
-        label: records.length > 0 ? `${newLabel}, ${label[0].toLowerCase()}${label.slice(1)}` : newLabel,
-    }));
-    const recordChoices = records.map(({id, name}) => ({value: id, label: name}));
-    return [slotChoices[0], ...recordChoices.flatMap((choice, index) => [choice, slotChoices[index + 1]])].filter(
-        Boolean,
-    );
+/** The nearest of the past `places` without marks, in the year `yearId` if that has one. Never the current one. */
+export function suggestedPlace(places, maxMark, yearId) {
+    const empty = places.slice(0, -1).filter(({semester}) => semesterAverage(semester, maxMark) === null);
+    return empty.findLast(({year}) => year.id === yearId) ?? empty.at(-1) ?? places.at(-2) ?? places[0];
 }
 
-const semestersOf = (years, year) => (isNew(year) ? [] : findYear(years, year).semesters);
-
-export const reportCardYears = (years) => choicesAmong("years", years, "A new year");
-export const reportCardSemesters = (years, year) =>
-    choicesAmong("semesters", semestersOf(years, year), "A new semester");
-
-/** The latest semester of a year that is past and has no marks, else a new first one, else the first. */
-export function suggestedSemester({years, settings}, year) {
-    const semesters = semestersOf(years, year);
-    const current = semesterIndex(years, settings.currentSemesterId);
-    const empty = semesters.findLast(
-        (semester) => semesterAverage(semester) === null && semesterIndex(years, semester.id) < current,
-    );
-    return empty?.id ?? (roomProblem("semesters", semesters) ? semesters[0].id : 1);
-}
-
-/** An earlier gap is filled first. A first year that has two semesters already is most likely complete. */
-export function suggestedYear(book) {
-    const {years, settings} = book;
-    const past = timeline(years).slice(0, Math.max(0, semesterIndex(years, settings.currentSemesterId)));
-    const gap = past.findLast(({semester}) => semesterAverage(semester) === null);
-    const startsNewYear = years.length === 0 || (years[0].semesters.length > 1 && !roomProblem("years", years));
-    return gap?.year.id ?? (startsNewYear ? 1 : years[0].id);
-}
-
-/** The subjects that the destination has (`own`), and those that its rows start from (`template`). */
-export function destinationSubjects(years, {year, semester}) {
-    const target = semestersOf(years, year).find(({id}) => id === semester);
-    const own = target?.subjects ?? [];
-    if (own.length > 0) {
-        return {own, template: own};
-    }
-    const yearOrder = isNew(year) ? year : findYear(years, year).order;
-    const position = timelineIndexAt(years, yearOrder, target?.order ?? semester) - (target ? 0 : 0.5);
-    const filled = timeline(years)
-        .map((place, index) => ({subjects: place.semester.subjects, distance: Math.abs(index - position)}))
+/** The subjects that a card for `places[index]` starts from: its own, else those of the nearest that has any. */
+export function templateSubjects(places, index) {
+    const filled = places
+        .map(({semester: {subjects}}, at) => ({subjects, at}))
         .filter(({subjects}) => subjects.length > 0);
-    return {own, template: minBy(filled, ({distance}) => distance)?.subjects ?? []};
+    return minBy(filled, ({at}) => Math.abs(at - index))?.subjects ?? [];
 }
 
 export const isLocked = (subject) => subject.assessments.length > 0;
 
 export function lockedProblem(subjects, name) {
-    const subject = subjectNamed(subjects, name);
+    const subject = findNamed(subjects, name);
     return subject && isLocked(subject) ? `${subject.name} already has assessments in this semester.` : null;
 }
 
-/** Saves each row's mark as one assessment of weight 100, through the same edits as the ordinary forms. */
-export function saveReportCard(book, {year, yearName, semester, rows}, context) {
-    const {template} = destinationSubjects(book.years, {year, semester});
-    let next = isNew(year) ? saveYear(book, {name: yearName, order: year}, context) : book;
-    const yearOrder = isNew(year) ? year : findYear(book.years, year).order;
-    next = isNew(semester) ? addSuggestedSemester(next, yearOrder, semester, context) : next;
-    const target = () =>
-        next.years[yearOrder - 1].semesters.find(({id, order}) => semester === (isNew(semester) ? order : id));
+/** Saves each row's mark as the subject's only assessment, through the same edits as the ordinary forms. */
+export function saveReportCard(stored, {key, rows}, context) {
+    const {book, semesterId} = withPastSemester(stored, key, context);
+    const template = templateSubjects(timeline(book.years), semesterIndex(book.years, semesterId));
+    const semesterOf = ({years}) => findSemester(years, semesterId).semester;
 
-    for (const {name, coefficient, mark} of rows) {
-        const {id: semesterId, subjects, endDate} = target();
+    return rows.reduce((before, {name, coefficient, mark, outOf}) => {
+        const {subjects, endDate} = semesterOf(before);
         refuseIf(lockedProblem(subjects, name));
-        const colour = subjectNamed(template, name)?.colour ?? leastUsedColour([...template, ...subjects]);
-        const base = subjectNamed(subjects, name) ?? {semesterId, name, colour, targetMark: null};
-        next = saveSubject(next, {...base, coefficient}, context);
-        const subjectId = subjectNamed(target().subjects, name).id;
-        next = saveAssessment(next, {subjectId, name: "Final mark", weight: FULL_WEIGHT, mark, date: endDate}, context);
-    }
-    return next;
+        const colour = findNamed(template, name)?.colour ?? leastUsedColour([...template, ...subjects]);
+        const base = findNamed(subjects, name) ?? {semesterId, name, colour, targetMark: null};
+        const next = saveSubject(before, {...base, coefficient}, context);
+        const {id: subjectId, categories} = findNamed(semesterOf(next).subjects, name);
+        // Categories have taken weight already. A lone mark in one of them is the subject's mark just the same.
+        const weighting = categories.length > 0 ? {categoryId: categories[0].id} : {weight: FULL_WEIGHT};
+        return saveAssessment(next, {subjectId, name: "Final mark", mark, outOf, date: endDate, ...weighting}, context);
+    }, book);
 }

@@ -1,26 +1,25 @@
 import {formatPlain} from "../common/numbers.js";
 import {nameKey} from "../common/text.js";
 import {isBlank} from "../common/typed.js";
-import {destinationSubjects, isLocked} from "./reportCard.js";
-import {subjectNamed} from "./rules.js";
+import {isLocked, templateSubjects} from "./reportCard.js";
 
-export const BLANK_ROW = {name: "", coefficient: "1", mark: "", prefilled: false};
+/** A row that remembers how it was `prefilled`, so that a change to it can be told. */
+const rowOf = (name, coefficient) => ({name, coefficient, mark: "", prefilled: {name, coefficient}});
 
-/** The form's rows for a destination. What was typed in the rows `before` a change of destination is kept. */
-export function reportCardRows(years, destination, before = []) {
-    const {own, template} = destinationSubjects(years, destination);
-    const typed = before.filter(({name, mark, prefilled}) => !isBlank(mark) || (!prefilled && !isBlank(name)));
-    const typedByName = new Map(typed.map((row) => [nameKey(row.name), row]));
-    const fromTemplate = template
-        .filter((subject) => !(subjectNamed(own, subject.name) && isLocked(subject)))
-        .map(
-            ({name, coefficient}) =>
-                typedByName.get(nameKey(name)) ?? {
-                    name,
-                    coefficient: formatPlain(coefficient),
-                    mark: "",
-                    prefilled: true,
-                },
-        );
-    return [...fromTemplate, ...typed.filter((row) => !fromTemplate.includes(row)), BLANK_ROW];
+export const BLANK_ROW = rowOf("", "1");
+
+const isEdited = ({name, coefficient, mark, prefilled}) =>
+    !isBlank(mark) || name !== prefilled.name || coefficient !== prefilled.coefficient;
+
+/** The form's rows for `places[index]`. Whatever was typed in the rows `before` a change of semester is kept. */
+export function reportCardRows(places, index, before = []) {
+    const own = places[index].semester.subjects;
+    const edited = before.filter(isEdited);
+    const editedByName = new Map(
+        edited.flatMap((row) => [row.prefilled.name, row.name].map((name) => [nameKey(name), row])),
+    );
+    const fromTemplate = templateSubjects(places, index)
+        .filter((subject) => !(own.includes(subject) && isLocked(subject)))
+        .map(({name, coefficient}) => editedByName.get(nameKey(name)) ?? rowOf(name, formatPlain(coefficient)));
+    return [...new Set([...fromTemplate, ...edited]), BLANK_ROW];
 }

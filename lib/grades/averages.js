@@ -1,55 +1,40 @@
-import {sumBy} from "es-toolkit/math";
 import {memoizeByIdentity} from "../common/memoize.js";
 import {snap} from "../common/numbers.js";
-import {SCALES} from "./scales.js";
+import {weightedMean} from "./mean.js";
+import {partsOf} from "./parts.js";
+import {memoizeOnScale, SCALES} from "./scales.js";
 
-/** Σ(value·weight) / Σ(weight) over the entries that have a value: 80 (40) and 90 (60) → 86. */
-export function weightedMean(entries, valueOf, weightOf) {
-    let total = 0;
-    let weight = 0;
-    for (const entry of entries) {
-        const value = valueOf(entry);
-        if (value !== null) {
-            total += value * weightOf(entry);
-            weight += weightOf(entry);
-        }
-    }
-    return {mean: weight > 0 ? total / weight : null, total, weight: snap(weight)};
-}
-
-/** The graded assessments of a subject: their weighted `mean`, their `total` of mark·weight, and their `weight`. */
-export const gradedWork = memoizeByIdentity((subject) =>
+/** The mean of the parts that have a mark. A shared part has its whole weight from its first mark on. */
+export const markedParts = memoizeOnScale((subject, maxMark) =>
     weightedMean(
-        subject.assessments,
-        (assessment) => assessment.mark,
-        (assessment) => assessment.weight,
+        partsOf(subject, maxMark),
+        ({graded}) => graded.mean,
+        ({shared, weight, graded}) => (shared ? weight : graded.weight),
     ),
 );
 
-export const subjectMark = (subject) => gradedWork(subject).mean;
+export const subjectMark = (subject, maxMark) => markedParts(subject, maxMark).mean;
 
-const gradedSubjects = memoizeByIdentity((semester) =>
-    weightedMean(semester.subjects, subjectMark, (subject) => subject.coefficient),
+export const meanByCoefficient = (subjects, valueOf) => weightedMean(subjects, valueOf, ({coefficient}) => coefficient);
+
+/** The `mean` of a semester's subjects that have a mark, and the `weight` of their coefficients. */
+export const gradedSubjects = memoizeOnScale((semester, maxMark) =>
+    meanByCoefficient(semester.subjects, (subject) => subjectMark(subject, maxMark)),
 );
 
-export const semesterAverage = (semester) => gradedSubjects(semester).mean;
+export const semesterAverage = (semester, maxMark) => gradedSubjects(semester, maxMark).mean;
 
 /** Semester averages, each weighted by the coefficients of its graded subjects. */
-export function annualAverage(year) {
-    return weightedMean(year.semesters, semesterAverage, (semester) => gradedSubjects(semester).weight).mean;
+export function meanOfSemesters(semesters, maxMark) {
+    const graded = semesters.map((semester) => gradedSubjects(semester, maxMark));
+    return weightedMean(
+        graded,
+        ({mean}) => mean,
+        ({weight}) => weight,
+    );
 }
 
-export function assignedWeight(assessments) {
-    return snap(sumBy(assessments, (assessment) => assessment.weight));
-}
-
-export const toPercent = (mark, maxMark) => (mark / maxMark) * 100;
-
-/** 0 below 60%, then 1.0 rising by 0.1 a percent to 4.0 at 90%: 82% → 3.2. */
-export function toFourPoint(average, maxMark) {
-    const percent = snap(toPercent(average, maxMark));
-    return percent < 60 ? 0 : Math.min(4, 1 + (percent - 60) / 10);
-}
+export const annualAverage = (year, maxMark) => meanOfSemesters(year.semesters, maxMark).mean;
 
 /** 0 for the best band, 4 for the worst. */
 export function gradeBand(mark, maxMark) {
@@ -57,9 +42,9 @@ export function gradeBand(mark, maxMark) {
 }
 
 /** The graded subjects of a semester, best first. */
-export function rankSubjects(semester) {
+export function rankSubjects(semester, maxMark) {
     return semester.subjects
-        .map((subject) => ({subject, mark: subjectMark(subject)}))
+        .map((subject) => ({subject, mark: subjectMark(subject, maxMark)}))
         .filter(({mark}) => mark !== null)
         .sort((a, b) => snap(b.mark) - snap(a.mark));
 }

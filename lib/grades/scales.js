@@ -1,3 +1,6 @@
+import {memoize} from "es-toolkit/function";
+import {memoizeByIdentity} from "../common/memoize.js";
+
 /**
  * All that differs between the grading scales, by maximum mark. `unit` follows a figure and `outOf` a phrase.
  * Estimates are shown to the `roughStep`.
@@ -15,3 +18,11 @@ export const SCALES = {
 };
 
 export const MAX_MARKS = Object.keys(SCALES).map(Number).reverse();
+
+export const toPercent = (mark, maxMark) => (mark / maxMark) * 100;
+
+/** Remembers `compute(record, maxMark)` per record and scale. */
+export function memoizeOnScale(compute) {
+    const onScale = memoize((maxMark) => memoizeByIdentity((record) => compute(record, maxMark)));
+    return (record, maxMark) => onScale(maxMark)(record);
+}

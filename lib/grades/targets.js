@@ -1,38 +1,70 @@
-import {FULL_WEIGHT} from "../common/limits.js";
+import {maxBy} from "es-toolkit/array";
+import {FULL_WEIGHT, RANGES} from "../common/limits.js";
 import {snap} from "../common/numbers.js";
-import {gradedWork, subjectMark} from "./averages.js";
+import {gradeBand, markedParts, subjectMark} from "./averages.js";
+import {finalMarkWith, isPending, listedShare, partsOf, tally} from "./parts.js";
 
-/** Weight that no assessment has yet counts as pending. */
-export const pendingWeight = (subject) => snap(FULL_WEIGHT - gradedWork(subject).weight);
+const FIRST_BAND_THAT_IS_NOT_GREEN = 2;
 
-/** The final mark if all pending weight scores `mark`: 70 (40), then 100 → 88. */
-export function finalMarkWith(subject, mark) {
-    return (gradedWork(subject).total + mark * pendingWeight(subject)) / FULL_WEIGHT;
-}
-
-/** (target·100 − Σ mark·weight) / pending weight: target 85 after 70 (40) → 95. */
-function requiredMark(subject) {
-    return snap(snap(subject.targetMark * FULL_WEIGHT - gradedWork(subject).total) / pendingWeight(subject));
-}
-
-export function isOffTarget(subject) {
-    const mark = subjectMark(subject);
+export function isOffTarget(subject, maxMark) {
+    const mark = subjectMark(subject, maxMark);
     return subject.targetMark !== null && mark !== null && snap(mark) < snap(subject.targetMark);
 }
 
-/** A `status`, with the `required` mark when "reachable" and the `best` possible one when "unreachable". */
-export function targetOutlook(subject, maxMark) {
-    if (subject.targetMark === null) {
-        return {status: "no-target"};
-    }
-    if (pendingWeight(subject) <= 0) {
-        return {status: isOffTarget(subject) ? "missed" : "met"};
-    }
-    const required = requiredMark(subject);
+/** A subject that is off target is never green, however high its mark. */
+export function subjectBand(subject, maxMark) {
+    const band = gradeBand(subjectMark(subject, maxMark), maxMark);
+    return Math.max(band, isOffTarget(subject, maxMark) ? FIRST_BAND_THAT_IS_NOT_GREEN : 0);
+}
+
+/** No assessment could weigh less than 1%, so less than that is no weight at all. */
+export const isWeighable = (weight) => snap(weight) >= RANGES.weight.min;
+
+/** R = (target·100 − earned) / pending weight: target 85 after 70 (40) → 95. */
+function requirement(target, work, maxMark) {
+    const required = snap((target * FULL_WEIGHT - work.earned) / work.pending);
     if (required <= 0) {
         return {status: "secured"};
     }
     return required > maxMark
-        ? {status: "unreachable", best: finalMarkWith(subject, maxMark)}
+        ? {status: "unreachable", best: finalMarkWith(work, maxMark)}
         : {status: "reachable", required};
+}
+
+/** The tally if one more mark, counting 1, came in `part`. */
+function withOneMoreMark(subject, part, maxMark) {
+    const {mean, weight} = markedParts(subject, maxMark);
+    const pending = (FULL_WEIGHT * part.weight) / weight / (part.size + 1);
+    return {earned: FULL_WEIGHT * mean - pending * part.graded.mean, pending};
+}
+
+/**
+ * A `status`, with the `required` mark where one reaches the target and the `best` possible one where none does, and
+ * the `pending` weight. An "open" subject has those for one more mark in `part`. A finished one that lacks weight has
+ * them as `ifMore`.
+ */
+export function targetStatus(subject, maxMark, finished) {
+    const target = subject.targetMark;
+    if (target === null) {
+        return {status: "no-target"};
+    }
+    const parts = partsOf(subject, maxMark);
+    const work = tally(parts, listedShare);
+    const onPending = () => ({...requirement(target, work, maxMark), pending: work.pending});
+    const weightIsMissing = isWeighable(work.pending);
+    if (
+        subject.assessments.some(isPending) ||
+        (weightIsMissing && !(finished && subjectMark(subject, maxMark) !== null))
+    ) {
+        return onPending();
+    }
+
+    const part = maxBy(
+        parts.filter(({shared, size}) => shared && size > 0),
+        ({weight}) => weight,
+    );
+    if (part && !finished) {
+        return {...requirement(target, withOneMoreMark(subject, part, maxMark), maxMark), status: "open", part};
+    }
+    return {status: isOffTarget(subject, maxMark) ? "missed" : "met", ifMore: weightIsMissing ? onPending() : null};
 }

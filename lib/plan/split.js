@@ -6,7 +6,7 @@ import {subjectMark} from "../grades/averages.js";
 /** max(0, target − mark) + 0.1·maxMark, times the coefficient: target 85, mark 70, coefficient 2 → 50. */
 export function weightedNeed(subject, maxMark) {
     const target = subject.targetMark ?? 0.75 * maxMark;
-    const mark = subjectMark(subject) ?? 0.5 * maxMark;
+    const mark = subjectMark(subject, maxMark) ?? 0.5 * maxMark;
     return snap((Math.max(0, target - mark) + 0.1 * maxMark) * subject.coefficient);
 }
 

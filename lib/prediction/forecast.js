@@ -1,60 +1,47 @@
-import {FULL_WEIGHT} from "../common/limits.js";
-import {roundDown, roundUp, snap} from "../common/numbers.js";
-import {timeline} from "../gradebook/lookup.js";
-import {gradedWork, semesterAverage, weightedMean} from "../grades/averages.js";
-import {finalMarkWith, pendingWeight} from "../grades/targets.js";
+import {memoize} from "es-toolkit/function";
+import {memoizeByIdentity} from "../common/memoize.js";
+import {semesterAverage} from "../grades/averages.js";
+import {outlookOf} from "./outlook.js";
+import {likelyRange, stretchedTo} from "./range.js";
+import {termsOf} from "./terms.js";
 import {predict} from "./trend.js";
 
-const EARLY_BELOW = FULL_WEIGHT / 2;
-
-/** The mean over all of a semester's subjects, graded or not, by coefficient. */
-const meanOverSubjects = ({subjects}, valueOf) =>
-    weightedMean(subjects, valueOf, (subject) => subject.coefficient).mean;
+const EARLY_BELOW = 0.5;
 
 /**
- * The prediction for a gradebook, or null with no marks. It adds to `predict`:
- * `places`, every semester by index; `inProgress` and `gradedPercent`, of the latest graded one; `early`; and
- * `withoutLatest`, what the semesters before the latest predicted for it.
+ * The prediction from all `terms`, or null with no marks. It adds to `predict`: the `outlook` of the last graded
+ * semester while that is in progress, whether it is an `early` estimate, and its likely range from `low` to `high`.
  */
-export function forecastOf(years, maxMark) {
-    const places = timeline(years);
-    const points = places
-        .map(({semester}, index) => ({index, average: semesterAverage(semester)}))
+export function forecastFrom(terms, maxMark) {
+    const points = terms
+        .map(({semester}, index) => ({index, average: semesterAverage(semester, maxMark)}))
         .filter(({average}) => average !== null);
     if (points.length === 0) {
         return null;
     }
-    const latest = points.at(-1);
-    const {semester} = places[latest.index];
-    const gradedPercent = snap(meanOverSubjects(semester, (subject) => gradedWork(subject).weight));
-    const withoutLatest = points.length > 1 ? predict(points.slice(0, -1), maxMark, latest.index) : null;
-    return {
-        ...predict(points, maxMark),
-        places,
-        inProgress: semester.subjects.some((subject) => pendingWeight(subject) > 0),
-        gradedPercent,
-        early: withoutLatest !== null && gradedPercent < EARLY_BELOW,
-        withoutLatest,
-    };
+
+    const trend = predict(points, maxMark);
+    const [earlier, latest] = [points.slice(0, -1), points.at(-1)];
+    const outlook = outlookOf(
+        terms[latest.index],
+        earlier.map(({index}) => terms[index].semester),
+        maxMark,
+    );
+    const early = outlook !== null && earlier.length > 0 && outlook.gradedShare < EARLY_BELOW;
+    const range = likelyRange(
+        [...earlier.map(({average}) => average), outlook?.value ?? latest.average],
+        maxMark,
+        outlook?.deviation,
+    );
+    return {...trend, ...(early ? range : stretchedTo(range, trend.value)), terms, outlook, early};
 }
+
+const byDay = memoizeByIdentity((book) => memoize((day) => forecastFrom(termsOf(book, day), book.settings.maxMark)));
+
+/** The forecast of a gradebook on `day`. Every screen shares one. */
+export const forecastOf = (book, day) => byDay(book)(day);
 
 export const needsHistory = (forecast) => forecast?.basis !== "trend";
 
-/** The semester that a what-if sets, the averages that it can still end on, and where the control starts. */
-export function whatIfScope(forecast, maxMark) {
-    if (!forecast.inProgress) {
-        return {index: forecast.index, min: 0, max: maxMark, start: forecast.value};
-    }
-    const {index, average} = forecast.points.at(-1);
-    const endingWith = (mark) =>
-        meanOverSubjects(forecast.places[index].semester, (subject) => finalMarkWith(subject, mark));
-    const max = roundDown(endingWith(maxMark));
-    return {index, min: Math.min(roundUp(endingWith(0)), max), max, start: average};
-}
-
-/** The forecast if the semester at `index` had ended on `average`. */
-export function whatIfForecast(forecast, index, average, maxMark) {
-    const supposed = {index, average};
-    const points = [...forecast.points.filter((point) => point.index < index), supposed];
-    return {...predict(points, maxMark), places: forecast.places, supposed};
-}
+export const subjectOutlookIn = (forecast, subject) =>
+    forecast?.outlook?.subjects.find((one) => one.subject.id === subject.id);

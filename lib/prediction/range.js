@@ -1,5 +1,5 @@
 import {clamp} from "es-toolkit/math";
-import {roundDown, roundUp} from "../common/numbers.js";
+import {roundDown, roundHalfUp, roundUp} from "../common/numbers.js";
 import {SCALES} from "../grades/scales.js";
 
 const SMOOTHING = 0.6;
@@ -10,7 +10,7 @@ const TYPICAL_SWING_COUNT = 3;
 const FOUR_IN_FIVE = 1.28;
 
 /** Exponential smoothing: the level moves 0.6 of the way to each new average. 70, 80 → level 76, error 10. */
-function exponentialSmoothing([first, ...later]) {
+export function exponentialSmoothing([first, ...later]) {
     let level = first;
     let squaredErrors = 0;
     for (const average of later) {
@@ -20,21 +20,40 @@ function exponentialSmoothing([first, ...later]) {
     return {level, squaredErrors};
 }
 
-/** An 80% range for the next average. Real trends flatten, so it sits on the level and stretches to the headline. */
-export function likelyRange(averages, headline, maxMark) {
-    const {level, squaredErrors} = exponentialSmoothing(averages);
-    const typicalErrors = TYPICAL_SWING_COUNT * (TYPICAL_SWING * maxMark) ** 2;
-    const variance = (typicalErrors + squaredErrors) / (TYPICAL_SWING_COUNT + averages.length - 1);
-    const halfWidth = FOUR_IN_FIVE * Math.sqrt(variance);
+/** The 80% range of a normal distribution, cut to what is possible. */
+export function fourInFive(centre, deviation, {min, max}) {
     return {
-        level,
-        low: clamp(level - halfWidth, 0, headline),
-        high: clamp(level + halfWidth, headline, maxMark),
+        low: clamp(centre - FOUR_IN_FIVE * deviation, min, max),
+        high: clamp(centre + FOUR_IN_FIVE * deviation, min, max),
     };
 }
 
-/** The range as it is shown: outwards to whole marks, or to half marks on the 20 scale. */
-export function roundedRange({low, high}, maxMark) {
-    const step = SCALES[maxMark].roughStep;
-    return {low: roundDown(low, step), high: roundUp(high, step)};
+/**
+ * An 80% range for the next average. Real trends flatten, so it sits on the level. If the last of the `averages` is only
+ * expected, its `lastDeviation` widens the range as far as it moves the level.
+ */
+export function likelyRange(averages, maxMark, lastDeviation = 0) {
+    const {level, squaredErrors} = exponentialSmoothing(averages);
+    const typicalErrors = TYPICAL_SWING_COUNT * (TYPICAL_SWING * maxMark) ** 2;
+    const swing = (typicalErrors + squaredErrors) / (TYPICAL_SWING_COUNT + averages.length - 1);
+    const unknownEnd = ((averages.length > 1 ? SMOOTHING : 1) * lastDeviation) ** 2;
+    return {level, ...fourInFive(level, Math.sqrt(swing + unknownEnd), {min: 0, max: maxMark})};
+}
+
+export const stretchedTo = (range, value) => ({
+    ...range,
+    low: Math.min(range.low, value),
+    high: Math.max(range.high, value),
+});
+
+/**
+ * An estimate as it is shown: in whole marks, or half marks on the 20 scale, with its range rounded outwards but never
+ * past what is possible. Where no such mark is possible any more, the steps get finer.
+ */
+export function roughly({value, low, high, min = 0, max = Infinity}, maxMark) {
+    const most = Math.min(max, maxMark);
+    const step = [SCALES[maxMark].roughStep, 0.1, 0.01].find((size) => roundUp(min, size) <= roundDown(most, size));
+    const shown = (mark, round) =>
+        step ? clamp(round(mark, step), roundUp(min, step), roundDown(most, step)) : roundHalfUp(value);
+    return {value: shown(value, roundHalfUp), low: shown(low, roundDown), high: shown(high, roundUp)};
 }

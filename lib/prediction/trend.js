@@ -1,7 +1,6 @@
 import {clamp} from "es-toolkit/math";
 import {linearRegression, linearRegressionLine} from "simple-statistics";
 import {snap} from "../common/numbers.js";
-import {likelyRange} from "./range.js";
 
 /** A slope under 0.5% of the scale per semester is steady. */
 export const steadyLimit = (maxMark) => snap(0.005 * maxMark);
@@ -29,7 +28,7 @@ export function predict(points, maxMark, index = points.at(-1).index + 1) {
     const lineAt = linearRegressionLine(fit);
     const raw = lineAt(index);
     const value = clamp(raw, 0, maxMark);
-    const averages = points.map((point) => point.average);
+
     return {
         points,
         index,
@@ -40,7 +39,6 @@ export function predict(points, maxMark, index = points.at(-1).index + 1) {
         value,
         clamped: clampedSide(raw, maxMark),
         basis: points.length === 1 ? "one-semester" : "trend",
-        ...likelyRange(averages, value, maxMark),
     };
 }
 
@@ -51,4 +49,15 @@ export function trendSegment({points, index, lineAt, slope}, maxMark) {
         const overshoot = snap(lineAt(end) - value);
         return {index: overshoot === 0 ? end : end - overshoot / slope, value};
     });
+}
+
+/** The `change` over the last steps that all go one way, and the index that they start `from`: 90, 85, 80 → −10. */
+export function latestRun(points) {
+    const stepInto = (at) => Math.sign(snap(points[at].average - points[at - 1].average));
+    const last = points.length - 1;
+    let start = last - 1;
+    while (start > 0 && stepInto(start) === stepInto(last)) {
+        start -= 1;
+    }
+    return {change: snap(points[last].average - points[start].average), from: points[start].index};
 }

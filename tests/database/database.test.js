@@ -4,7 +4,7 @@ import {MIGRATIONS} from "@/database/migrations";
 import {prepareConnection} from "@/database/prepare";
 import {createRepository} from "@/database/repository";
 import {changedRecords} from "@/lib/gradebook/changes";
-import {figuresOf} from "@/scripts/figures-of";
+import {figuresOf} from "@/scripts/figures/figuresOf";
 import {gradebookOn, toFiguresInput} from "../support/arbitraries";
 import {databaseOf, gradebook, subject} from "../support/school";
 import {createConnection, dump} from "../support/sqlite";
@@ -124,4 +124,33 @@ test("100 → 20 → 100 gives back every mark, and keeps every status on the wa
             expect(await repository.rescale(100)).toEqual(book);
         }),
     );
+});
+
+test("format 1 keeps its averages, and a year of three semesters makes three the number", async () => {
+    const db = formatOne();
+    db.raw.exec(`INSERT INTO semesters VALUES
+        ('s3', 'y1', 'Spring', 2, '2026-02-01', '2026-06-30'), ('s4', 'y1', 'Summer', 3, '2026-07-01', '2026-07-31')`);
+    const book = await (await open(db)).loadGradebook();
+
+    expect(book.settings.semesterCount).toBe(3);
+    expect(figuresOf(toFiguresInput(book)).years.map(({average}) => average)).toEqual(["0.00", "15.12"]);
+    expect(db.raw.pragma("foreign_key_check")).toEqual([]);
+});
+
+test("a change of scale takes the goal along, and leaves totals, counts and categories alone", async () => {
+    const marks = [[17, null, {outOf: 20, counts: 0.5, category: "Tests"}], [85]];
+    const book = gradebook([[[subject("Math", marks, {categories: [{name: "Tests", weight: 33.33}]})]]]);
+    book.years[0].goal = 70;
+    const repository = await open(createConnection(await databaseOf(book)));
+    const [year] = (await repository.rescale(20)).years;
+
+    expect(year.goal).toBe(14);
+    expect(year.semesters[0].subjects[0]).toMatchObject({
+        categories: [{weight: 33.33}],
+        assessments: [
+            {mark: 17, outOf: 20, counts: 0.5},
+            {mark: 17, outOf: null},
+        ],
+    });
+    expect(await repository.rescale(100)).toEqual(book);
 });

@@ -1,15 +1,18 @@
 import {formatPlain} from "@/lib/common/numbers";
 import {isolateNames} from "@/lib/common/text";
 import {assessmentsByDate, gradeBand} from "@/lib/grades/averages";
-import {averageDisplay, nearMissNote, subjectSummary, targetReport} from "@/lib/grades/display";
+import {averageDisplay, nearMissNote} from "@/lib/grades/display";
+import {subjectBand} from "@/lib/grades/targets";
+import {targetReport, targetSummary} from "@/lib/grades/targetWording";
+import {shareText, unassignedText, weightSummary} from "@/lib/grades/weightWording";
 import {gradebook, subject} from "../support/school";
 
-const built = (marks, targetMark) =>
-    gradebook([[[subject("Math", marks, {targetMark})]]]).years[0].semesters[0].subjects[0];
+const built = (marks, targetMark, more) =>
+    gradebook([[[subject("Math", marks, {targetMark, ...more})]]]).years[0].semesters[0].subjects[0];
 
 test.each([
     [82, 100, "percent", {main: "82.00"}],
-    [82, 100, "four", {main: "3.20", beside: "82.00"}],
+    [82, 100, "four", {main: "3.20", beside: "82.00%"}],
     [16.4, 20, "percent", {main: "16.40", unit: " / 20", beside: "82.00%"}],
     [16.4, 20, "four", {main: "3.20", beside: "16.40 / 20"}],
     [0, 100, "percent", {main: "0.00"}],
@@ -31,7 +34,7 @@ test("a figure that rounds up to a threshold says that it is under it", () => {
     ]);
     const barely = built([[79.996, 100]], 80);
     expect(targetReport(barely, 100).detail).toContain("You missed 80 by less than 0.01");
-    expect(subjectSummary(barely, 100)).toContain("unreachable · Behind by less than 0.01");
+    expect(targetSummary(barely, 100)).toContain("unreachable · Behind by less than 0.01");
 });
 
 test.each([
@@ -40,10 +43,23 @@ test.each([
     [[[69, 100]], 70, "Target missed", "Target 70: unreachable"],
     [[[70, 40]], 75, "Required mark: 78.34", "Target 75: reachable"],
     [[[70, 40]], 95, "Unreachable", "Target 95: unreachable"],
+    [
+        [
+            [79, 33.33],
+            [80, 33.33],
+            [81, 33.33],
+        ],
+        80,
+        "Target met",
+        "Target 80: met",
+    ],
+    [[[70], [74]], 75, "Next mark needed: 81.00", "Target 75: reachable"],
+    [[[70], [74]], 95, "It takes more than one mark", "Target 95: reachable"],
+    [[[70], [74]], 40, "On target so far", "Target 40: reachable"],
     [[[70, 40]], null, "No target", "No target"],
 ])("%j with target %s is %s", (marks, target, heading, inList) => {
     expect(targetReport(built(marks, target), 100).heading).toBe(heading);
-    expect(subjectSummary(built(marks, target), 100)).toBe(`Coefficient 1 · ${inList}`);
+    expect(targetSummary(built(marks, target), 100)).toContain(inList);
 });
 
 test("assessments run by date, then by order of entry", () => {
@@ -58,4 +74,63 @@ test("a stored number goes back into its field without an exponent", () => {
 test("a right-to-left name does not pull the figures of an English line around it", () => {
     expect(isolateNames("لغة عربية · 5 Jan")).toBe("\u2067لغة عربية\u2069 · 5 Jan");
     expect(isolateNames("رياضيات 2")).toBe("رياضيات 2");
+});
+
+test("a finished semester is settled, and says what missing weight would need", () => {
+    expect(
+        targetReport(
+            built(
+                [
+                    [70, 20],
+                    [74, 20],
+                ],
+                75,
+            ),
+            100,
+            true,
+        ),
+    ).toEqual({
+        heading: "Target missed",
+        detail: "The semester is over. You missed 75 by 3.00.",
+        aside: "If more marks come, you need 77.00 on the remaining 60%.",
+    });
+});
+
+test("with shared weights, secured and unreachable hold for what is listed", () => {
+    const asides = [30, 99].map((target) => targetReport(built([[70], [null]], target), 100).aside);
+    expect(asides).toEqual(Array(2).fill("This holds for the assessments listed so far."));
+});
+
+test("a subject that is off target is never green", () => {
+    expect([95, 90].map((target) => subjectBand(built([[92]], target), 100))).toEqual([2, 0]);
+});
+
+test("rows and the form say what each mark counts for", () => {
+    const categories = [
+        {name: "Homework", weight: 20},
+        {name: "Tests", weight: 30},
+    ];
+    const math = built(
+        [
+            [80, 10],
+            [80, null, {category: "Homework", counts: 2}],
+            [80, null, {category: "Homework"}],
+            [80],
+            [80, null, {counts: 0}],
+        ],
+        null,
+        {categories},
+    );
+
+    expect(math.assessments.map((one) => weightSummary(math, one, 100))).toEqual([
+        "10%",
+        "Homework · ×2 · 13.3%",
+        "Homework · 6.7%",
+        "40%",
+        "Does not count",
+    ]);
+    expect(shareText(math, math.assessments[2], 100)).toBe(
+        "It counts like the others in Homework: for now, 6.7% of your Math mark.",
+    );
+    expect(unassignedText(math, 100)).toBe("No assessment yet for Tests (30%).");
 });

@@ -1,9 +1,12 @@
 import fc from "fast-check";
 import {readFileSync} from "node:fs";
-import {figuresOf} from "@/scripts/figures-of";
+import {isFinished} from "@/lib/gradebook/lookup";
+import {figuresOf} from "@/scripts/figures/figuresOf";
 import {anyGradebook, mapSubjects, toFiguresInput} from "../support/arbitraries";
 
-const CASES = readFileSync("tests/fixtures/grade-cases.jsonl", "utf8").trim().split("\n").map(JSON.parse);
+const CASES = ["grade-cases", "real-mark-cases"].flatMap((name) =>
+    readFileSync(`tests/fixtures/${name}.jsonl`, "utf8").trim().split("\n").map(JSON.parse),
+);
 
 test.each(CASES)("$name", ({gradebook, expected}) => {
     expect(figuresOf(gradebook)).toMatchObject(expected);
@@ -27,33 +30,111 @@ function exactMean(pairs) {
     return {sum, weight, mean: graded.length > 0 ? over(sum, weight) : null};
 }
 
-const exactSubject = ({assessments}) =>
-    exactMean(assessments.map(({mark, weight}) => [mark === null ? null : exact(mark), exact(weight)]));
-const exactSemester = ({subjects}) =>
-    exactMean(subjects.map((one) => [exactSubject(one).mean, exact(one.coefficient)]));
+const ONE = exact(1);
+const HUNDRED = exact(100);
+const roundedUp = (x) => cents((100n * x[0] + x[1] - 1n) / x[1]);
+const roundedDown = (x) => cents((100n * x[0]) / x[1]);
 
-function exactTarget(subject, maxMark) {
-    const {sum, weight, mean} = exactSubject(subject);
-    const pending = minus(exact(100), weight);
+/** Each typed assessment, each category and the rest, as {weight, shared, marks: [[mark, counts]]}. */
+function exactParts({assessments, categories}, maxMark) {
+    const entry = ({mark, outOf, counts}) => [
+        mark === null ? null : over(times(exact(mark), exact(maxMark)), exact(outOf ?? maxMark)),
+        exact(counts),
+    ];
+    const sharing = (id) =>
+        assessments.filter((one) => one.weight === null && one.counts > 0 && one.categoryId === id).map(entry);
+    const parts = [
+        ...assessments
+            .filter(({weight}) => weight !== null)
+            .map((one) => ({weight: exact(one.weight), marks: [entry(one)]})),
+        ...categories.map(({id, weight}) => ({weight: exact(weight), shared: true, marks: sharing(id)})),
+    ];
+    return [
+        ...parts,
+        {weight: minus(HUNDRED, total(parts.map(({weight}) => weight))), shared: true, marks: sharing(null)},
+    ];
+}
+
+const markOfParts = (parts) => exactMean(parts.map(({marks, weight}) => [exactMean(marks).mean, weight])).mean;
+const exactMark = (subject, maxMark) => markOfParts(exactParts(subject, maxMark));
+const exactSemester = ({subjects}, maxMark) =>
+    exactMean(subjects.map((one) => [exactMark(one, maxMark), exact(one.coefficient)]));
+
+/** `endWith(mark)` is the final mark if all that is to come scores `mark`, which is a straight line. */
+function exactNeed(target, endWith, maxMark) {
+    const [worst, best] = [endWith(exact(0)), endWith(exact(maxMark))];
+    if (!below(worst, target)) {
+        return {status: "secured", required: null, best: null};
+    }
+    return below(best, target)
+        ? {status: "unreachable", required: null, best: roundedDown(best)}
+        : {
+              status: "reachable",
+              required: roundedUp(over(times(minus(target, worst), exact(maxMark)), minus(best, worst))),
+              best: null,
+          };
+}
+
+function exactTarget(subject, maxMark, finished) {
     if (subject.targetMark === null) {
         return {status: "no-target"};
     }
-    if (pending[0] === 0n) {
-        return {status: below(mean, exact(subject.targetMark)) ? "missed" : "met"};
+    const target = exact(subject.targetMark);
+    const parts = exactParts(subject, maxMark);
+    const mark = markOfParts(parts);
+    const unassigned = total(parts.filter(({marks}) => marks.length === 0).map(({weight}) => weight));
+    const listsPending = parts.some(({marks}) => marks.some(([value]) => value === null));
+    if (mark === null || listsPending || (!finished && !below(unassigned, ONE))) {
+        const filled = (part, value) => ({
+            ...part,
+            marks: part.marks.length === 0 ? [[value, ONE]] : part.marks.map(([own, counts]) => [own ?? value, counts]),
+        });
+        return exactNeed(target, (value) => markOfParts(parts.map((part) => filled(part, value))), maxMark);
     }
-    const required = over(minus(exact(subject.targetMark * 100), sum), pending);
-    const best = plus(sum, times(pending, exact(maxMark)));
-    if (below(exact(maxMark), required)) {
-        return {status: "unreachable", best: cents(best[0] / best[1])};
+    const open = parts.filter(({shared, marks}) => shared && marks.length > 0);
+    if (finished || open.length === 0) {
+        return {status: below(mark, target) ? "missed" : "met", required: null, best: null};
     }
-    const roundedUp = cents((100n * required[0] + required[1] - 1n) / required[1]);
-    return required[0] > 0n ? {status: "reachable", required: roundedUp} : {status: "secured"};
+    const heaviest = open.reduce((most, part) => (below(most.weight, part.weight) ? part : most));
+    const endWith = (value) =>
+        markOfParts(parts.map((part) => (part === heaviest ? {...part, marks: [...part.marks, [value, ONE]]} : part)));
+    return {...exactNeed(target, endWith, maxMark), status: "open"};
+}
+
+function exactTranscript(semesters, maxMark) {
+    const STEPS = {60: 0.7, 63: 0.3, 67: 0.3, 70: 0.4, 73: 0.3, 77: 0.3, 80: 0.4, 83: 0.3, 87: 0.3, 90: 0.4, 93: 0.3};
+    const points = (mark) =>
+        total(
+            Object.entries(STEPS)
+                .filter(([floor]) => !below(mark, exact((floor * maxMark) / 100)))
+                .map(([, step]) => exact(step)),
+        );
+    const marks = semesters
+        .flatMap(({subjects}) => subjects)
+        .map((one) => [exactMark(one, maxMark), exact(one.coefficient)]);
+    return halfUp(exactMean(marks.map(([mark, weight]) => [mark && points(mark), weight])).mean);
+}
+
+function exactNeeded(book, {goal, semesters}) {
+    const finished = semesters
+        .filter(({id}) => isFinished(book, id))
+        .map((one) => exactSemester(one, book.settings.maxMark));
+    const {sum, weight} = exactMean(finished.map((one) => [one.mean, one.weight]));
+    const coefficients = semesters
+        .findLast(({subjects}) => subjects.length > 0)
+        ?.subjects.map(({coefficient}) => exact(coefficient)) ?? [ONE];
+    const open = times(total(coefficients), exact(Math.max(2, semesters.length) - finished.length));
+    if (open[0] === 0n) {
+        return null;
+    }
+    const needed = over(minus(times(exact(goal), plus(weight, open)), sum), open);
+    return needed[0] < 0n ? "0.00" : roundedUp(needed);
 }
 
 function exactPrediction(years, maxMark) {
     const points = years
         .flatMap((year) => year.semesters)
-        .map((semester, index) => [exact(index), exactSemester(semester).mean])
+        .map((semester, index) => [exact(index), exactSemester(semester, maxMark).mean])
         .filter(([, average]) => average);
     if (points.length < 2) {
         return points.length === 0 ? null : {value: halfUp(points[0][1])};
@@ -69,24 +150,39 @@ function exactPrediction(years, maxMark) {
 
 test("every figure equals the one from exact fractions", () => {
     fc.assert(
-        fc.property(anyGradebook, (book) => {
-            const {maxMark} = book.settings;
-            expect(figuresOf(toFiguresInput(book))).toMatchObject({
-                prediction: exactPrediction(book.years, maxMark),
-                years: book.years.map(({semesters}) => ({
-                    average: halfUp(
-                        exactMean(semesters.map(exactSemester).map(({mean, weight}) => [mean, weight])).mean,
-                    ),
-                    semesters: semesters.map((semester) => ({
-                        average: halfUp(exactSemester(semester).mean),
-                        subjects: semester.subjects.map((one) => ({
-                            mark: halfUp(exactSubject(one).mean),
-                            ...exactTarget(one, maxMark),
-                        })),
-                    })),
+        fc.property(anyGradebook, fc.nat(12), fc.nat(2000), (generated, current, share) => {
+            const {maxMark} = generated.settings;
+            const all = generated.years.flatMap((year) => year.semesters);
+            const book = {
+                settings: {maxMark, currentSemesterId: all[current % all.length]?.id},
+                years: generated.years.map((year) => ({...year, goal: Math.round((share * maxMark) / 20) / 100})),
+            };
+            const semesterFigures = (semester) => ({
+                average: halfUp(exactSemester(semester, maxMark).mean),
+                transcript: exactTranscript([semester], maxMark),
+                subjects: semester.subjects.map((one) => ({
+                    mark: halfUp(exactMark(one, maxMark)),
+                    ...exactTarget(one, maxMark, isFinished(book, semester.id)),
                 })),
             });
+            const yearFigures = (year) => ({
+                average: halfUp(
+                    exactMean(
+                        year.semesters
+                            .map((one) => exactSemester(one, maxMark))
+                            .map(({mean, weight}) => [mean, weight]),
+                    ).mean,
+                ),
+                needed: exactNeeded(book, year),
+                semesters: year.semesters.map(semesterFigures),
+            });
+            expect(figuresOf(toFiguresInput(book))).toMatchObject({
+                prediction: exactPrediction(book.years, maxMark),
+                transcript: exactTranscript(all, maxMark),
+                years: book.years.map(yearFigures),
+            });
         }),
+        {numRuns: 400},
     );
 });
 
@@ -101,6 +197,7 @@ test("the order of entry never matters", () => {
             );
             const figures = figuresOf(toFiguresInput({...book, years}));
             const inOrder = {...figures, years: mapSubjects(figures.years, (one) => one, reversed)};
+            inOrder.outlook?.subjects.reverse();
             expect(inOrder).toEqual(figuresOf(toFiguresInput(book)));
         }),
     );

@@ -11,9 +11,7 @@ test("from first run to a first average", async () => {
     await tap("Add your first subject");
     await type("Name", "Math");
     await tap("Save");
-    await tap("Enter marks");
-    await tap(/Math/);
-    await tap("Add an assessment");
+    await tap("Add a mark to Math");
     await type("Mark", "16,4");
     await tap("Save");
     fireEvent.press(screen.getByLabelText("Home"));
@@ -26,10 +24,14 @@ test("Performance draws the dashed point with the phone's charts, and says the s
     const point = screen.getByTestId("predicted-point", {includeHiddenElements: true});
     expect(point.findAll(({type: host}) => host === "RNSVGPath")[0].props.strokeDasharray).toHaveLength(2);
     expect(
-        screen.getByRole("img", {name: /Semester 3: 80.00. Predicted for next semester: 85.00, likely 68 to 86/}),
+        screen.getByRole("img", {
+            name: /Semester 3: 80.00. Predicted average for next semester: 85.00, likely 68 to 86/,
+        }),
     ).toBeOnTheScreen();
-    await type("What-if average", "65");
-    expect(screen.getByText("If next semester ends on 65.00, the trend for the one after is 70.00.")).toBeOnTheScreen();
+    await type("What-if average, out of 100", "65");
+    expect(
+        screen.getByText(/If next semester ends on 65.00, the trend for the semester after it is 70.00./),
+    ).toBeOnTheScreen();
 });
 
 test("Home takes the same few statements for 80 assessments as for 27,000", async () => {
@@ -63,12 +65,14 @@ test.each([
     ["/grades", "Add a year"],
     ["/year/create", "Which year do you want to add?"],
     ["/semester/y1s1/edit", "What should change in this semester?"],
-    ["/report-card", "Which report card do you want to add?"],
+    ["/report-card", "Which semester is it for?"],
     ["/plan/create", "Minutes per week"],
+    ["/year/y1/goal", "Goal, out of 100"],
+    ["/subject/y1s3j1/try", "Nothing here is saved."],
     ["/notes", "No notes yet."],
     ["/settings", "Allowed"],
     ["/erase", "Erase everything"],
 ])("%s opens", async (url, text) => {
     await openApp(url, SCHOOL);
-    expect(screen.getByText(text)).toBeOnTheScreen();
+    expect(screen.getByText(text, {includeHiddenElements: true})).toBeOnTheScreen();
 });

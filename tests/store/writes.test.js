@@ -18,10 +18,12 @@ const WRITES = {
     year: () => grades.saveYear({name: "Earlier", order: 1}),
     semester: () => grades.saveSemester({yearId: "y2", name: "Later", order: 2, makeCurrent: true, ...DATES}),
     subject: () => grades.saveSubject(SUBJECT),
+    goal: () => grades.saveGoal({yearId: "y2", goal: 80}),
+    "moving on": () => grades.startNextSemester({fromId: "y2s1"}),
     copy: () => grades.copySubjects({semesterId: "y2s1"}),
     assessment: () =>
         grades.saveAssessment({subjectId: "y2s1j1", name: "Quiz", weight: 10, mark: 0, date: "2027-01-06"}),
-    "report card": () => grades.saveReportCard({year: 1, yearName: "Y", semester: 1, rows: [{...SUBJECT, mark: 5}]}),
+    "report card": () => grades.saveReportCard({key: 3, rows: [{...SUBJECT, mark: 5}]}),
     "cascade delete": () => deleteRecord("years", "y2"),
     rescale: () => grades.changeScale(20),
     erase: () => eraseAll(),
@@ -78,7 +80,10 @@ function randomActions(n) {
     const values = {
         name: `Name ${n % 7}`,
         order: 1 + (n % 3),
-        weight: 1 + (n % 60),
+        weight: n % 3 === 0 ? 1 + (n % 60) : null,
+        counts: n % 4,
+        shareWeights: n % 5 === 0,
+        newCategory: n % 7 === 0 ? {name: `Part ${n % 4}`, weight: 1 + (n % 40)} : undefined,
         mark,
         targetMark: mark,
         makeCurrent: n % 2 === 0,
@@ -96,11 +101,18 @@ function randomActions(n) {
         () => grades.saveAssessment({...pick(assessments), ...values}),
         () =>
             grades.saveReportCard({
-                year: years[n % 3]?.id ?? 1,
-                yearName: "Y",
-                semester: 1,
+                key: n % 5,
                 rows: [{...SUBJECT, mark}],
             }),
+        () =>
+            grades.saveSubject({
+                ...pick(subjects),
+                categories: pick(subjects).categories?.slice(1),
+                ...values,
+                renameOthers: true,
+            }),
+        () => grades.startNextSemester({fromId: settings.currentSemesterId}),
+        () => grades.saveGoal({yearId: year.id, goal: mark}),
         () => grades.changeScale(n % 2 ? 20 : 100),
         () => applyPlan(PLAN),
         ...Object.entries({years, semesters, subjects, assessments}).map(
@@ -114,7 +126,7 @@ function randomActions(n) {
 test("after every action in a random sequence, memory equals a fresh load", async () => {
     await fc.assert(
         fc.asyncProperty(
-            fc.array(fc.tuple(fc.nat(16), fc.nat(99999)), {minLength: 40, maxLength: 40}),
+            fc.array(fc.tuple(fc.nat(19), fc.nat(99999)), {minLength: 40, maxLength: 40}),
             async (steps) => {
                 const {db, system, stored} = await startSchool();
                 for (const [choice, n] of steps) {

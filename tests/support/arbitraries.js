@@ -1,20 +1,53 @@
+import {sum} from "es-toolkit/math";
 import fc from "fast-check";
+import {isFinished} from "@/lib/gradebook/lookup";
 import {gradebook, subject} from "./school";
 
 const hundredths = (min, max) => fc.integer({min: min * 100, max: max * 100}).map((units) => units / 100);
 
 const markOn = (maxMark) => fc.oneof(fc.integer({min: 0, max: maxMark}), hundredths(0, maxMark));
 
-function subjectOn(maxMark) {
-    const mark = fc.option(markOn(maxMark));
-    const marks = fc.oneof(
-        fc.array(fc.tuple(mark, hundredths(1, 20)), {maxLength: 5}),
-        fc.tuple(mark, mark, fc.integer({min: 10, max: 990})).map(([a, b, tenths]) => [
-            [a, tenths / 10],
-            [b, (1000 - tenths) / 10],
-        ]),
+const CATEGORY_WEIGHTS = [[], [], [20], [20, 30, 50], [33.33, 33.33, 33.33], [12.5, 40], [50, 50]];
+
+/** Typed weights, categories and the rest in any mix that fits, with marks out of any total. */
+function mixedSubjectOn(maxMark) {
+    const marked = fc.oneof(
+        fc.record({mark: fc.option(markOn(maxMark))}),
+        fc
+            .integer({min: 1, max: 60})
+            .chain((outOf) => fc.record({mark: fc.option(markOn(outOf)), outOf: fc.constant(outOf)})),
     );
-    return fc.record({marks, targetMark: mark, coefficient: hundredths(0.5, 10)});
+    const entry = fc.tuple(marked, fc.nat(4), fc.constantFrom(1, 1, 1, 0, 0.5, 2, 3, 0.35), hundredths(1, 5));
+    return fc.tuple(fc.constantFrom(...CATEGORY_WEIGHTS), fc.array(entry, {maxLength: 8})).map(([weights, entries]) => {
+        const categories = weights.map((weight, index) => ({name: `Part ${index}`, weight}));
+        const isFull = sum(weights) > 99;
+        const marks = entries.map(([{mark, ...total}, pick, counts, weight]) =>
+            pick === 4 && !isFull
+                ? [mark, weight, total]
+                : [mark, null, {...total, counts, category: categories[isFull ? pick % weights.length : pick]?.name}],
+        );
+        return {categories, marks};
+    });
+}
+
+export function typedMarksOn(maxMark) {
+    const mark = fc.option(markOn(maxMark));
+    return fc.oneof(
+        fc.array(fc.tuple(mark, hundredths(1, 20)), {maxLength: 5}),
+        fc
+            .tuple(mark, mark, fc.integer({min: 10, max: 980}), fc.constantFrom(1000, 1000, 995))
+            .map(([a, b, tenths, whole]) => [
+                [a, tenths / 10],
+                [b, (whole - tenths) / 10],
+            ]),
+    );
+}
+
+function subjectOn(maxMark) {
+    const contents = fc.oneof(fc.record({marks: typedMarksOn(maxMark)}), mixedSubjectOn(maxMark));
+    return fc
+        .tuple(contents, fc.option(markOn(maxMark)), hundredths(0.5, 10))
+        .map(([rest, targetMark, coefficient]) => ({...rest, targetMark, coefficient}));
 }
 
 export const subjectsOn = (maxMark, size = {maxLength: 4}) =>
@@ -35,10 +68,35 @@ export function mapSubjects(years, change, reorder = (list) => list) {
     }));
 }
 
+function toFiguresSubject({name, coefficient, targetMark, categories, assessments}) {
+    const categoryOf = (categoryId) => categories.find(({id}) => id === categoryId)?.name;
+    return {
+        name,
+        coefficient,
+        target: targetMark,
+        categories: categories.map((category) => ({name: category.name, weight: category.weight})),
+        assessments: assessments.map(({mark, weight, outOf, counts, categoryId}) => ({
+            mark,
+            weight,
+            outOf,
+            counts,
+            category: categoryOf(categoryId),
+        })),
+    };
+}
+
 /** The input of the figures script. */
-export const toFiguresInput = ({years, settings}) => ({
-    maxMark: settings.maxMark,
-    years: mapSubjects(years, (one) => ({...one, target: one.targetMark})),
+export const toFiguresInput = (book, elapsed = 1) => ({
+    maxMark: book.settings.maxMark,
+    years: book.years.map(({goal, semesters}) => ({
+        goal,
+        semesterCount: book.settings.semesterCount,
+        semesters: semesters.map(({id, subjects}) => ({
+            finished: isFinished(book, id),
+            elapsed,
+            subjects: subjects.map(toFiguresSubject),
+        })),
+    })),
 });
 
 export const planInputs = fc.record({

@@ -2,11 +2,10 @@ import {useLocalSearchParams} from "expo-router";
 import SemesterForm from "@/components/schoolYear/SemesterForm";
 import Missing from "@/components/ui/Missing";
 import {findYear} from "@/lib/gradebook/lookup";
-import {saveSemester} from "@/store/gradebook";
 import {useBook} from "@/store/hooks";
 
 export default function CreateSemester() {
     const book = useBook();
     const year = findYear(book.years, useLocalSearchParams().yearId);
-    return year ? <SemesterForm book={book} year={year} onSave={saveSemester} /> : <Missing what="year" />;
+    return year ? <SemesterForm year={year} /> : <Missing what="year" />;
 }

@@ -2,7 +2,6 @@ import {useLocalSearchParams} from "expo-router";
 import SubjectForm from "@/components/grades/SubjectForm";
 import Missing from "@/components/ui/Missing";
 import {findSemester} from "@/lib/gradebook/lookup";
-import {saveSubject} from "@/store/gradebook";
 import {useBook} from "@/store/hooks";
 
 export default function CreateSubject() {
@@ -12,5 +11,5 @@ export default function CreateSubject() {
     if (semesterId && !place) {
         return <Missing what="semester" />;
     }
-    return <SubjectForm semester={place?.semester} maxMark={settings.maxMark} onSave={saveSubject} />;
+    return <SubjectForm semester={place?.semester} />;
 }

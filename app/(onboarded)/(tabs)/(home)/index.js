@@ -1,59 +1,63 @@
+import {partition} from "es-toolkit/array";
+import ListCaption from "@/components/grades/ListCaption";
+import SubjectButtons from "@/components/grades/SubjectButtons";
 import SubjectRow from "@/components/grades/SubjectRow";
 import AdBanner from "@/components/home/AdBanner";
-import HomeSummary from "@/components/home/HomeSummary";
-import Select from "@/components/inputs/Select";
+import FirstSteps from "@/components/home/FirstSteps";
+import HomeAverages from "@/components/home/HomeAverages";
+import HomeHeader from "@/components/home/HomeHeader";
 import ListScreen from "@/components/lists/ListScreen";
-import {attempt} from "@/components/overlays/attempt";
-import NextSession from "@/components/plan/NextSession";
+import {useForecast} from "@/components/prediction/useForecast";
+import ReportCardButton from "@/components/reportCard/ReportCardButton";
 import Section from "@/components/ui/Section";
-import {findSemester, semesterChoices, timeline} from "@/lib/gradebook/lookup";
-import {offTargetSummary} from "@/lib/grades/display";
+import {currentPlace, hasSubjects} from "@/lib/gradebook/lookup";
 import {isOffTarget} from "@/lib/grades/targets";
-import {forecastOf} from "@/lib/prediction/forecast";
-import {changeSettings} from "@/store/gradebook";
+import {targetSummary} from "@/lib/grades/targetWording";
+import {needsHistory} from "@/lib/prediction/forecast";
 import {useBook} from "@/store/hooks";
-import {useAd} from "@/store/useAd";
+
+const under = (heading, subjects) => (subjects.length > 0 ? [{id: heading, heading}, ...subjects] : []);
 
 export default function Home() {
-    const {years, settings} = useBook();
+    const book = useBook();
+    const {maxMark} = book.settings;
+    const forecast = useForecast();
+    const place = currentPlace(book);
+    const hasBegun = hasSubjects(book.years);
+    const [offTarget, others] = partition(place?.semester.subjects ?? [], (subject) => isOffTarget(subject, maxMark));
 
-    const ad = useAd();
-    const place = findSemester(years, settings.currentSemesterId);
-    const offTarget = place?.semester.subjects.filter(isOffTarget) ?? [];
+    const renderRow = (record) =>
+        record.heading ? (
+            <ListCaption>{record.heading}</ListCaption>
+        ) : (
+            <SubjectRow
+                subject={record}
+                detail={record.targetMark === null ? null : targetSummary(record, maxMark, false)}
+            />
+        );
 
-    function handleSemester(currentSemesterId) {
-        attempt(() => changeSettings({currentSemesterId}));
-    }
-
-    const header = (
-        <>
-            {place ? (
-                <Section>
-                    <Select
-                        label="Current semester"
-                        options={semesterChoices(timeline(years))}
-                        value={place.semester.id}
-                        onChange={handleSemester}
-                    />
-                </Section>
-            ) : null}
-            <HomeSummary place={place} forecast={forecastOf(years, settings.maxMark)} />
-            <NextSession />
-            {offTarget.length > 0 ? <Section heading="Off target" /> : null}
-        </>
+    const footer = hasBegun ? (
+        <Section>
+            <SubjectButtons semester={place.semester} />
+            {needsHistory(forecast) ? <ReportCardButton /> : null}
+        </Section>
+    ) : (
+        <FirstSteps />
     );
 
     return (
         <>
             <ListScreen
-                header={header}
-                records={offTarget}
-
-                renderRow={(subject) => (
-                    <SubjectRow subject={subject} detail={offTargetSummary(subject, settings.maxMark)} />
-                )}
+                header={place ? <HomeHeader /> : null}
+                records={[
+                    ...under("Off target", offTarget),
+                    ...under(offTarget.length > 0 ? "Other subjects" : "Subjects", others),
+                ]}
+                renderRow={renderRow}
+                footer={footer}
+                pinned={hasBegun ? <HomeAverages {...place} /> : null}
             />
-            <AdBanner ad={ad} />
+            <AdBanner />
         </>
     );
 }

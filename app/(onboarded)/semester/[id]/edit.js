@@ -2,11 +2,10 @@ import {useLocalSearchParams} from "expo-router";
 import SemesterForm from "@/components/schoolYear/SemesterForm";
 import Missing from "@/components/ui/Missing";
 import {findSemester} from "@/lib/gradebook/lookup";
-import {saveSemester} from "@/store/gradebook";
 import {useBook} from "@/store/hooks";
 
 export default function EditSemester() {
     const book = useBook();
     const place = findSemester(book.years, useLocalSearchParams().id);
-    return place ? <SemesterForm book={book} {...place} onSave={saveSemester} /> : <Missing what="semester" />;
+    return place ? <SemesterForm {...place} /> : <Missing what="semester" />;
 }

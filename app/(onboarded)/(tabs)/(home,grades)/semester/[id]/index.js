@@ -1,44 +1,49 @@
 import {useLocalSearchParams} from "expo-router";
-import {goToCreate} from "@/components/grades/goToCreate";
 import GradeRow from "@/components/grades/GradeRow";
+import ListCaption from "@/components/grades/ListCaption";
+import SubjectButtons from "@/components/grades/SubjectButtons";
 import SubjectRow from "@/components/grades/SubjectRow";
-import TitleBar from "@/components/grades/TitleBar";
-import Button from "@/components/inputs/Button";
+import TranscriptGpa from "@/components/grades/TranscriptGpa";
 import ListScreen from "@/components/lists/ListScreen";
-import CopySubjectsButton from "@/components/schoolYear/CopySubjectsButton";
 import Missing from "@/components/ui/Missing";
 import Section from "@/components/ui/Section";
-import {findSemester} from "@/lib/gradebook/lookup";
+import {formatPlain} from "@/lib/common/numbers";
+import {findSemester, isFinished} from "@/lib/gradebook/lookup";
 import {semesterAverage} from "@/lib/grades/averages";
-import {subjectSummary} from "@/lib/grades/display";
-import {copySubjects} from "@/store/gradebook";
+import {targetSummary} from "@/lib/grades/targetWording";
 import {useBook} from "@/store/hooks";
 
 export default function SemesterDetail() {
-    const {years, settings} = useBook();
-    const {year, semester} = findSemester(years, useLocalSearchParams().id) ?? {};
+    const book = useBook();
+    const {maxMark} = book.settings;
+    const {year, semester} = findSemester(book.years, useLocalSearchParams().id) ?? {};
     if (!semester) {
         return <Missing what="semester" />;
     }
+    const finished = isFinished(book, semester.id);
 
-    const header = (
+    const renderSubject = (subject) => (
+        <SubjectRow
+            subject={subject}
+            detail={`Coefficient ${formatPlain(subject.coefficient)} · ${targetSummary(subject, maxMark, finished)}`}
+        />
+    );
+
+    const footer = (
         <Section>
-            <TitleBar what="semester" record={semester} detail={year.name} />
-            <Button
-                label="Add a subject"
-                onPress={goToCreate(`/subject/create?semesterId=${semester.id}`, "subjects", semester.subjects)}
-            />
-            <CopySubjectsButton years={years} semesterId={semester.id} onCopy={copySubjects} />
+            <TranscriptGpa title="Transcript-style GPA" semesters={[semester]} />
+            <SubjectButtons semester={semester} alwaysCopies />
         </Section>
     );
 
     return (
         <ListScreen
-            header={header}
+            header={<ListCaption variant="detail">{year.name}</ListCaption>}
             records={semester.subjects}
-            renderRow={(subject) => <SubjectRow subject={subject} detail={subjectSummary(subject, settings.maxMark)} />}
-            emptyText="No subjects yet. Add one, then enter its marks."
-            pinned={<GradeRow strong title="Semester average" average={semesterAverage(semester)} />}
+            renderRow={renderSubject}
+            emptyText="No subjects in this semester yet."
+            footer={footer}
+            pinned={<GradeRow strong title="Semester average" average={semesterAverage(semester, maxMark)} />}
         />
     );
 }

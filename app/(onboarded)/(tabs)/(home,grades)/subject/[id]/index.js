@@ -1,22 +1,21 @@
 import {useLocalSearchParams} from "expo-router";
-import {confirmDelete} from "@/components/deletion/confirmDelete";
-import AssessmentRow from "@/components/grades/AssessmentRow";
+import {StyleSheet} from "react-native";
+import AssessmentRow from "@/components/assessment/AssessmentRow";
 import {goToCreate} from "@/components/grades/goToCreate";
 import GradeRow from "@/components/grades/GradeRow";
 import SubjectChart from "@/components/grades/SubjectChart";
 import TargetPanel from "@/components/grades/TargetPanel";
-import TitleBar from "@/components/grades/TitleBar";
 import Button from "@/components/inputs/Button";
 import ListScreen from "@/components/lists/ListScreen";
 import {goTo} from "@/components/navigation/go";
+import {space} from "@/components/theme";
+import AppText from "@/components/ui/AppText";
 import Missing from "@/components/ui/Missing";
 import Section from "@/components/ui/Section";
 import {findSubject, semesterTitle} from "@/lib/gradebook/lookup";
-import {assessmentsByDate, subjectMark} from "@/lib/grades/averages";
-import {saveAssessment} from "@/store/gradebook";
+import {assessmentsByDate} from "@/lib/grades/averages";
+import {weightSummary} from "@/lib/grades/weightWording";
 import {useBook} from "@/store/hooks";
-
-const deleteAssessment = (assessment) => confirmDelete("assessments", assessment);
 
 export default function SubjectDetail() {
     const {years, settings} = useBook();
@@ -27,19 +26,20 @@ export default function SubjectDetail() {
     const {subject} = place;
 
     const header = (
-        <Section>
-            <TitleBar what="subject" record={subject} detail={semesterTitle(place)} />
-            <TargetPanel subject={subject} maxMark={settings.maxMark} />
-            <Button
-                label="Add an assessment"
-                onPress={goToCreate(`/assessment/create?subjectId=${subject.id}`, "assessments", subject.assessments)}
-            />
+        <Section style={styles.header}>
+            <AppText variant="detail">{semesterTitle(place)}</AppText>
+            <TargetPanel subject={subject} />
+            <SubjectChart subject={subject} />
         </Section>
     );
 
     const footer = (
         <Section>
-            <SubjectChart subject={subject} maxMark={settings.maxMark} />
+            <Button
+                label="Add an assessment"
+                onPress={goToCreate(`/assessment/create?subjectId=${subject.id}`, "assessments", subject.assessments)}
+            />
+            <Button secondary label="What if I get…" onPress={goTo(`/subject/${subject.id}/try`)} />
             <Button secondary label={`Notes for ${subject.name}`} onPress={goTo(`/subject/${subject.id}/notes`)} />
         </Section>
     );
@@ -49,11 +49,18 @@ export default function SubjectDetail() {
             header={header}
             records={assessmentsByDate(subject)}
             renderRow={(assessment) => (
-                <AssessmentRow assessment={assessment} onSave={saveAssessment} onDelete={deleteAssessment} />
+                <AssessmentRow
+                    assessment={assessment}
+                    weighting={weightSummary(subject, assessment, settings.maxMark)}
+                />
             )}
             emptyText="No assessments yet. Add a test, a quiz or a piece of homework."
             footer={footer}
-            pinned={<GradeRow strong title="Current mark" mark={subjectMark(subject)} />}
+            pinned={<GradeRow strong title="Current mark" subject={subject} />}
         />
     );
 }
+
+const styles = StyleSheet.create({
+    header: {paddingTop: space.small, paddingBottom: 0, gap: space.small},
+});

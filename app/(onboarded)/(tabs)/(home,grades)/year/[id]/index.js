@@ -1,7 +1,6 @@
 import {useLocalSearchParams} from "expo-router";
 import {goToCreate} from "@/components/grades/goToCreate";
 import GradeRow from "@/components/grades/GradeRow";
-import TitleBar from "@/components/grades/TitleBar";
 import Button from "@/components/inputs/Button";
 import ListScreen from "@/components/lists/ListScreen";
 import {goTo} from "@/components/navigation/go";
@@ -21,9 +20,18 @@ export default function SemesterList() {
         return <Missing what="year" />;
     }
 
-    const header = (
+    const renderSemester = (semester) => (
+        <GradeRow
+            title={`${semester.name}${semester.id === settings.currentSemesterId ? " (current)" : ""}`}
+            detail={`${formatDate(semester.startDate)} – ${formatDate(semester.endDate)}`}
+            average={semesterAverage(semester, settings.maxMark)}
+            accessory={<RecordActions what="semester" record={semester} />}
+            onPress={goTo(`/semester/${semester.id}`)}
+        />
+    );
+
+    const footer = (
         <Section>
-            <TitleBar what="year" record={year} />
             <Button
                 label="Add a semester"
                 onPress={goToCreate(`/semester/create?yearId=${year.id}`, "semesters", year.semesters)}
@@ -32,23 +40,13 @@ export default function SemesterList() {
         </Section>
     );
 
-    const renderSemester = (semester) => (
-        <GradeRow
-            title={`${semester.name}${semester.id === settings.currentSemesterId ? " (current)" : ""}`}
-            detail={`${formatDate(semester.startDate)} – ${formatDate(semester.endDate)}`}
-            average={semesterAverage(semester)}
-            accessory={<RecordActions what="semester" record={semester} />}
-            onPress={goTo(`/semester/${semester.id}`)}
-        />
-    );
-
     return (
         <ListScreen
-            header={header}
             records={year.semesters}
             renderRow={renderSemester}
             emptyText="No semesters yet. Add one, or add a past report card."
-            pinned={<GradeRow strong title="Annual average" average={annualAverage(year)} />}
+            footer={footer}
+            pinned={<GradeRow strong title="Annual average" average={annualAverage(year, settings.maxMark)} />}
         />
     );
 }

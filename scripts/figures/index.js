@@ -1,6 +1,6 @@
 // Reads gradebooks from standard input, one JSON object per line, and prints the app's figures for each.
 import {createInterface} from "node:readline";
-import {figuresOf} from "./figures-of.js";
+import {figuresOf} from "./figuresOf.js";
 
 let lineNumber = 0;
 for await (const line of createInterface({input: process.stdin, crlfDelay: Infinity})) {

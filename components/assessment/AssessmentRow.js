@@ -1,0 +1,63 @@
+import {memo} from "react";
+import {confirmDelete} from "@/components/deletion/confirmDelete";
+import Figure from "@/components/grades/Figure";
+import GradeRow from "@/components/grades/GradeRow";
+import IconButton from "@/components/inputs/IconButton";
+import SwipeToDelete from "@/components/lists/SwipeToDelete";
+import {goTo} from "@/components/navigation/go";
+import {attempt} from "@/components/overlays/attempt";
+import {showSheet} from "@/components/overlays/overlays";
+import AppText from "@/components/ui/AppText";
+import {formatDate} from "@/lib/common/dates";
+import {assessmentDisplay} from "@/lib/grades/display";
+import {scoreOf} from "@/lib/grades/parts";
+import {useSettings} from "@/store/hooks";
+import {saveWithUndo} from "./saveWithUndo";
+
+/** `weighting` says what it counts for. */
+export default memo(function AssessmentRow({assessment, weighting}) {
+    const {maxMark} = useSettings();
+    const {id, name, mark, counts, date} = assessment;
+    const detail = `${weighting} · ${formatDate(date)}`;
+    const handleOpen = goTo(`/assessment/${id}/edit`);
+    const handleDelete = () => confirmDelete("assessments", assessment);
+
+    function showActions() {
+        const clear = () => attempt(() => saveWithUndo({...assessment, mark: null}));
+        showSheet({
+            title: name,
+            detail,
+            actions: [
+                {icon: "create-outline", label: mark === null ? "Enter mark" : "Change mark", onPress: handleOpen},
+                ...(mark === null
+                    ? []
+                    : [{icon: "hourglass-outline", label: "Set back to pending", onPress: clear, inPlace: true}]),
+                {icon: "trash", label: "Delete", onPress: handleDelete},
+            ],
+        });
+    }
+
+    return (
+        <SwipeToDelete onDelete={handleDelete}>
+            {(swiping) => (
+                <GradeRow
+                    title={name}
+                    detail={detail}
+                    mark={counts > 0 ? scoreOf(assessment, maxMark) : null}
+                    figure={
+                        mark === null ? (
+                            <AppText variant="detail">pending</AppText>
+                        ) : (
+                            <Figure {...assessmentDisplay(assessment, maxMark)} />
+                        )
+                    }
+                    accessory={
+                        <IconButton icon="ellipsis-vertical" label={`Actions for ${name}`} onPress={showActions} />
+                    }
+                    disabled={swiping}
+                    onPress={handleOpen}
+                />
+            )}
+        </SwipeToDelete>
+    );
+});

@@ -1,0 +1,46 @@
+import {useFormContext, useFormState, useWatch} from "react-hook-form";
+import FormField from "@/components/forms/FormField";
+import CategoryFields from "@/components/grades/CategoryFields";
+import Choice from "@/components/inputs/Choice";
+import AppText from "@/components/ui/AppText";
+import {formatPlain} from "@/lib/common/numbers";
+import {isBlank} from "@/lib/common/typed";
+import {roomProblem} from "@/lib/gradebook/rules";
+import {restWeight} from "@/lib/grades/parts";
+import {isWeighable} from "@/lib/grades/targets";
+import {NEW_CATEGORY} from "@/lib/schemas/assessment";
+
+/** Where categories have all the weight, none is picked at first: a wrong guess would be a wrong average. */
+export default function CategoryChoice({subject}) {
+    const {setValue} = useFormContext();
+    const [categoryId, weight] = useWatch({name: ["categoryId", "weight"]});
+    const error = useFormState({name: "categoryId"}).errors.categoryId?.message;
+    const options = [
+        ...(isWeighable(restWeight(subject)) ? [{value: null, label: "None"}] : []),
+        ...subject.categories.map((category) => ({
+            value: category.id,
+            label: `${category.name} ${formatPlain(category.weight)}%`,
+        })),
+        ...(roomProblem("categories", subject.categories) ? [] : [{value: NEW_CATEGORY, label: "New category"}]),
+    ];
+
+    return (
+        <>
+            <FormField
+                as={Choice}
+                name="categoryId"
+                label="Category"
+                options={options}
+                onPicked={(picked) => picked !== null && setValue("weight", "")}
+            />
+            {error ? (
+                <AppText role="alert" variant="error">
+                    {error}
+                </AppText>
+            ) : null}
+            {categoryId === NEW_CATEGORY && isBlank(weight) ? (
+                <CategoryFields path="newCategory" title="Category" autoFocus />
+            ) : null}
+        </>
+    );
+}

@@ -1,0 +1,50 @@
+import {use} from "react";
+import {useFormContext, useWatch} from "react-hook-form";
+import FormText from "@/components/forms/FormText";
+import {ReturnKeyContext} from "@/components/forms/ReturnKeyContext";
+import Button from "@/components/inputs/Button";
+import Notice from "@/components/ui/Notice";
+import {isBlank} from "@/lib/common/typed";
+import {canShareWeights} from "@/lib/gradebook/assessmentEdits";
+import {shareText} from "@/lib/grades/weightWording";
+import {tryWeighting, weightingSchema} from "@/lib/schemas/assessment";
+import {useSettings} from "@/store/hooks";
+import CategoryChoice from "./CategoryChoice";
+import CountsFields from "./CountsFields";
+
+const WATCHED = ["weight", "counts", "categoryId", "newCategory", "shareWeights"];
+
+/** All that decides what an assessment counts for, with the share that it will have. */
+export default function WeightFields({subject, assessment}) {
+    const {maxMark} = useSettings();
+    const {setValue} = useFormContext();
+    const {submit} = use(ReturnKeyContext);
+    const typed = Object.fromEntries(useWatch({name: WATCHED}).map((value, index) => [WATCHED[index], value]));
+    const {data: weighting} = weightingSchema(subject, assessment).safeParse(typed);
+    const draft = weighting && tryWeighting(subject, assessment, weighting);
+    const share = draft && (draft.problem ?? shareText(draft.subject, draft.assessment, maxMark));
+    const hasCategories = subject.categories.length > 0;
+
+    function handleMakeRoom() {
+        setValue("weight", "");
+        setValue("shareWeights", true);
+        submit();
+    }
+
+    return (
+        <>
+            {hasCategories ? <CategoryChoice subject={subject} /> : null}
+            <FormText name="weight" label="Weight (%)" placeholder="Only if you know it" hint={share} numeric />
+            {draft?.problem && draft.field === "weight" && !assessment && canShareWeights(subject) ? (
+                <Notice text="Your earlier marks can make room for this one. They keep their proportions, so their average stays the same.">
+                    <Button secondary label="Count it like the others" onPress={handleMakeRoom} />
+                </Notice>
+            ) : null}
+            {isBlank(typed.weight) ? (
+                <CountsFields startsOpen={assessment && assessment.counts !== 1} offersCategory={!hasCategories}>
+                    <CategoryChoice subject={subject} />
+                </CountsFields>
+            ) : null}
+        </>
+    );
+}

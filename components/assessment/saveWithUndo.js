@@ -1,0 +1,15 @@
+import {attempt} from "@/components/overlays/attempt";
+import {showToast} from "@/components/overlays/overlays";
+import {findSubject} from "@/lib/gradebook/lookup";
+import {changeText} from "@/lib/grades/weightWording";
+import {saveAssessment, undoSave} from "@/store/gradebook";
+
+/** Saves an assessment, says what that did to its subject, and offers to take it back. */
+export async function saveWithUndo(values) {
+    const books = await saveAssessment(values);
+    const [before, after] = [books.before, books.after].map(({years}) => findSubject(years, values.subjectId).subject);
+    showToast(changeText(before, after, books.after.settings.maxMark), {
+        label: "Undo",
+        onPress: () => attempt(() => undoSave({before, after})),
+    });
+}

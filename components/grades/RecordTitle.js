@@ -1,0 +1,9 @@
+import {HeaderTitle} from "@react-navigation/elements";
+import {colours} from "@/components/theme";
+import {useRecordPlace} from "./useRecordPlace";
+
+export default function RecordTitle({what, id}) {
+    return (
+        <HeaderTitle tintColor={colours.onPrimary}>{useRecordPlace(what, id)[what]?.name ?? "Not found"}</HeaderTitle>
+    );
+}

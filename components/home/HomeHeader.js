@@ -1,0 +1,37 @@
+import {StyleSheet} from "react-native";
+import Select from "@/components/inputs/Select";
+import {attempt} from "@/components/overlays/attempt";
+import NextSession from "@/components/plan/NextSession";
+import PredictionCard from "@/components/prediction/PredictionCard";
+import {space} from "@/components/theme";
+import Section from "@/components/ui/Section";
+import {semesterChoices, timeline} from "@/lib/gradebook/lookup";
+import {changeSettings} from "@/store/gradebook";
+import {useBook} from "@/store/hooks";
+import MovingOn from "./MovingOn";
+
+const handleSemester = (currentSemesterId) => attempt(() => changeSettings({currentSemesterId}));
+
+export default function HomeHeader() {
+    const {years, settings} = useBook();
+
+    return (
+        <>
+            <Section style={styles.top}>
+                <Select
+                    label="Current semester"
+                    options={semesterChoices(timeline(years))}
+                    value={settings.currentSemesterId}
+                    onChange={handleSemester}
+                />
+                <MovingOn />
+                <PredictionCard />
+            </Section>
+            <NextSession />
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    top: {paddingTop: space.small, paddingBottom: 0},
+});

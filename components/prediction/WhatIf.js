@@ -1,0 +1,41 @@
+import {StyleSheet, View} from "react-native";
+import LinkButton from "@/components/inputs/LinkButton";
+import {colours, space} from "@/components/theme";
+import AppText from "@/components/ui/AppText";
+import {SCALES} from "@/lib/grades/scales";
+import {placeName, whatIfText} from "@/lib/prediction/wording";
+import {useSettings} from "@/store/hooks";
+import SupposedInput from "./SupposedInput";
+
+/** Supposes a semester's average. `trend` is what follows from it, once one is entered. */
+export default function WhatIf({forecast, scope, trend, entry, onChange}) {
+    const settings = useSettings();
+    const {maxMark} = settings;
+
+    return (
+        <View testID="what-if" style={styles.controls}>
+            <AppText variant="heading">What if {placeName(forecast, scope.index)} ends on…</AppText>
+            <SupposedInput
+                name="What-if average"
+                outOf={maxMark}
+                step={SCALES[maxMark].sliderStep}
+                scope={scope}
+                entry={entry}
+                onChange={onChange}
+            />
+            <View aria-live="polite">
+                {trend ? (
+                    <AppText style={styles.outcome}>◆ {whatIfText(forecast, trend, settings)}</AppText>
+                ) : (
+                    <AppText variant="detail">Slide to try it. Nothing is saved.</AppText>
+                )}
+            </View>
+            {entry.text === "" ? null : <LinkButton icon="close" label="Reset" onPress={() => onChange("")} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    controls: {gap: space.tiny},
+    outcome: {color: colours.whatIf},
+});

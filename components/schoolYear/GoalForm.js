@@ -1,0 +1,28 @@
+import FormScreen from "@/components/forms/FormScreen";
+import FormText from "@/components/forms/FormText";
+import {useSchemaForm} from "@/components/forms/useSchemaForm";
+import {formatPlain} from "@/lib/common/numbers";
+import {goalSchema} from "@/lib/schemas/calendar";
+import {saveGoal} from "@/store/gradebook";
+import {useSettings} from "@/store/hooks";
+
+export default function GoalForm({year}) {
+    const {maxMark} = useSettings();
+    const form = useSchemaForm(goalSchema(year, maxMark), {goal: formatPlain(year.goal)});
+
+    return (
+        <FormScreen
+            form={form}
+            question={`Which average do you want for ${year.name}?`}
+            onSave={({goal}) => saveGoal({yearId: year.id, goal})}
+        >
+            <FormText
+                name="goal"
+                label={`Goal, out of ${maxMark}`}
+                hint="Leave it empty for no goal."
+                numeric
+                autoFocus
+            />
+        </FormScreen>
+    );
+}

@@ -1,0 +1,85 @@
+import {findNamed} from "../gradebook/rules.js";
+
+const FIRST_CALENDAR_YEAR = 1900;
+// French years count down: 4ème comes before 3ème.
+const COUNTS_DOWN = /^\d ?(e|è|[eè]me)$/i;
+
+const numbersIn = (name) => (name.match(/\d+/g) ?? []).map(Number);
+
+/** The first year of "2025–26", "2025/2026" or "25-26", else null. */
+export function firstYearIn(name) {
+    const [, first, second] = /(?<!\d)(\d{4}|[2-9]\d)\s*[^\p{L}\d]\s*(\d{4}|\d\d)(?!\d)/u.exec(name)?.map(Number) ?? [];
+    return (first + 1) % 100 === second % 100 ? (first < 100 ? 2000 + first : first) : null;
+}
+
+/** Where a name says that it stands: a `value` that rises with time, among names of its `kind`. Null if it does not say. */
+function rankOf(name) {
+    const number = firstYearIn(name) ?? numbersIn(name)[0];
+    if (number === undefined) {
+        return null;
+    }
+    if (COUNTS_DOWN.test(name)) {
+        return {kind: "countdown", value: -number};
+    }
+    return {kind: number >= FIRST_CALENDAR_YEAR ? "calendar" : "count", value: number};
+}
+
+/** How many steps later the name `to` is than `from`, or null if they cannot be compared. */
+export function stepsBetween(from, to) {
+    const [a, b] = [rankOf(from), rankOf(to)];
+    return a && a.kind === b?.kind ? b.value - a.value : null;
+}
+
+/** The order that a name asks for among the `others`, or null if it does not say. */
+function orderByName(others, name) {
+    const steps = others.map((other) => stepsBetween(other.name, name));
+    const firstLater = steps.findIndex((step) => step !== null && step < 0);
+    if (firstLater >= 0) {
+        return firstLater + 1;
+    }
+    const lastEarlier = steps.findLastIndex((step) => step !== null);
+    return lastEarlier >= 0 ? lastEarlier + 2 : null;
+}
+
+/** The order that follows from a new `name`, or null. A `stored` year that was put against its name stays there. */
+export function orderForName(others, name, stored) {
+    const wasPicked = stored && (orderByName(others, stored.name) ?? stored.order) !== stored.order;
+    return wasPicked ? null : orderByName(others, name);
+}
+
+function ordinalSuffix(number) {
+    const isTeen = Math.floor(number / 10) % 10 === 1;
+    return (!isTeen && ["st", "nd", "rd"][(number % 10) - 1]) || "th";
+}
+
+/** A name counted on by `steps`: "2026–27" → "2027–28", "3rd year" → "4th year". Null where that makes no name. */
+export function countOn(name, steps) {
+    const step = COUNTS_DOWN.test(name) ? -steps : steps;
+    const [first] = numbersIn(name);
+    if (first === undefined || first + step < 1) {
+        return null;
+    }
+    return name.replace(/(\d+)(st\b|nd\b|rd\b|th\b)?/g, (_, digits, suffix) => {
+        const number = Number(digits) + step;
+        const keepsWidth = digits.startsWith("0") || (digits.length === 2 && firstYearIn(name) !== null);
+        return (
+            (keepsWidth ? String((number + 100) % 100).padStart(2, "0") : number) +
+            (suffix ? ordinalSuffix(number) : "")
+        );
+    });
+}
+
+/** 2026 → "2026–27" */
+export const schoolYearName = (firstYear) => `${firstYear}–${String(firstYear + 1).slice(2)}`;
+
+/** The number of "Semester 2" or "2nd term", else null. */
+export function semesterNumber(name) {
+    return numbersIn(name).find((number) => number < 10) ?? null;
+}
+
+/** The first of the `wishes` that no sibling has, else the last with a number after it. */
+export function freeName(siblings, ...wishes) {
+    const names = wishes.filter(Boolean);
+    const numbered = siblings.map((_, index) => `${names.at(-1)} (${index + 2})`);
+    return [...names, ...numbered].find((name) => !findNamed(siblings, name));
+}

@@ -1,0 +1,66 @@
+import {toDay} from "../common/dates.js";
+import {existing, withYears, renumber} from "../gradebook/edits.js";
+import {currentPlace, findSemester, findYear, semesterIndex, timeline} from "../gradebook/lookup.js";
+import {roomProblem} from "../gradebook/rules.js";
+import {addSuggestedSemester, addSuggestedYear, withCurrentSemester} from "./edits.js";
+import {stepsBetween} from "./names.js";
+import {missingNumbers, semesterNumbers, semesterSpans} from "./suggestions.js";
+
+// Secondary school takes seven years.
+const YEARS_OFFERED = 7;
+
+/** Latest first, so that each semester's dates depend only on those between it and today. */
+function fillYear(book, yearId, context) {
+    const day = toDay(context.now);
+    const year = findYear(book.years, yearId);
+    const current = currentPlace(book);
+    const limit =
+        year === current.year
+            ? semesterNumbers(year, semesterSpans(book, year, day))[current.semester.order - 1]
+            : Infinity;
+    return missingNumbers(book, year, day)
+        .filter((number) => number < limit)
+        .reduceRight((next, number) => addSuggestedSemester(next, yearId, number, context), book);
+}
+
+/** The gradebook with every year and semester before the current one that a student could have a report card for. */
+function withWholePast(book, context) {
+    let next = withCurrentSemester(book, context);
+    let {order} = currentPlace(next).year;
+    for (let offered = 1; order >= 1; offered++) {
+        const {id, name} = next.years[order - 1];
+        next = fillYear(next, id, context);
+        const lacksYear =
+            order > 1
+                ? stepsBetween(next.years[order - 2].name, name) > 1
+                : offered < YEARS_OFFERED || findYear(book.years, id);
+        if (lacksYear && !roomProblem("years", next.years)) {
+            next = addSuggestedYear(next, order, context);
+        } else {
+            order -= 1;
+        }
+    }
+    return next;
+}
+
+const upToCurrent = ({years, settings}) =>
+    timeline(years).slice(0, semesterIndex(years, settings.currentSemesterId) + 1);
+
+/** The places up to the current semester, in time order, existing or not. `key` names one to `withPastSemester`. */
+export function pastPlaces(book, now) {
+    let count = 0;
+    const places = upToCurrent(withWholePast(book, {now, newId: () => `offered-${count++}`}));
+    return places.map((place, index) => ({...place, key: places.length - 1 - index}));
+}
+
+/** Creates the past semester with this `key`, and those between it and the current one. Gives the book and its id. */
+export function withPastSemester(book, key, context) {
+    const whole = withWholePast(book, context);
+    const chosen = existing(upToCurrent(whole).at(-1 - key));
+    const from = semesterIndex(whole.years, chosen.semester.id);
+    const keepsSemester = ({id}) => semesterIndex(whole.years, id) >= from || findSemester(book.years, id);
+    const years = whole.years
+        .filter(({id, order}) => order >= chosen.year.order || findYear(book.years, id))
+        .map((year) => ({...year, semesters: renumber(year.semesters.filter(keepsSemester))}));
+    return {book: withYears(whole, years), semesterId: chosen.semester.id};
+}

@@ -1,0 +1,65 @@
+import {withCurrentSemester} from "../calendar/edits.js";
+import {refuseIf} from "../common/errors.js";
+import {existing, withSubject} from "./edits.js";
+import {copySource, findSemester, timeline} from "./lookup.js";
+import {findNamed, nameProblem, roomProblem, weightsProblem} from "./rules.js";
+
+/** The marks of a category that is gone join the rest. */
+export function withCategories(subject, categories) {
+    const keeps = ({categoryId}) => categoryId === null || categories.some(({id}) => id === categoryId);
+    return {
+        ...subject,
+        categories,
+        assessments: subject.assessments.map((one) => (keeps(one) ? one : {...one, categoryId: null})),
+    };
+}
+
+/** The same subject in other semesters, where it could take the new `name` too. */
+export function namesakesToRename(years, subject, name) {
+    return timeline(years).flatMap(({semester: {id, subjects}}) => {
+        const namesake = id !== subject.semesterId && name !== subject.name && findNamed(subjects, subject.name);
+        return namesake && !nameProblem("subjects", subjects, name, namesake.id) ? [namesake] : [];
+    });
+}
+
+/** Without a `semesterId`, it goes into the current semester, which is created if there is none. */
+export function saveSubject(
+    book,
+    {id, semesterId, name, coefficient, colour, targetMark, categories, renameOthers},
+    context,
+) {
+    const next = semesterId ? book : withCurrentSemester(book, context);
+    const {semester} = existing(findSemester(next.years, semesterId ?? next.settings.currentSemesterId));
+    refuseIf(nameProblem("subjects", semester.subjects, name, id));
+    const base = id
+        ? existing(semester.subjects.find((subject) => subject.id === id))
+        : {id: context.newId(), semesterId: semester.id, categories: [], assessments: []};
+
+    const ownId = (category) => base.categories.find((stored) => stored.id === category.id)?.id ?? context.newId();
+    const own = (categories ?? base.categories).map((category) => ({
+        ...category,
+        id: ownId(category),
+        subjectId: base.id,
+    }));
+    const subject = withCategories({...base, name, coefficient, colour, targetMark}, own);
+    refuseIf(roomProblem("categories", own, 0) ?? weightsProblem(subject));
+
+    const others = id && renameOthers ? namesakesToRename(next.years, base, name) : [];
+    return [subject, ...others.map((other) => ({...other, name}))].reduce(withSubject, next);
+}
+
+/** What copying into a semester takes (`fresh`) and skips (`skipped`), and from which `source`. */
+export function subjectsToCopy(years, semesterId) {
+    const {subjects} = existing(findSemester(years, semesterId)).semester;
+    const source = copySource(years, semesterId);
+    const offered = source?.semester.subjects ?? [];
+    const isThere = ({name}) => findNamed(subjects, name) !== undefined;
+    return {source, fresh: offered.filter((subject) => !isThere(subject)), skipped: offered.filter(isThere)};
+}
+
+export function copySubjects(book, {semesterId}, context) {
+    return subjectsToCopy(book.years, semesterId).fresh.reduce(
+        (next, subject) => saveSubject(next, {...subject, id: undefined, semesterId}, context),
+        book,
+    );
+}

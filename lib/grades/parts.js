@@ -1,0 +1,64 @@
+import {sumBy} from "es-toolkit/math";
+import {FULL_WEIGHT} from "../common/limits.js";
+import {snap} from "../common/numbers.js";
+import {weightedMean} from "./mean.js";
+import {memoizeOnScale} from "./scales.js";
+
+export const isTyped = (assessment) => assessment.weight !== null;
+export const isInRest = ({weight, categoryId, counts}) => weight === null && categoryId === null && counts > 0;
+export const isPending = ({mark, counts}) => mark === null && counts > 0;
+
+/** An assessment's size among the others of its part. */
+export const sizeOf = (assessment) => assessment.weight ?? assessment.counts;
+
+/** The mark on the student's scale: 17 out of 20 → 85. */
+export const scoreOf = ({mark, outOf}, maxMark) => (mark === null || outOf === null ? mark : (mark * maxMark) / outOf);
+
+const totalWeight = (records) => snap(sumBy(records, ({weight}) => weight ?? 0));
+
+/** What typed weights and categories leave. */
+export const restWeight = ({assessments, categories}) =>
+    snap(FULL_WEIGHT - totalWeight(assessments) - totalWeight(categories));
+
+/**
+ * A subject's parts, whose weights total 100: the typed assessments together, then the `shared` ones, which are each
+ * category and the rest. A part has the `size` of all that it lists, and the weighted mean of what is `graded`.
+ */
+export const partsOf = memoizeOnScale((subject, maxMark) => {
+    function part(shared, weight, belongs, category = null) {
+        const assessments = subject.assessments.filter(belongs);
+        const graded = weightedMean(assessments, (assessment) => scoreOf(assessment, maxMark), sizeOf);
+        return {shared, category, weight, assessments, size: snap(sumBy(assessments, sizeOf)), graded};
+    }
+
+    return [
+        part(false, totalWeight(subject.assessments), isTyped),
+        ...subject.categories.map((category) =>
+            part(true, category.weight, ({categoryId, counts}) => categoryId === category.id && counts > 0, category),
+        ),
+        part(true, restWeight(subject), isInRest),
+    ];
+});
+
+/** The share of a part that is graded, going by the assessments that it lists. */
+export const listedShare = ({size, graded}) => (size > 0 ? graded.weight / size : 0);
+
+/** The Σ(mark·weight) that is `earned` and the weight that is `pending`, if `gradedShare(part)` of each is graded. */
+export function tally(parts, gradedShare) {
+    return {
+        earned: sumBy(parts, (part) => part.weight * gradedShare(part) * (part.graded.mean ?? 0)),
+        pending: sumBy(parts, (part) => part.weight * (1 - gradedShare(part))),
+    };
+}
+
+/** The final mark if all pending weight scores `mark`: 70 (40), then 100 → 88. */
+export const finalMarkWith = ({earned, pending}, mark) => (earned + mark * pending) / FULL_WEIGHT;
+
+/** The percentage of the subject's mark that an assessment has, among those listed so far. */
+export function shareOf(subject, assessment, maxMark) {
+    const part = partsOf(subject, maxMark).find(({assessments}) => assessments.includes(assessment));
+    return part ? (part.weight * sizeOf(assessment)) / part.size : 0;
+}
+
+export const hasSharedMarks = (subject, maxMark) =>
+    partsOf(subject, maxMark).some(({shared, size}) => shared && size > 0);

@@ -1,0 +1,44 @@
+import {clamp} from "es-toolkit/math";
+import {FULL_WEIGHT} from "../common/limits.js";
+import {meanByCoefficient, subjectMark} from "../grades/averages.js";
+import {finalMarkWith, hasSharedMarks, listedShare, partsOf, scoreOf, sizeOf, tally} from "../grades/parts.js";
+import {isWeighable} from "../grades/targets.js";
+
+// A shared part with a mark is never wholly ungraded, and never wholly graded, whatever the date.
+const LEAST_SHARE = 0.02;
+const MOST_SHARE = 0.95;
+
+function tallyOrDone(subject, maxMark, gradedShare) {
+    const work = tally(partsOf(subject, maxMark), gradedShare);
+    return isWeighable(work.pending) ? work : {earned: FULL_WEIGHT * subjectMark(subject, maxMark), pending: 0};
+}
+
+/**
+ * A subject's `earned` and `pending` weight, and its `marks` with the weight that each has in the end. More marks may
+ * come in a shared part than it lists, so no more of it is graded than of the semester's dates has `elapsed`.
+ */
+export function progressOf(subject, maxMark, elapsed) {
+    const gradedShare = (part) =>
+        Math.min(listedShare(part), part.shared ? clamp(elapsed, LEAST_SHARE, MOST_SHARE) : 1);
+    const marks = partsOf(subject, maxMark).flatMap((part) =>
+        part.assessments
+            .filter(({mark}) => mark !== null)
+            .map((one) => ({
+                score: scoreOf(one, maxMark),
+                weight: (part.weight * gradedShare(part) * sizeOf(one)) / part.graded.weight,
+            })),
+    );
+    const mayGrow = hasSharedMarks(subject, maxMark);
+    return {
+        ...(mayGrow ? tally(partsOf(subject, maxMark), gradedShare) : tallyOrDone(subject, maxMark, gradedShare)),
+        marks,
+    };
+}
+
+/** The lowest and highest average that a semester can still end on. Only marks with typed weights are certain. */
+export function possibleEnds({subjects}, maxMark) {
+    const certain = (subject) => tallyOrDone(subject, maxMark, (part) => (part.shared ? 0 : listedShare(part)));
+    const endingWith = (mark) =>
+        meanByCoefficient(subjects, (subject) => finalMarkWith(certain(subject), mark)).mean ?? mark;
+    return {min: endingWith(0), max: endingWith(maxMark)};
+}

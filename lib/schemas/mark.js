@@ -1,0 +1,32 @@
+import {RANGES} from "../common/limits.js";
+import {formatPlain} from "../common/numbers.js";
+import {isBlank} from "../common/typed.js";
+import {markField, numberField} from "./fields.js";
+import {dependentFields} from "./reading.js";
+
+const totalField = (optional) => numberField("The total", {...RANGES.outOf, example: 20, optional});
+
+/**
+ * A `mark` and what it is `outOf`, from two fields or from "17/20" in the first. A mark out of the student's own scale
+ * has no total, unless the `stored` one had.
+ */
+export function markSchema(maxMark, stored = {}) {
+    const usual = stored.outOf ?? maxMark;
+    return dependentFields(({mark: text, outOf: totalText = ""}, {read, complain}) => {
+        const [numerator, denominator, more] = text.split(/[/／⁄]|out of/i, 3);
+        const isFraction = denominator !== undefined;
+        if (isFraction && (more !== undefined || isBlank(numerator) || isBlank(denominator))) {
+            return complain("Type the mark and its total like 17/20.", "mark");
+        }
+        const inField = read(totalField(true), totalText, "outOf");
+        const total = isFraction ? read(totalField(false), denominator, "mark") : inField === null ? maxMark : inField;
+        if (total === undefined) {
+            return undefined;
+        }
+        if (isFraction && inField && ![usual, total].includes(inField)) {
+            complain(`The mark is out of ${formatPlain(total)}, but “Out of” says ${formatPlain(inField)}.`, "mark");
+        }
+        const mark = read(markField("Mark", total, stored.mark), numerator, "mark");
+        return {mark, outOf: total === maxMark && total !== stored.outOf ? null : total};
+    });
+}

@@ -1,0 +1,120 @@
+import {groupBy, uniq} from "es-toolkit/array";
+import {sumBy} from "es-toolkit/math";
+import {FULL_WEIGHT} from "../../lib/common/limits.js";
+import {snap} from "../../lib/common/numbers.js";
+import {nameKey} from "../../lib/common/text.js";
+import {semesterAverage, subjectMark} from "../../lib/grades/averages.js";
+import {toPercent} from "../../lib/grades/scales.js";
+import {forecastFrom} from "../../lib/prediction/forecast.js";
+import {errorOf, judge, meanOf, rangeLine, rangeScores, show} from "./scores.js";
+import {refuseUnknown} from "./table.js";
+
+const COLUMNS = ["student", "term", "subject", "weight", "mark", "maxmark"];
+const SCALE = 100;
+const EARLY_UP_TO = 0.25;
+// Rounded weights may total a little over 100.
+const WEIGHT_SLACK = 0.5;
+
+export const isMarkByMark = ({headings}) => headings.some(({key}) => key === "term");
+
+/** For each student, their terms in order, each a list of marks in order of arrival, in percent. */
+export function readStudents({headings, rows}) {
+    refuseUnknown(headings, (key) => COLUMNS.includes(key), "student, term, subject, weight, mark and maxMark");
+    const missing = COLUMNS.find((column) => !headings.some(({key}) => key === column));
+    if (missing) {
+        throw new Error(`the column ${missing} is missing.`);
+    }
+    const totals = new Map();
+    const marks = rows.map((row) => {
+        const name = (key) => nameKey(row.text(key)) || row.fail(`${key} is empty.`);
+        const maxMark = row.number("maxmark", 1, 1000);
+        const place = {student: name("student"), term: row.number("term", 0, 1000), subject: name("subject")};
+        const weight = row.number("weight", 0.01, FULL_WEIGHT);
+        const key = JSON.stringify(place);
+        if (totals.set(key, (totals.get(key) ?? 0) + weight).get(key) > FULL_WEIGHT + WEIGHT_SLACK) {
+            row.fail(`the weights of ${row.text("subject")} total more than ${FULL_WEIGHT}.`);
+        }
+        return {...place, weight, mark: toPercent(row.number("mark", 0, maxMark), maxMark)};
+    });
+    return Object.values(groupBy(marks, ({student}) => `#${student}`)).map((own) =>
+        Object.values(groupBy(own, ({term}) => term)).sort((a, b) => a[0].term - b[0].term),
+    );
+}
+
+const AS_TYPED = ({weight}) => ({weight, counts: 1});
+const AS_COUNTS = ({weight}) => ({weight: null, counts: weight});
+
+/** A term with all of its subjects known, and its first `count` marks. */
+function semesterAfter(marks, count, weighting = AS_TYPED) {
+    const subjects = uniq(marks.map(({subject}) => subject)).map((name) => ({
+        name,
+        coefficient: 1,
+        targetMark: null,
+        categories: [],
+        assessments: marks
+            .slice(0, count)
+            .filter(({subject}) => subject === name)
+            .map((one) => ({mark: one.mark, outOf: null, categoryId: null, ...weighting(one)})),
+    }));
+    return {subjects};
+}
+
+/** One forecast after each mark but a term's last. As counts, only the share of the term that has passed is known. */
+function trialsOf(terms, weighting) {
+    const ends = terms.map((marks) => semesterAfter(marks, marks.length));
+    const weightOf = (marks) => sumBy(marks, ({weight}) => weight);
+    return terms.flatMap((marks, term) =>
+        marks.slice(1).flatMap((_, last) => {
+            const elapsed = snap(weightOf(marks.slice(0, last + 1)) / weightOf(marks));
+            const semester = semesterAfter(marks, last + 1, weighting);
+            const earlier = ends.slice(0, term).map((end) => ({semester: end, finished: true}));
+            const forecast = forecastFrom([...earlier, {semester, finished: false, elapsed}], SCALE);
+            return forecast.outlook
+                ? {forecast, semester, early: elapsed <= EARLY_UP_TO, end: ends[term], next: ends[term + 1], term}
+                : [];
+        }),
+    );
+}
+
+export function scoreStudents(students) {
+    const real = (semester) => semesterAverage(semester, SCALE);
+    const [trials, countTrials] = [AS_TYPED, AS_COUNTS].map((weighting) =>
+        students.flatMap((terms) => trialsOf(terms, weighting)),
+    );
+    const early = trials.filter((trial) => trial.early);
+    const termEnd = (list) => rangeScores(list.map(({forecast, end}) => judge(forecast.outlook, real(end), SCALE)));
+    const errors = early
+        .filter(({term}) => term > 0)
+        .map(({forecast, semester, end}) => ({
+            outlook: errorOf(forecast.outlook.value, real(end), SCALE),
+            current: errorOf(real(semester), real(end), SCALE),
+        }));
+    const subjectEnds = trials.flatMap(({forecast, end}) =>
+        forecast.outlook.subjects.flatMap((one, index) =>
+            one.ungraded > 0 ? judge(one, subjectMark(end.subjects[index], SCALE), SCALE) : [],
+        ),
+    );
+    return {
+        termEnd: termEnd(trials),
+        termEndEarly: termEnd(early),
+        termEndAsCounts: termEnd(countTrials),
+        outlookError: meanOf(errors, "outlook"),
+        currentError: meanOf(errors, "current"),
+        subjectEnd: rangeScores(subjectEnds),
+        nextTermEarly: rangeScores(
+            early.filter(({next}) => next).map(({forecast, next}) => judge(forecast, real(next), SCALE)),
+        ),
+    };
+}
+
+export function reportStudents(students) {
+    const scores = scoreStudents(students);
+    return [
+        `the term's end: ${rangeLine(scores.termEnd)}`,
+        `the term's end, early: ${rangeLine(scores.termEndEarly)}`,
+        `the term's end, from counts and dates: ${rangeLine(scores.termEndAsCounts)}`,
+        `mean error, early and with a history: outlook ${show(scores.outlookError)}, current average ${show(scores.currentError)}`,
+        `a subject's end: ${rangeLine(scores.subjectEnd)}`,
+        `the next term, early: ${rangeLine(scores.nextTermEarly)}`,
+    ];
+}

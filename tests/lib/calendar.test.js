@@ -1,0 +1,285 @@
+import fc from "fast-check";
+import {finishFirstRun, saveSemester, saveYear} from "@/lib/calendar/edits";
+import {nextSemesterOffer, startNextSemester} from "@/lib/calendar/movingOn";
+import {orderForName} from "@/lib/calendar/names";
+import {pastPlaces} from "@/lib/calendar/past";
+import {semesterOn, suggestNamedSemester, suggestNewSemester, suggestYearName} from "@/lib/calendar/suggestions";
+import {addDays} from "@/lib/common/dates";
+import {DEFAULT_SETTINGS} from "@/lib/gradebook/defaults";
+import {removeRecord} from "@/lib/gradebook/edits";
+import {currentPlace, semesterTitle, timeline} from "@/lib/gradebook/lookup";
+import {saveReportCard, suggestedPlace} from "@/lib/gradebook/reportCard";
+import {reportCardRows} from "@/lib/gradebook/reportCardRows";
+import {semesterAverage} from "@/lib/grades/averages";
+import {forecastOf} from "@/lib/prediction/forecast";
+import {contextOn} from "../support/context";
+import {gradebook, subject} from "../support/school";
+
+const DAY = "2027-01-06";
+const context = contextOn(DAY);
+
+function install(day = DAY, semesterCount = 2, more = {}) {
+    const values = {
+        yearName: suggestYearName([], 1, day),
+        semesterCount,
+        semesterNow: semesterOn(day, semesterCount),
+        ...more,
+    };
+    return finishFirstRun({settings: DEFAULT_SETTINGS, years: []}, values, contextOn(day));
+}
+
+/** Without a `title`, the card goes where the form starts. */
+function addCard(book, mark, title, day = DAY) {
+    const places = pastPlaces(book, contextOn(day).now);
+    const {key} = title ? places.find((place) => semesterTitle(place) === title) : suggestedPlace(places, 100);
+    return saveReportCard(book, {key, rows: [{name: "Math", coefficient: 1, mark}]}, contextOn(day));
+}
+
+const calendarOf = ({years}) =>
+    timeline(years).map((place) => `${semesterTitle(place)} ${place.semester.startDate} ${place.semester.endDate}`);
+const titlesOf = ({years}) => timeline(years).map(semesterTitle);
+
+function expectInOrder({years}) {
+    const days = timeline(years).flatMap(({semester}) => [semester.startDate, semester.endDate]);
+    expect(days).toEqual([...new Set(days)].sort());
+}
+
+function addSemester(book, yearOrder, values) {
+    const year = book.years[yearOrder - 1];
+    return saveSemester(
+        book,
+        {...suggestNewSemester(book, year, DAY), yearId: year.id, makeCurrent: true, ...values},
+        context,
+    );
+}
+
+const anyDay = fc.nat(4 * 365).map((offset) => addDays("2026-01-01", offset));
+
+describe("first run", () => {
+    test.each([
+        [2, {}, ["2026–27 · Semester 1 2026-09-01 2027-01-31"]],
+        [3, {}, ["2026–27 · Semester 1 2026-09-01 2026-12-10", "2026–27 · Semester 2 2026-12-11 2027-03-21"]],
+        [
+            2,
+            {semesterNow: 2},
+            ["2026–27 · Semester 1 2026-09-01 2027-01-05", "2026–27 · Semester 2 2027-01-06 2027-06-30"],
+        ],
+        [2, {yearName: "2024/2025"}, ["2024/2025 · Semester 1 2024-09-01 2025-01-31"]],
+        [2, {yearName: "Year 9"}, ["Year 9 · Semester 1 2026-09-01 2027-01-31"]],
+        [2, {yearName: "2027"}, ["2027 · Semester 1 2027-01-06 2027-06-30"]],
+    ])("with %d semesters and %j", (count, more, calendar) => {
+        expect(calendarOf(install(DAY, count, more))).toEqual(calendar);
+    });
+
+    test("takes in today, whichever semester is picked", () => {
+        fc.assert(
+            fc.property(anyDay, fc.constantFrom(2, 3), fc.nat(), (day, count, pick) => {
+                const book = install(day, count, {semesterNow: 1 + (pick % count)});
+                const {order, startDate, endDate} = currentPlace(book).semester;
+                expect([order, startDate <= day && day <= endDate]).toEqual([1 + (pick % count), true]);
+                expectInOrder(book);
+            }),
+        );
+    });
+});
+
+describe("past report cards", () => {
+    test("give the same timeline and prediction in any order, with no overlap", () => {
+        const cards = fc.uniqueArray(fc.tuple(fc.integer({min: 1, max: 8}), fc.nat(100), fc.nat()), {
+            minLength: 2,
+            maxLength: 5,
+            selector: ([back]) => back,
+        });
+        fc.assert(
+            fc.property(
+                anyDay,
+                fc.constantFrom(2, 3),
+                fc.constantFrom({}, {yearName: "Year 11"}, {semesterNow: 2}),
+                cards,
+                (day, count, more, list) => {
+                    const start = install(day, count, more);
+                    const titles = pastPlaces(start, contextOn(day).now).map(semesterTitle);
+                    const enter = (order) =>
+                        order.reduce((book, [back, mark]) => addCard(book, mark, titles.at(-1 - back), day), start);
+                    const books = [0, 2].map((key) => enter([...list].sort((a, b) => a[key] - b[key])));
+                    const averages = timeline(books[1].years).map(({semester}) => semesterAverage(semester, 100));
+
+                    expect(calendarOf(books[1])).toEqual(calendarOf(books[0]));
+                    expect(forecastOf(books[1], day).value).toBe(forecastOf(books[0], day).value);
+                    expect(list.map(([back]) => averages.at(-1 - back))).toEqual(list.map(([, mark]) => mark));
+                    expect(books[1].settings.currentSemesterId).toBe(start.settings.currentSemesterId);
+                    expectInOrder(books[1]);
+                },
+            ),
+            {numRuns: 40},
+        );
+    });
+
+    test("70 in an earlier year and then 75 with the defaults is rising", () => {
+        const book = addCard(addCard(install(), 70, "2025–26 · Semester 1"), 75);
+
+        expect(forecastOf(book, DAY)).toMatchObject({direction: "rising", value: 80});
+        expect(calendarOf(book)).toEqual([
+            "2025–26 · Semester 1 2025-09-01 2026-01-31",
+            "2025–26 · Semester 2 2026-02-01 2026-06-30",
+            "2026–27 · Semester 1 2026-09-01 2027-01-31",
+        ]);
+    });
+
+    test("go back one semester at a time, and never to the current one", () => {
+        const book = [75, 70].reduce((next, mark) => addCard(next, mark), install(DAY, 3));
+
+        expect(titlesOf(book)).toEqual(["2025–26 · Semester 3", "2026–27 · Semester 1", "2026–27 · Semester 2"]);
+        expect(forecastOf(book, DAY).value).toBe(80);
+    });
+
+    test("offer a year that is missing between two others", () => {
+        const book = saveYear(install(), {name: "2024–25", order: 1}, context);
+        expect(addCard(book, 70, "2024–25 · Semester 2").years.map(({name}) => name)).toEqual([
+            "2024–25",
+            "2025–26",
+            "2026–27",
+        ]);
+    });
+
+    test("add no third semester to a year that two have filled", () => {
+        const book = addCard(install(), 70, "2025–26 · Semester 1");
+        const titles = pastPlaces({...book, settings: {...book.settings, semesterCount: 3}}, context.now).map(
+            semesterTitle,
+        );
+        expect(titles.slice(-4)).toEqual([
+            "2024–25 · Semester 3",
+            "2025–26 · Semester 1",
+            "2025–26 · Semester 2",
+            "2026–27 · Semester 1",
+        ]);
+    });
+
+    test.each([[[]], [[{name: "Tests", weight: 100}]]])(
+        "fill a subject that exists, with the categories %j",
+        (categories) => {
+            const book = addCard(gradebook([[[subject("math", [], {targetMark: 75, categories})], 80]]), 70);
+
+            expect(book.years[0].semesters[0].subjects).toMatchObject([{id: "y1s1j1", targetMark: 75, categories}]);
+            expect(forecastOf(book, DAY).value).toBe(90);
+        },
+    );
+
+    test("keep edited names and coefficients when the semester changes", () => {
+        const places = timeline(
+            gradebook([[[subject("Latin")], null, [subject("Math", [], {coefficient: 3}), subject("Art")]]]).years,
+        );
+        const [math, art] = reportCardRows(places, 2);
+        const rows = (index) =>
+            reportCardRows(places, index, [
+                {...math, coefficient: "1"},
+                {...art, name: "Drawing"},
+            ]).map(({name, coefficient}) => name + coefficient);
+
+        expect([rows(2), rows(0)]).toEqual([
+            ["Math1", "Drawing1", "1"],
+            ["Latin1", "Math1", "Drawing1", "1"],
+        ]);
+    });
+});
+
+describe("years", () => {
+    test.each([
+        ["2026–27", "2025–26", "2027–28"],
+        ["2009/10", "2008/09", "2010/11"],
+        ["Year 10", "Year 9", "Year 11"],
+        ["3rd year", "2nd year", "4th year"],
+        ["12th grade", "11th grade", "13th grade"],
+        ["4ème", "5ème", "3ème"],
+        ["Freshman", "2025–26", "2027–28"],
+    ])("beside %s are %s and %s", (name, ...neighbours) => {
+        const {years} = install(DAY, 2, {yearName: name});
+        expect([1, 2].map((order) => suggestYearName(years, order, DAY))).toEqual(neighbours);
+        expect(neighbours.map((one) => orderForName(years, one))).toEqual(name === "Freshman" ? [null, null] : [1, 2]);
+    });
+
+    test("an earlier one is filed before, and the current semester stays", () => {
+        const start = gradebook([[73]]);
+        const book = addSemester(
+            saveYear(start, {name: "2025-2026", order: orderForName(start.years, "2025-2026")}, context),
+            1,
+        );
+
+        expect(calendarOf(book)[0]).toBe("2025-2026 · Semester 1 2025-09-01 2026-01-31");
+        expect(book.settings.currentSemesterId).toBe("y1s1");
+    });
+
+    test("one that was put against its name stays there when it is renamed", () => {
+        expect(orderForName([{name: "Year 9"}], "Year 11", {name: "Year 10", order: 1})).toBeNull();
+    });
+
+    test("a name is used once, but stored twins can still be saved", () => {
+        const book = gradebook([[70], [80]]);
+        expect(() => saveYear(book, {name: "2026–27", order: 3}, context)).toThrow("already a year called 2026–27");
+        book.years[0].name = "2026–27";
+        expect(saveYear(book, {id: "y2", name: "2026–27", order: 1}, context).years[0].id).toBe("y2");
+    });
+});
+
+describe("semesters", () => {
+    test("keep their names when another is deleted, added or moved", () => {
+        const book = removeRecord(gradebook([[70, 75]]), "semesters", "y1s1");
+        expect(book.years[0].semesters).toMatchObject([{id: "y1s2", name: "Semester 2", order: 1}]);
+        const refilled = addSemester(book, 1);
+
+        expect(calendarOf(refilled)).toEqual([
+            "2026–27 · Semester 1 2026-09-01 2026-12-29",
+            "2026–27 · Semester 2 2026-12-30 2027-04-28",
+        ]);
+        expect(refilled.settings.currentSemesterId).toBe("y1s2");
+    });
+
+    test("follow on, without overlap and without a second of one name", () => {
+        const book = addSemester(addSemester(install(), 1), 1);
+
+        expect(calendarOf(book).slice(1)).toEqual([
+            "2026–27 · Semester 2 2027-02-01 2027-06-30",
+            "2026–27 · Semester 3 2027-07-01 2027-08-31",
+        ]);
+        expect(() => addSemester(install(), 1, {name: "semester 1"})).toThrow(
+            "already has a semester called Semester 1",
+        );
+        expect(suggestNewSemester(install(), install().years[0], DAY, 1).name).toBe("Extra semester");
+    });
+
+    test("take their position and dates from the number in a typed name", () => {
+        const book = removeRecord(gradebook([[70, 75]], {semesterCount: 3}), "semesters", "y1s1");
+        const typed = ["Term 1", "Term 3"].map((name) => suggestNamedSemester(book, book.years[0], DAY, name));
+        expect(typed).toMatchObject([
+            {order: 1, startDate: "2026-09-01"},
+            {order: 2, endDate: "2027-06-30"},
+        ]);
+    });
+
+    test("a later one becomes current, even after an empty one", () => {
+        const book = addSemester(saveYear(gradebook([[70, null]]), {name: "2027–28", order: 2}, context), 2);
+        expect(semesterTitle(currentPlace(book))).toBe("2027–28 · Semester 1");
+    });
+
+    test("deleting the current one selects the latest with marks", () => {
+        const book = removeRecord(gradebook([[70, 75, null]], {currentSemesterId: "y1s2"}), "semesters", "y1s2");
+        expect(book.settings.currentSemesterId).toBe("y1s1");
+    });
+});
+
+test("moving on takes the subjects through a year's end, once each semester is over", () => {
+    let book = addCard(install(DAY, 3), 70, "2026–27 · Semester 2");
+    const started = [];
+    for (const day of ["2027-03-21", "2027-03-22", "2027-03-23", "2027-09-01"]) {
+        const offer = nextSemesterOffer(book, contextOn(day).now);
+        book = offer ? startNextSemester(book, {fromId: book.settings.currentSemesterId}, contextOn(day)) : book;
+        started.push(offer && semesterTitle(offer));
+    }
+
+    expect(started).toEqual([null, "2026–27 · Semester 3", null, "2027–28 · Semester 1"]);
+    expect(currentPlace(book).semester).toMatchObject({
+        startDate: "2027-09-01",
+        subjects: [{name: "Math", assessments: []}],
+    });
+    expectInOrder(book);
+});
