@@ -1,6 +1,11 @@
+import RestoreButton from "@/components/backup/RestoreButton";
 import FirstRunForm from "@/components/settings/FirstRunForm";
 import {finishFirstRun} from "@/store/gradebook";
 
 export default function Welcome() {
-    return <FirstRunForm onSave={finishFirstRun} />;
+    return (
+        <FirstRunForm onSave={finishFirstRun}>
+            <RestoreButton />
+        </FirstRunForm>
+    );
 }

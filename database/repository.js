@@ -32,5 +32,9 @@ export function createRepository(db) {
             return result;
         });
 
-    return Object.assign({}, ...PARTS.flatMap(({reads, writes}) => [mapValues(reads, read), mapValues(writes, write)]));
+    return Object.assign(
+        // For SQL that is loaded only when it is needed, such as the backup's: `work` is (db, ...args).
+        {read: (work, ...args) => read(work)(...args), write: (work, ...args) => write(work)(...args)},
+        ...PARTS.flatMap(({reads, writes}) => [mapValues(reads, read), mapValues(writes, write)]),
+    );
 }

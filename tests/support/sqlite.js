@@ -25,6 +25,7 @@ export function createConnection(bytes) {
         runAsync: async (sql, values = []) => raw.prepare(note(sql)).run(values),
         getAllAsync: async (sql, values = []) => raw.prepare(note(sql)).all(values),
         getFirstAsync: async (sql, values = []) => raw.prepare(note(sql)).get(values) ?? null,
+        closeAsync: async () => void raw.close(),
         async withTransactionAsync(work) {
             try {
                 await connection.execAsync("BEGIN");

@@ -1,4 +1,5 @@
 import {ScrollView} from "react-native";
+import BackupSettings from "@/components/backup/BackupSettings";
 import Button from "@/components/inputs/Button";
 import Toggle from "@/components/inputs/Toggle";
 import {goTo} from "@/components/navigation/go";
@@ -18,6 +19,7 @@ export default function Settings() {
         <ScrollView>
             <SchoolSettings />
             <ReminderSettings />
+            <BackupSettings />
             <Section>
                 <Toggle label="Allow ads" value={adConsent} onChange={handleConsent} />
                 <AppText variant="detail">

@@ -1,0 +1,25 @@
+import {confirm, showToast} from "@/components/overlays/overlays";
+import {replaceQuestion} from "@/lib/backup/wording";
+import {countStored, openBackup, restoreBackup, saveBackup} from "@/store/backup";
+
+// The buttons require this file when they are tapped, which keeps all backup code out of the app's start.
+
+export async function save() {
+    const name = await saveBackup();
+    if (name) {
+        showToast(`Backup saved as ${name}`);
+    }
+}
+
+export async function restore(showStep) {
+    const backup = await openBackup();
+    if (!backup) {
+        return;
+    }
+    const stored = await countStored();
+    if (!stored || (await confirm(replaceQuestion(backup, stored)))) {
+        showStep("Restoring…");
+        await restoreBackup(backup);
+        showToast("Backup restored");
+    }
+}

@@ -1,0 +1,102 @@
+import {groupBy, uniqBy} from "es-toolkit/array";
+import {mapValues} from "es-toolkit/object";
+import {refuseIf} from "../common/errors.js";
+import {roomProblem, weightsProblem} from "../gradebook/rules.js";
+import {inconsistent} from "./refusals.js";
+import {ROW_SCHEMAS} from "./rows.js";
+import {describeRow, invalidValue, nounOf} from "./wording.js";
+
+const TABLE_NAMED_BY = {
+    yearId: "years",
+    semesterId: "semesters",
+    currentSemesterId: "semesters",
+    subjectId: "subjects",
+    categoryId: "categories",
+    planId: "plans",
+    noteId: "notes",
+};
+
+const refuse = (cause) => refuseIf(cause && inconsistent(cause));
+
+/** Row by row, so that the first bad one ends the work. */
+function parseRows(table, rows) {
+    refuse(!rows && `Its ${table} are missing.`);
+    return rows.map((row) => {
+        const {data, error} = ROW_SCHEMAS[table].safeParse(row);
+        refuse(error && invalidValue(table, row, error.issues[0].path[0]));
+        return data;
+    });
+}
+
+function checkIds(tables) {
+    const ids = mapValues(tables, (rows) => new Set(rows.map(({id}) => id)));
+    for (const [table, rows] of Object.entries(tables)) {
+        refuse(ids[table].size < rows.length && `One ${nounOf(table)} is in it twice.`);
+        for (const column of Object.keys(TABLE_NAMED_BY).filter((key) => key in ROW_SCHEMAS[table].shape)) {
+            const parents = TABLE_NAMED_BY[column];
+            const orphan = rows.find((row) => row[column] !== null && !ids[parents].has(row[column]));
+            refuse(orphan && `${describeRow(table, orphan)} needs a ${nounOf(parents)} that is missing.`);
+        }
+    }
+}
+
+function checkScale({settings: [{maxMark}], years, subjects, assessments}) {
+    const above = (table, rows, column) => {
+        const row = rows.find((one) => one[column] > (one.outOf ?? maxMark));
+        return row && invalidValue(table, row, column);
+    };
+    refuse(above("years", years, "goal"));
+    refuse(above("subjects", subjects, "targetMark"));
+    refuse(above("assessments", assessments, "mark"));
+}
+
+/** Years, or the semesters of one year, are numbered from 1 without a gap. */
+function checkOrder(table, siblings) {
+    refuse(roomProblem(table, siblings, 0));
+    const orders = siblings.map(({order}) => order).sort((a, b) => a - b);
+    refuse(orders.some((order, index) => order !== index + 1) && `The order of its ${table} has a gap or a repeat.`);
+}
+
+/** Letter case alone, not `nameKey`: that also ignores invisible characters, by which stored names can differ. */
+function checkSemesterSubjects(subjects) {
+    refuse(roomProblem("subjects", subjects, 0));
+    const distinct = uniqBy(subjects, ({name}) => name.toUpperCase().toLowerCase());
+    const twin = subjects.find((subject) => !distinct.includes(subject));
+    refuse(twin && `${describeRow("subjects", twin)} is in one semester twice.`);
+}
+
+function checkSubject(subject) {
+    const {categories, assessments} = subject;
+    const problem =
+        roomProblem("categories", categories, 0) ||
+        roomProblem("assessments", assessments, 0) ||
+        (assessments.some(({categoryId}) => categoryId !== null && !categories.some(({id}) => id === categoryId)) &&
+            "An assessment is in a category of another subject.") ||
+        weightsProblem(subject);
+    refuse(problem && `${describeRow("subjects", subject)} breaks a rule. ${problem}`);
+}
+
+const groupedBy = (column, rows) => groupBy(rows, (row) => row[column]);
+
+/** Gives a backup's tables, in the latest format, fit to store and with clean note HTML. Else refuses with the cause. */
+export function checkTables(unchecked) {
+    const tables = mapValues(ROW_SCHEMAS, (_, table) => parseRows(table, unchecked[table]));
+    const [settings] = tables.settings;
+    refuse(!settings && "Its settings are missing.");
+    refuse(tables.semesters.length > 0 && !settings.currentSemesterId && "It has no current semester.");
+    checkIds(tables);
+    checkScale(tables);
+    checkOrder("years", tables.years);
+    Object.values(groupedBy("yearId", tables.semesters)).forEach((semesters) => checkOrder("semesters", semesters));
+    Object.values(groupedBy("semesterId", tables.subjects)).forEach(checkSemesterSubjects);
+    const categories = groupedBy("subjectId", tables.categories);
+    const assessments = groupedBy("subjectId", tables.assessments);
+    for (const subject of tables.subjects) {
+        checkSubject({
+            ...subject,
+            categories: categories[subject.id] ?? [],
+            assessments: assessments[subject.id] ?? [],
+        });
+    }
+    return tables;
+}

@@ -1,0 +1,66 @@
+import {countRows, FORMAT, migrateTables, readTables, replaceTables} from "@/database/backup";
+import {withScratchDatabase} from "@/database/scratch";
+import {checkTables} from "@/lib/backup/check";
+import {backupName, decodeBackup, encodeBackup} from "@/lib/backup/file";
+import {inconsistent, isOversized, REFUSALS} from "@/lib/backup/refusals";
+import {toMinute} from "@/lib/common/dates";
+import {refuseIf, RuleError} from "@/lib/common/errors";
+import {openFile, saveFile} from "@/services/files";
+import {showEverywhere} from "./gradebook";
+import {syncReminders} from "./reminders";
+import {action} from "./state";
+
+/** Puts a message for the student in place of a failure that has none. */
+const refuseWith = (message) => (error) => {
+    throw error instanceof RuleError ? error : new RuleError(message, {cause: error});
+};
+
+const makeBackup = action(async ({repository, now}) => ({
+    name: backupName(now),
+    bytes: encodeBackup({format: FORMAT, tables: await repository.read(readTables)}, now),
+}));
+
+/** Gives the file's name, or null if the student cancels. */
+export async function saveBackup() {
+    const {name, bytes} = await makeBackup();
+    const saved = await saveFile(name, "application/json", bytes).catch(refuseWith(REFUSALS.unwritable));
+    return saved ? name : null;
+}
+
+function readText(file) {
+    refuseIf(isOversized(file.size) && REFUSALS.oversized);
+    return file.text();
+}
+
+function migrated(backup) {
+    return withScratchDatabase((scratch) => migrateTables(scratch, backup)).catch(
+        refuseWith(inconsistent("Its records are incomplete or do not fit together.")),
+    );
+}
+
+/** The checked {savedAt, tables} of a file that the student picks, or null if they cancel. It changes nothing. */
+export async function openBackup() {
+    const text = await openFile(readText).catch(refuseWith(REFUSALS.unreadable));
+    if (text === null) {
+        return null;
+    }
+    const backup = decodeBackup(text, FORMAT);
+    return {
+        savedAt: backup.savedAt,
+        tables: checkTables(backup.format < FORMAT ? await migrated(backup) : backup.tables),
+    };
+}
+
+/** The number of rows by table, or null at first run, when there is nothing to lose. */
+export const countStored = action(({repository, book}) =>
+    book.settings.onboarded ? repository.read(countRows) : null,
+);
+
+export const restoreBackup = action(async ({repository, now}, {tables}) => {
+    showEverywhere(await repository.write(replaceTables, tables));
+    // A new phone has not been asked for permission yet.
+    const minute = toMinute(now);
+    if (tables.sessions.some(({status, reminderMin, start}) => status === "planned" && reminderMin && start > minute)) {
+        syncReminders({ask: true});
+    }
+});
