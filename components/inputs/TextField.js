@@ -1,13 +1,19 @@
 import {useState} from "react";
 import {StyleSheet, TextInput} from "react-native";
 import {useReveal} from "@/components/hooks/useReveal";
+import {showToast} from "@/components/overlays/overlays";
 import {colours, space, touchSize, type} from "@/components/theme";
+import {drawable, LONGEST_LINE} from "@/lib/common/text";
 import Outline from "./Outline";
 import {selectOnFocus} from "./selectOnFocus";
+
+// The system cuts a huge paste to this before it draws it. What is left is still too long, so it is refused whole.
+const CUT_AT = LONGEST_LINE + 100;
 
 /** A `replacing` field selects its text on focus, so that typing replaces a default. */
 export default function TextField({
     label,
+    value = "",
     error,
     errorElsewhere,
     hint,
@@ -19,6 +25,13 @@ export default function TextField({
 }) {
     const [active, setActive] = useState(false);
     const [frame, reveal] = useReveal();
+    const shown = value.length > LONGEST_LINE ? drawable(value) : value;
+
+    function handleChange(text) {
+        return text.length > LONGEST_LINE
+            ? showToast("That text is too long for this field, so it was not added.")
+            : onChange(text);
+    }
 
     function handleFocus() {
         setActive(true);
@@ -42,8 +55,10 @@ export default function TextField({
                 placeholderTextColor={colours.quiet}
                 style={styles.input}
                 {...props}
-                onChangeText={onChange}
-                {...(replacing ? selectOnFocus(handleFocus) : {onFocus: handleFocus})}
+                value={shown}
+                maxLength={CUT_AT}
+                onChangeText={handleChange}
+                {...(replacing ? selectOnFocus(handleFocus, shown) : {onFocus: handleFocus})}
                 onBlur={() => setActive(false)}
             />
         </Outline>

@@ -1,15 +1,40 @@
-/** One trimmed line. Control characters and zero-width spaces, which pasting brings along, do not survive. */
+/** In UTF-16 units. More than any field's limit, and still quick to draw. */
+export const LONGEST_LINE = 4000;
+
+// No script puts this many marks on one letter, and drawing a pile takes time in the square of its height.
+const PILE_OF_MARKS = /(\p{M}{12})\p{M}+/gu;
+
+// Unseen, they turn round the text that follows them.
+const DIRECTION_CONTROLS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+
+// Spaces, joiners, marks without a letter, Hangul's fillers and the blank Braille cell.
+const INVISIBLE = /[\s\p{Cf}\p{M}\u115f\u1160\u3164\uffa0\u2800]/gu;
+
+export const hasPileOfMarks = (text) => text.search(PILE_OF_MARKS) !== -1;
+
+/** Stored text as it is safe to draw: a "…" stands for what would stall the screen. What is stored stays whole. */
+export function drawable(text) {
+    const lighter = text.replace(DIRECTION_CONTROLS, "").replace(PILE_OF_MARKS, "$1…");
+    return lighter.length > LONGEST_LINE ? `${lighter.slice(0, LONGEST_LINE - 1)}…` : lighter;
+}
+
+/**
+ * One trimmed line, which is empty if nothing in it can be seen. Control characters and zero-width spaces, which
+ * pasting brings along, do not survive.
+ */
 export function cleanLine(text) {
-    return text
-        .normalize("NFC")
+    const line = text
+        .replace(DIRECTION_CONTROLS, "")
         .replace(/[\u200b\ufeff]/g, "")
         .replace(/\p{Cc}+/gu, " ")
+        .normalize("NFC")
         .trim();
+    return line.replace(INVISIBLE, "") && line;
 }
 
 /** What two names share when they differ only in letter case or spacing. */
 export function nameKey(name) {
-    return cleanLine(name).replace(/\s+/g, " ").toUpperCase().toLowerCase();
+    return cleanLine(drawable(name)).replace(/\s+/g, " ").toUpperCase().toLowerCase();
 }
 
 /** A name key without accents: "Élan" → "elan". */

@@ -2,7 +2,7 @@ import {countGraphemes} from "unicode-segmenter/grapheme";
 import {z} from "zod";
 import {LIMITS} from "../common/limits.js";
 import {formatPlain, roundDown} from "../common/numbers.js";
-import {formatCount, cleanLine} from "../common/text.js";
+import {cleanLine, formatCount, hasPileOfMarks, LONGEST_LINE} from "../common/text.js";
 import {isBlank, readNumber} from "../common/typed.js";
 
 /** A check from a rule that gives a message or nothing. */
@@ -21,11 +21,22 @@ export function lengthProblem(label, text, limit) {
         : null;
 }
 
+/** Comes before any work that grows with the text. */
+function bulkProblem(label, text, limit) {
+    if (hasPileOfMarks(text)) {
+        return `${label} has too many accents on one letter. Type it again.`;
+    }
+    return text.length > LONGEST_LINE
+        ? `${label} can have at most ${formatCount(limit)} characters. This one is far longer.`
+        : null;
+}
+
 /** One line of text. An optional one becomes null when it is empty. */
 export function textField(label, {limit = LIMITS.nameLength, optional = false} = {}) {
     const problemWith = (text) => (!text && !optional ? `${label} is required.` : lengthProblem(label, text, limit));
     return z
         .string()
+        .superRefine(obeys((text) => bulkProblem(label, text, limit)))
         .transform(cleanLine)
         .superRefine(obeys(problemWith))
         .transform((text) => text || null);
