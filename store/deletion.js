@@ -1,7 +1,11 @@
 import {changedRecords} from "@/lib/gradebook/changes";
 import * as edits from "@/lib/gradebook/edits";
 import {showEverywhere} from "./gradebook";
-import {action} from "./state";
+import {syncReminders} from "./reminders";
+import {action, revised, useApp} from "./state";
+
+const HOLD_SESSIONS = ["years", "semesters", "subjects", "sessions"];
+const HOLD_NOTES = ["years", "semesters", "subjects", "notes"];
 
 /** `kind` is a table's name, such as "years". */
 export const countCascade = action(({repository}, kind, id) => repository.countCascade(kind, id));
@@ -9,7 +13,15 @@ export const countCascade = action(({repository}, kind, id) => repository.countC
 export const deleteRecord = action(async ({repository, book}, kind, id) => {
     const next = edits.removeRecord(book, kind, id);
     const counts = await repository.deleteCascade(kind, id, changedRecords(book, next));
-    showEverywhere(next);
+    const reachesSessions = HOLD_SESSIONS.includes(kind);
+    useApp.setState({
+        book: next,
+        ...(reachesSessions && revised("sessionsRevision")),
+        ...(HOLD_NOTES.includes(kind) && revised("notesRevision")),
+    });
+    if (reachesSessions) {
+        syncReminders();
+    }
     return counts;
 });
 

@@ -1,0 +1,23 @@
+import {deleteRecord} from "@/store/deletion";
+import {useApp} from "@/store/state";
+import {startSchool} from "../support/startStore";
+
+test.each([
+    ["assessments", "y2s1j1a1", {sessions: false, notes: false}],
+    ["notes", "note", {sessions: false, notes: true}],
+    ["sessions", "session", {sessions: true, notes: false}],
+    ["subjects", "y2s1j1", {sessions: true, notes: true}],
+    ["semesters", "y2s1", {sessions: true, notes: true}],
+    ["years", "y2", {sessions: true, notes: true}],
+])("deleting from %s renews only what they can hold", async (kind, id, renewed) => {
+    await startSchool();
+    const before = useApp.getState();
+    await deleteRecord(kind, id);
+    await jest.runOnlyPendingTimersAsync();
+    const after = useApp.getState();
+    expect({
+        sessions: after.sessionsRevision !== before.sessionsRevision,
+        notes: after.notesRevision !== before.notesRevision,
+        reminders: after.reminders !== before.reminders,
+    }).toEqual({...renewed, reminders: renewed.sessions});
+});
