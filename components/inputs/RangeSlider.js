@@ -1,14 +1,13 @@
 import Slider from "@react-native-community/slider";
 import {StyleSheet} from "react-native";
 import {colours, touchSize} from "@/components/theme";
-import {sliderProps} from "./sliderProps";
 
 export default function RangeSlider({label, min, max, step, value, onChange}) {
     return (
         <Slider
-            aria-label={label}
-            aria-valuenow={value}
-            {...sliderProps}
+            // Only React Native's own components translate `aria-label`.
+            accessibilityLabel={label}
+            tapToSeek
             minimumValue={min}
             maximumValue={max}
             step={step}

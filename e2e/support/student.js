@@ -27,12 +27,9 @@ export function studentOn(page) {
             await student.choose(option);
         },
 
-        /** A slider needs a frame or two to measure itself, and a test can be quicker than that. */
         async slideToZero(slider) {
-            await expect(async () => {
-                await slider.click({position: {x: 2, y: 22}});
-                await expect(slider).toHaveAttribute("aria-valuenow", "0", {timeout: 1000});
-            }).toPass({timeout: 15000});
+            await slider.click({position: {x: 2, y: 22}});
+            await expect(slider).toHaveValue("0");
         },
 
         async fill(values) {
