@@ -1,7 +1,7 @@
 import {COLUMNS} from "../database/tables.js";
-import {databaseOf, gradebook, subject} from "../tests/support/school.js";
+import {databaseOf, gradebook, note, subject} from "../tests/support/school.js";
 import {SAMPLE} from "./support/sample.js";
-import {readBytes, readDatabase, writeDatabase} from "./support/storage.js";
+import {poolIsFree, readBytes, readDatabase, writeDatabase} from "./support/storage.js";
 import {studentOn} from "./support/student.js";
 import {expect, test} from "./support/test.js";
 
@@ -43,7 +43,9 @@ for (const [write, [url, table, typed, taps]] of Object.entries(FAILURES)) {
         for (const name of taps) {
             await student.button(name).or(page.getByRole("radio", {name})).tap();
         }
-        await expect(student.part("toast")).toHaveText(`Could not ${write === "delete" ? write : "save"}, try again`);
+        await expect(student.part("toast")).toHaveText(
+            `Could not ${["delete", "erase"].includes(write) ? write : "save"}, try again`,
+        );
         await expect(page).toHaveURL(url);
         for (const [name, value] of Object.entries(typed)) {
             await expect(student.field(name)).toHaveValue(value);
@@ -102,10 +104,9 @@ test("a second tab says why it cannot open, and works once the first is closed",
     await second.page.goto("/");
     await expect(second.text("Already open in another tab")).toBeVisible();
     await page.close();
-    await expect(async () => {
-        await second.page.reload();
-        await expect(second.button("Add your first subject")).toBeVisible({timeout: 3000});
-    }).toPass();
+    await poolIsFree(second.page);
+    await second.tap("Try again");
+    await expect(second.button("Add your first subject")).toBeVisible();
 });
 
 for (const [message, makeBytes] of [
@@ -175,5 +176,72 @@ for (const [what, url, opener, typed] of [
         await expect(page).toHaveURL(url);
         await expect(student.button(opener)).toBeHidden();
         expect(await flashes()).toEqual([]);
+    });
+}
+
+test("Back takes a confirmation away with its screen", async ({student, page}) => {
+    await student.open("/semester/y2s2", ...SAMPLE);
+    await student.tap(/^Math/);
+    await student.tap("Delete subject");
+    await expect(page.getByRole("dialog")).toBeVisible();
+    await page.goBack();
+    await expect(student.button("Delete semester")).toBeVisible();
+    await expect(page.getByRole("dialog")).toBeHidden();
+});
+
+test("a toast covers neither the header nor the pinned button, and lets taps through", async ({student, page}) => {
+    // What a small phone has left above its keyboard.
+    await page.setViewportSize({width: 320, height: 330});
+    await student.open("/erase", SAMPLE[0], {sql: refuseWrites(["years"])});
+    await student.fill({"Type ERASE to confirm": "ERASE"});
+    await student.tap("Erase everything");
+    const [back, toast, button] = await Promise.all(
+        [student.button("Back"), student.part("toast"), student.button("Erase everything")].map((part) =>
+            part.boundingBox(),
+        ),
+    );
+    expect(toast.y).toBeGreaterThan(back.y + back.height);
+    expect(toast.y + toast.height).toBeLessThan(button.y);
+    const hit = ({x, y}) => document.elementFromPoint(x + 30, y + 20).closest("[data-testid=toast-host]");
+    expect(await page.evaluate(hit, toast)).toBeNull();
+});
+
+test("10 MB pasted into a field is refused whole", async ({student, page, context}) => {
+    await context.grantPermissions(["clipboard-write"]);
+    await student.open("/erase", ...SAMPLE);
+    await student.fill({"Type ERASE to confirm": "Kept"});
+    await page.evaluate(() => navigator.clipboard.writeText("word ".repeat(2e6)));
+    await page.keyboard.press("ControlOrMeta+V");
+    await expect(student.part("toast")).toHaveText("That text is too long for this field, so it was not added.");
+    await expect(student.field("Type ERASE to confirm")).toHaveValue("Kept");
+});
+
+test("a stored name with 50,000 accents is drawn short and kept whole", async ({student, page}) => {
+    const name = `x${"\u0301".repeat(50000)}`;
+    const book = gradebook([[70, [subject(name, [[60, 40]], {targetMark: 90})]]]);
+    await student.open("/", book, {notes: [note("note", "y1s2j1", name)]});
+    for (const url of ["/", "/performance", "/semester/y1s2", "/subject/y1s2j1", "/notes"]) {
+        await page.goto(url);
+        await expect(student.text(/x\u0301{12}…/).first()).toBeVisible();
+        expect(await page.locator("#root").textContent()).not.toMatch(/\u0301{13}/);
+    }
+    await page.goto("/subject/y1s2j1/edit");
+    await expect(student.field("Name")).toHaveValue(/^x\u0301{12}…$/);
+    await student.tap("Save");
+    await expect(student.text("Name has too many accents on one letter. Type it again.")).toBeVisible();
+    expect((await student.stored()).subjects.at(-1).name).toBe(name);
+});
+
+for (const quotaSize of [1000, 6000, 20000, 500000]) {
+    test(`Try again recovers from a first launch with room for ${quotaSize} bytes`, async ({launch, origin}) => {
+        const student = await launch();
+        const devtools = await student.page.context().newCDPSession(student.page);
+        await devtools.send("Storage.overrideQuotaForOrigin", {origin, quotaSize});
+        await student.page.goto("/");
+        await expect(student.text("Your marks could not be opened")).toBeVisible();
+        await devtools.send("Storage.overrideQuotaForOrigin", {origin});
+        await student.tap("Try again");
+        await student.tap("Start");
+        await expect(student.button("Add your first subject")).toBeVisible();
     });
 }

@@ -7,8 +7,8 @@ import {create} from "zustand";
  * Sessions and notes stay in the database, and their counters tell the screens when to read them again.
  */
 export const useApp = create(() => ({
+    connection: null,
     repository: null,
-
     book: null,
     problem: null,
     sessionsRevision: 0,

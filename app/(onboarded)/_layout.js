@@ -1,4 +1,5 @@
 import {Stack} from "expo-router";
+import {screenLayout} from "@/components/navigation/screenLayout";
 import {stackOptions} from "@/components/navigation/stackOptions";
 
 export const unstable_settings = {anchor: "(tabs)"};
@@ -28,5 +29,5 @@ const screenOptions = ({route}) => ({...stackOptions, title: TITLES[route.name],
 
 /** Every route in this folder is behind first run. Forms open here, so that they cover the tabs. */
 export default function OnboardedLayout() {
-    return <Stack screenOptions={screenOptions} />;
+    return <Stack screenOptions={screenOptions} screenLayout={screenLayout} />;
 }

@@ -12,10 +12,10 @@ import {useLeaveGuard} from "./useLeaveGuard";
 
 /**
  * A question, the fields and a pinned button. It goes back once `onSave` or `onDelete` has worked, unless the save
- * itself `replacesScreen`. A failed save keeps the form as it is.
+ * itself `replacesScreen`. A failed save keeps the form as it is, and says that it could not `verb`.
  */
-export default function FormScreen({form, question, saveLabel = "Save", replacesScreen, children, ...handlers}) {
-    const {beforeSave, onSave, onDelete} = handlers;
+export default function FormScreen({form, question, replacesScreen, children, ...rest}) {
+    const {saveLabel = "Save", verb, beforeSave, onSave, onDelete} = rest;
     const {bottom} = useSafeAreaInsets();
     const {isDirty} = useFormState({control: form.control});
     const leave = useLeaveGuard(isDirty && !replacesScreen);
@@ -30,7 +30,7 @@ export default function FormScreen({form, question, saveLabel = "Save", replaces
         let saved = false;
         await beforeSave?.();
         await form.handleSubmit(async (values) => {
-            saved = await attempt(() => onSave(values));
+            saved = await attempt(() => onSave(values), verb);
         })();
         busy.current = saved;
         if (saved && !replacesScreen) {

@@ -6,6 +6,7 @@ import Touchable from "./Touchable";
 export default function Button({label, secondary, destructive, style, ...props}) {
     return (
         <Touchable
+            once
             style={[styles.button, secondary && styles.secondary, destructive && styles.destructive, style]}
             {...props}
         >

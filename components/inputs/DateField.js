@@ -1,5 +1,6 @@
-import {ScrollView} from "react-native";
+import {ScrollView, StyleSheet} from "react-native";
 import MonthPicker from "@/components/calendar/MonthPicker";
+import {touchSize} from "@/components/theme";
 import {formatDate} from "@/lib/common/dates";
 import PickerField from "./PickerField";
 
@@ -7,10 +8,15 @@ export default function DateField({value, earliest, ...props}) {
     return (
         <PickerField icon="calendar-outline" text={formatDate(value)} {...props}>
             {(pick) => (
-                <ScrollView keyboardShouldPersistTaps="handled">
+                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.month}>
                     <MonthPicker value={value} earliest={earliest} onPick={pick} />
                 </ScrollView>
             )}
         </PickerField>
     );
 }
+
+const styles = StyleSheet.create({
+    // Room for the arrows, the weekdays and six weeks, so that the arrows stay under the finger from month to month.
+    month: {minHeight: 7.5 * touchSize},
+});

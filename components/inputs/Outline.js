@@ -11,7 +11,7 @@ export default function Outline({label, error, errorElsewhere, hint, active, chi
             </AppText>
             <View style={[styles.box, active && styles.active, error && styles.wrong]}>{children}</View>
             {error && !errorElsewhere ? (
-                <AppText role="alert" aria-live="polite" variant="error" style={styles.below}>
+                <AppText role="alert" variant="error" style={styles.below}>
                     {error}
                 </AppText>
             ) : null}

@@ -1,13 +1,16 @@
 import {Pressable, StyleSheet} from "react-native";
+import {useShieldedPress} from "@/components/overlays/doubleTap";
 import {touchSize} from "@/components/theme";
 
-/** The base of every control: large enough for a thumb, and visibly pressed. */
-export default function Touchable({role = "button", style, ...props}) {
+/** The base of every control: large enough for a thumb, and visibly pressed. A double tap presses a `once` once. */
+export default function Touchable({role = "button", once, style, onPress, ...props}) {
+    const handlePress = useShieldedPress(onPress, once);
     return (
         <Pressable
             role={role}
             {...props}
             style={({pressed}) => [styles.target, style, (pressed || props.disabled) && styles.faded]}
+            onPress={handlePress}
         />
     );
 }

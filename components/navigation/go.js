@@ -13,11 +13,3 @@ export function closeScreen(navigation) {
         (navigation.canGoBack() ? navigation.goBack : goBack)();
     }
 }
-
-/** Closes the screens on the way, so that Back does not return to them. */
-export function goHome() {
-    if (router.canDismiss()) {
-        router.dismissAll();
-    }
-    router.navigate("/");
-}

@@ -6,6 +6,7 @@ let openAtDeletion = new Set();
 
 const keysIn = (state) => state?.routes.flatMap((route) => [route.key, ...keysIn(route.state)]) ?? [];
 
+/** Called once, above all screens. It lets the functions below work outside a component. */
 export function useOpenScreens() {
     const ref = useNavigationContainerRef();
     useEffect(() => {
@@ -19,3 +20,9 @@ export function noteDeletion() {
 }
 
 export const wasOpenAtDeletion = (route) => openAtDeletion.has(route.key);
+
+/** Closes every screen and starts again from Home, so that Back cannot return to a broken one. */
+export function resetToHome() {
+    const [{name}] = container.getRootState().routes;
+    container.resetRoot({routes: [{name}]});
+}

@@ -1,3 +1,4 @@
 import {headerOptions} from "@/components/theme";
 
-export const stackOptions = {...headerOptions, headerBackButtonDisplayMode: "minimal", freezeOnBlur: true};
+// No `freezeOnBlur`, here or on the tabs: when updates reach several frozen screens, React 19.2 can retry them without end.
+export const stackOptions = {...headerOptions, headerBackButtonDisplayMode: "minimal"};

@@ -4,6 +4,7 @@ import {StyleSheet, useWindowDimensions, View} from "react-native";
 import {ScrollView} from "react-native-gesture-handler";
 import {useSafeAreaInsets} from "react-native-safe-area-context";
 import Row from "@/components/lists/Row";
+import {useScreenChange} from "@/components/navigation/useScreenChange";
 import {colours, columnWidth} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
 import Icon from "@/components/ui/Icon";
@@ -25,6 +26,7 @@ export default function ActionSheet({title, detail, actions, onClosed}) {
     const {height} = useWindowDimensions();
     // While the sheet slides in, a tap could land on the wrong action.
     const [settled, setSettled] = useState(false);
+    useScreenChange(onClosed);
 
     // An action that opens something waits for the sheet to close, so that the two never animate together.
     function choose({onPress, inPlace}) {

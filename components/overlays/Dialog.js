@@ -1,12 +1,15 @@
 import {Modal, Pressable, StyleSheet, View} from "react-native";
 import {useSafeAreaInsets} from "react-native-safe-area-context";
+import {useScreenChange} from "@/components/navigation/useScreenChange";
 import {colours, radius, space} from "@/components/theme";
+import TapGuard from "./TapGuard";
 
 export default function Dialog({label, onClose, children}) {
     const {top, bottom} = useSafeAreaInsets();
+    useScreenChange(onClose);
     return (
         <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
-            <View style={[styles.screen, {paddingTop: top + space.large, paddingBottom: bottom + space.large}]}>
+            <TapGuard style={[styles.screen, {paddingTop: top + space.large, paddingBottom: bottom + space.large}]}>
                 <Pressable
                     aria-hidden
                     accessible={false}
@@ -15,14 +18,13 @@ export default function Dialog({label, onClose, children}) {
                     onPress={onClose}
                 />
                 <View style={styles.dialog}>{children}</View>
-            </View>
+            </TapGuard>
         </Modal>
     );
 }
 
 const styles = StyleSheet.create({
     screen: {
-        flex: 1,
         alignItems: "center",
         justifyContent: "center",
         paddingHorizontal: space.small,

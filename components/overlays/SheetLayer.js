@@ -1,8 +1,11 @@
-import {useEffect} from "react";
+import {useEffect, useLayoutEffect} from "react";
 import {BackHandler, Keyboard, StyleSheet, View} from "react-native";
+import {shieldLastTouch} from "./doubleTap";
 
 /** Not a Modal, because iOS cannot present a confirmation while it is still dismissing another one. */
 export default function SheetLayer({onClose, children}) {
+    useLayoutEffect(shieldLastTouch, []);
+
     useEffect(() => {
         Keyboard.dismiss();
         const subscription = BackHandler.addEventListener("hardwareBackPress", () => {

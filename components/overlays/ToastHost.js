@@ -15,7 +15,7 @@ const AT_ONCE = {type: "timing", duration: 0};
 export default function ToastHost() {
     const headerHeight = getDefaultHeaderHeight(useWindowDimensions(), false, useSafeAreaInsets().top);
     return (
-        <View style={[styles.layer, {top: headerHeight}]}>
+        <View testID="toast-host" style={[styles.layer, {top: headerHeight}]}>
             <Toast config={CONFIG} topOffset={space.small} animationConfig={AT_ONCE} swipeable={false} />
         </View>
     );

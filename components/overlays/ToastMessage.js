@@ -1,5 +1,4 @@
 import {StyleSheet, View} from "react-native";
-import {useAnnouncement} from "@/components/hooks/useAnnouncement";
 import Touchable from "@/components/inputs/Touchable";
 import {colours, radius, space} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
@@ -7,8 +6,6 @@ import {hideToast} from "./overlays";
 
 /** Taps go through all of it but its `action`. */
 export default function ToastMessage({text, action}) {
-    useAnnouncement(text);
-
     function handleAction() {
         hideToast();
         action.onPress();
@@ -16,8 +13,10 @@ export default function ToastMessage({text, action}) {
 
     return (
         <View style={styles.toast}>
-            <View role="alert" testID="toast" style={styles.message}>
-                <AppText style={styles.text}>{text}</AppText>
+            <View testID="toast" style={styles.message}>
+                <AppText role="alert" style={styles.text}>
+                    {text}
+                </AppText>
             </View>
             {action ? (
                 <Touchable style={styles.action} onPress={handleAction}>

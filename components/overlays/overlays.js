@@ -15,10 +15,16 @@ export const hideToast = () => Toast.hide();
 
 /** Asks {title, text, confirmLabel, cancelLabel, destructive} in a dialog, and gives the answer. */
 export function confirm(question) {
+    useOverlays.getState().question?.resolve(false);
     return new Promise((resolve) => useOverlays.setState({question: {...question, resolve}}));
 }
 
 /** Opens the bottom sheet with {title, detail, actions}. An action is {icon, label, onPress, inPlace}. */
 export function showSheet(sheet) {
     useOverlays.setState({sheet});
+}
+
+export function closeOverlays() {
+    useOverlays.getState().question?.resolve(false);
+    useOverlays.setState({question: null, sheet: null});
 }

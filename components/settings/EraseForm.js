@@ -11,6 +11,7 @@ export default function EraseForm({onErase}) {
             form={form}
             question="Do you want to erase everything?"
             saveLabel="Erase everything"
+            verb="erase"
             replacesScreen
             onSave={onErase}
         >

@@ -1,10 +1,12 @@
-import {ScrollView, StyleSheet} from "react-native";
-import EmptyState from "@/components/ui/EmptyState";
+import Button from "@/components/inputs/Button";
+import FailureScreen from "@/components/ui/FailureScreen";
+import {retryStart} from "@/store/retryStart";
+import {useApp} from "@/store/state";
 
 const MESSAGES = {
     "in-use": {
         title: "Already open in another tab",
-        text: "Your marks can be open in only one tab at a time. Close the other tab, then reload this one.",
+        text: "Your marks can be open in only one tab at a time. Close the other tab, then try again.",
     },
     newer: {
         title: "This app needs an update",
@@ -12,18 +14,15 @@ const MESSAGES = {
     },
     unreadable: {
         title: "Your marks could not be opened",
-        text: "The app’s database cannot be read, and has not been changed. Check that the device has free space, then open the app again.",
+        text: "The app’s database cannot be read, and has not been changed. Check that the device has free space, then try again.",
     },
 };
 
-export default function StartFailure({problem}) {
+export default function StartFailure() {
+    const problem = useApp((state) => state.problem);
     return (
-        <ScrollView contentContainerStyle={styles.content}>
-            <EmptyState icon="alert-circle-outline" {...MESSAGES[problem]} />
-        </ScrollView>
+        <FailureScreen {...MESSAGES[problem]}>
+            <Button label="Try again" onPress={retryStart} />
+        </FailureScreen>
     );
 }
-
-const styles = StyleSheet.create({
-    content: {flexGrow: 1, justifyContent: "center"},
-});

@@ -2,8 +2,8 @@ import {useIsFocused, useNavigation, useRoute} from "@react-navigation/native";
 import {useLayoutEffect} from "react";
 import {ScrollView} from "react-native";
 import Button from "@/components/inputs/Button";
-import {closeScreen, goHome} from "@/components/navigation/go";
-import {wasOpenAtDeletion} from "@/components/navigation/openScreens";
+import {closeScreen} from "@/components/navigation/go";
+import {resetToHome, wasOpenAtDeletion} from "@/components/navigation/openScreens";
 import EmptyState from "./EmptyState";
 
 /** Stands in for a record that is not there. If the student has just deleted it, the screen leaves unseen. */
@@ -25,7 +25,7 @@ export default function Missing({what}) {
                 title={`This ${what} no longer exists`}
                 text="It may have been deleted."
             >
-                <Button label="Go to Home" onPress={goHome} />
+                <Button label="Go to Home" onPress={resetToHome} />
             </EmptyState>
         </ScrollView>
     );

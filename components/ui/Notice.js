@@ -2,10 +2,10 @@ import {StyleSheet, View} from "react-native";
 import {colours, radius, space} from "@/components/theme";
 import AppText from "./AppText";
 
-export default function Notice({text, children, ...props}) {
+export default function Notice({text, role, children, ...props}) {
     return (
         <View style={styles.notice} {...props}>
-            <AppText variant="detail" style={styles.text}>
+            <AppText role={role} variant="detail" style={styles.text}>
                 {text}
             </AppText>
             {children}

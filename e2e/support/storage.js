@@ -45,3 +45,14 @@ export async function readBytes(page) {
 }
 
 export const readDatabase = async (page) => new Database(await readBytes(page));
+
+/** A closed tab's worker can hold the files for a moment longer. */
+export async function poolIsFree(page) {
+    const claimAll = async () => {
+        const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle("expo-sqlite");
+        for await (const handle of pool.values()) {
+            await (await handle.createWritable({keepExistingData: true})).abort();
+        }
+    };
+    await expect(() => page.evaluate(claimAll)).toPass({intervals: [50], timeout: 10000});
+}

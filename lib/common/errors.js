@@ -3,7 +3,7 @@ export class RuleError extends Error {
     name = "RuleError";
 }
 
-/** `kind` is "read" or "write", or why the database did not open: "newer", "in-use" or "unreadable". */
+/** `kind` is "read", "write", or "newer" for a database that a later version of the app wrote. */
 export class DatabaseError extends Error {
     name = "DatabaseError";
 

@@ -1,5 +1,6 @@
 import {act, fireEvent, renderRouter, screen} from "expo-router/testing-library";
 import {useOverlays} from "@/components/overlays/overlays";
+import {start} from "@/store/start";
 import {NOW, prepareDevice} from "./device";
 import {gradebook, subject} from "./school";
 
@@ -27,6 +28,8 @@ export async function showApp(url) {
     useOverlays.setState(useOverlays.getInitialState());
     renderRouter("./app", {initialUrl: url});
     jest.setSystemTime(NOW);
+    // The root layout starts the app as it loads, which it does only for a file's first test.
+    start();
     await settle();
 }
 

@@ -1,5 +1,6 @@
 import {Tabs} from "expo-router";
 import {useSafeAreaInsets} from "react-native-safe-area-context";
+import {screenLayout} from "@/components/navigation/screenLayout";
 import {colours, headerOptions} from "@/components/theme";
 import Icon from "@/components/ui/Icon";
 import {useReminderUpkeep} from "@/store/reminders";
@@ -18,7 +19,6 @@ const BAR_HEIGHT = 56;
 
 const OPTIONS = {
     ...headerOptions,
-    freezeOnBlur: true,
     tabBarActiveTintColor: colours.accent,
     tabBarInactiveTintColor: colours.quiet,
     tabBarLabelStyle: {fontSize: 12},
@@ -36,7 +36,7 @@ export default function TabsLayout() {
     const {bottom} = useSafeAreaInsets();
     useReminderUpkeep();
     return (
-        <Tabs screenOptions={{...OPTIONS, tabBarStyle: {height: BAR_HEIGHT + bottom}}}>
+        <Tabs screenLayout={screenLayout} screenOptions={{...OPTIONS, tabBarStyle: {height: BAR_HEIGHT + bottom}}}>
             {TABS.map(({name, icon, ...options}) => (
                 <Tabs.Screen
                     key={name}

@@ -2,10 +2,9 @@ import {useEffect} from "react";
 import {AccessibilityInfo} from "react-native";
 
 /** Has a phone's screen reader say `text` when it appears or changes. A browser's does that for `role="alert"`. */
-export function useAnnouncement(text) {
+export default function Announcement({text}) {
     useEffect(() => {
-        if (text) {
-            AccessibilityInfo.announceForAccessibility(text);
-        }
+        AccessibilityInfo.announceForAccessibility(text);
     }, [text]);
+    return null;
 }

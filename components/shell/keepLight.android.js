@@ -1,0 +1,4 @@
+import {Appearance} from "react-native";
+
+// Android ignores `userInterfaceStyle` without expo-system-ui.
+export const keepLight = () => Appearance.setColorScheme("light");

@@ -1,0 +1,1 @@
+export {start as retryStart} from "./start";
