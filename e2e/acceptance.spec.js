@@ -27,7 +27,7 @@ test("acceptance 3: semester average", async ({student}) => {
     await student.tab("Settings");
     await student.choose("4.0 GPA");
     await student.tab("Grades");
-    await expect(student.part("pinned")).toHaveText("Semester average3.2082.00");
+    await expect(student.part("pinned")).toHaveText("Semester average3.2082.00%");
 });
 
 test("acceptance 4: required mark", async ({student}) => {
@@ -169,15 +169,15 @@ test("acceptance 12: offline", async ({student, page, context, origin}) => {
 
     await student.tap("Add a past report card");
     await student.save({"Subject 1": "Math", "Final mark 1": 70});
-    await student.tap("Add your first subject");
-    await student.save({Name: "Math"});
+    await student.tap("Copy the previous subjects");
     await student.tab("Grades");
     await student.tap("Add a year");
     await student.save();
     await student.tap(/^2026–27/);
     await student.tap("Add a semester");
+    await student.page.getByRole("switch").tap();
     await student.save();
-    await student.tap(/^Semester 2/);
+    await student.tap(/^Semester 1/);
     await student.tap(/^Math/);
     await student.tap("Add an assessment");
     await student.save({"Weight (%)": 100, Mark: 80});

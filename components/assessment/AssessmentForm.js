@@ -49,7 +49,7 @@ export default function AssessmentForm({subject, assessment, typedMark, children
                 <FormText
                     name="mark"
                     label="Mark"
-                    hint="Leave it empty if it is still to come."
+                    hint="Empty if still to come."
                     numeric
                     autoFocus
                     style={styles.wide}

@@ -34,12 +34,12 @@ export default function WeightFields({subject, assessment}) {
     return (
         <>
             {hasCategories ? <CategoryChoice subject={subject} /> : null}
-            <FormText name="weight" label="Weight (%)" placeholder="Only if you know it" hint={share} numeric />
             {draft?.problem && draft.field === "weight" && !assessment && canShareWeights(subject) ? (
-                <Notice text="Your earlier marks can make room for this one. They keep their proportions, so their average stays the same.">
+                <Notice text="This weight does not fit. Your earlier marks can make room: they keep their proportions, so their average stays the same.">
                     <Button secondary label="Count it like the others" onPress={handleMakeRoom} />
                 </Notice>
             ) : null}
+            <FormText name="weight" label="Weight (%)" placeholder="Only if you know it" hint={share} numeric />
             {isBlank(typed.weight) ? (
                 <CountsFields startsOpen={assessment && assessment.counts !== 1} offersCategory={!hasCategories}>
                     <CategoryChoice subject={subject} />

@@ -34,7 +34,7 @@ export default function PredictionCard() {
     return (
         <Touchable
             testID="prediction-card"
-            accessibilityHint="Opens your performance"
+
             style={styles.card}
             onPress={goTo("/performance")}
         >
@@ -42,7 +42,9 @@ export default function PredictionCard() {
                 <Headline forecast={forecast} />
                 <Remarks lines={lines} />
             </View>
-            <Icon name="chevron-forward" size={20} />
+            <View role="img" aria-label="See your performance">
+                <Icon name="chevron-forward" size={20} />
+            </View>
         </Touchable>
     );
 }

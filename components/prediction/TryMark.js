@@ -45,7 +45,7 @@ export default function TryMark({semester, subject, choices}) {
     return (
         <>
             <Section>
-                <AppText variant="question">What if I get… in {subject.name}?</AppText>
+                <AppText variant="question">What if I get this in {subject.name}?</AppText>
                 <Select
                     label="For"
                     options={choices.map(({label}, value) => ({value, label}))}

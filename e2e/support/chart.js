@@ -46,6 +46,8 @@ export function readChart(student) {
             segment: line(part("predicted-segment")[0]),
             trend: part("trend-line").flatMap((shape) => line(shape).marks),
             range: line(part("likely-range")[0])?.marks,
+            outlook: line(part("outlook-range")[0])?.marks,
+            supposed: part("what-if-points").map((shape) => point(shape).mark),
             labels: labels.map((label) => label.textContent),
             badLabels: labels
                 .filter((_, at) => isOutside(boxes[at]) || boxes.some((box) => overlap(box, boxes[at])))

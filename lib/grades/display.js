@@ -32,9 +32,11 @@ export function averageDisplay(average, {maxMark, gpaDisplay}, format = formatFi
 }
 
 /** An average inside a sentence: "82.00", "16.40 / 20" or "3.20 (82.00%)". */
-export function averageText(average, settings, format) {
-    const {main, unit = "", beside} = averageDisplay(average, settings, format);
-    return settings.gpaDisplay === "four" && beside ? `${main} (${beside})` : main + unit;
+export function averageText(average, settings) {
+    const {main, unit = "", beside} = averageDisplay(average, settings);
+    const text = settings.gpaDisplay === "four" && beside ? `${main} (${beside})` : main + unit;
+    // A line never breaks inside a figure.
+    return text.replace(" / ", "\u00a0/\u00a0");
 }
 
 /** "33.3%", and never "0%" for something that counts. */

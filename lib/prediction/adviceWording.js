@@ -1,6 +1,6 @@
 import {formatFigure, formatPlain, roundUp} from "../common/numbers.js";
 import {listOf} from "../common/text.js";
-import {averageText} from "../grades/display.js";
+import {averageDisplay} from "../grades/display.js";
 import {roughly} from "./range.js";
 import {markRangeText, outOfText} from "./wording.js";
 
@@ -38,7 +38,7 @@ export function goalText({year, needed, status, names}, settings) {
 export function yearText({heading, names}, settings) {
     return heading === null
         ? null
-        : `This year ${names.length > 0 ? "is heading for about" : "ends on"} ${averageText(heading, settings)}`;
+        : `This year ${names.length > 0 ? "is heading for about" : "ends on"} ${averageDisplay(heading, settings).main}`;
 }
 
 export function whereToWorkText({subject, mark, aim, isTarget, lift}, settings) {

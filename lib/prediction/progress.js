@@ -1,25 +1,27 @@
-import {clamp} from "es-toolkit/math";
 import {FULL_WEIGHT} from "../common/limits.js";
 import {meanByCoefficient, subjectMark} from "../grades/averages.js";
 import {finalMarkWith, hasSharedMarks, listedShare, partsOf, scoreOf, sizeOf, tally} from "../grades/parts.js";
 import {isWeighable} from "../grades/targets.js";
 
-// A shared part with a mark is never wholly ungraded, and never wholly graded, whatever the date.
+// A part with a mark is never wholly ungraded, whatever the date.
 const LEAST_SHARE = 0.02;
-const MOST_SHARE = 0.95;
+
+/** No more of a shared part is graded than of the semester's dates has `elapsed`, and one more mark may always come. */
+function gradedShareAfter(elapsed, part) {
+    const {weight} = part.graded;
+    return part.shared
+        ? Math.min(listedShare(part), Math.max(elapsed, LEAST_SHARE), weight / (weight + 1))
+        : listedShare(part);
+}
 
 function tallyOrDone(subject, maxMark, gradedShare) {
     const work = tally(partsOf(subject, maxMark), gradedShare);
     return isWeighable(work.pending) ? work : {earned: FULL_WEIGHT * subjectMark(subject, maxMark), pending: 0};
 }
 
-/**
- * A subject's `earned` and `pending` weight, and its `marks` with the weight that each has in the end. More marks may
- * come in a shared part than it lists, so no more of it is graded than of the semester's dates has `elapsed`.
- */
+/** A subject's `earned` and `pending` weight, and its `marks` with the weight that each has in the end. */
 export function progressOf(subject, maxMark, elapsed) {
-    const gradedShare = (part) =>
-        Math.min(listedShare(part), part.shared ? clamp(elapsed, LEAST_SHARE, MOST_SHARE) : 1);
+    const gradedShare = (part) => gradedShareAfter(elapsed, part);
     const marks = partsOf(subject, maxMark).flatMap((part) =>
         part.assessments
             .filter(({mark}) => mark !== null)

@@ -1,5 +1,5 @@
 import {formatFigure, formatPlain, roundDown, roundHalfUp} from "../common/numbers.js";
-import {averageText, BARELY} from "../grades/display.js";
+import {averageDisplay, averageText, BARELY} from "../grades/display.js";
 import {toFourPoint} from "../grades/fourPoint.js";
 import {SCALES} from "../grades/scales.js";
 import {roughly} from "./range.js";
@@ -55,7 +55,7 @@ export const outlookLabel = (forecast) => `${latestName(forecast)} is heading fo
 
 export function outlookText(forecast, settings) {
     const {value} = roughly(forecast.outlook, settings.maxMark);
-    return `${outlookLabel(forecast)} ${averageText(value, settings, formatPlain)}, likely ${rangeText(forecast.outlook, settings)}`;
+    return `${outlookLabel(forecast)} ${averageDisplay(value, settings, formatPlain).main}, likely ${rangeText(forecast.outlook, settings)}`;
 }
 
 export function gradedText(forecast) {

@@ -114,7 +114,7 @@ test("the worked example in docs/prediction.md", () => {
 test("shared marks are graded as far as the dates have passed, but never wholly or not at all", () => {
     const book = gradebook([[[subject("Math", [[70], [80]])]]]);
     const shares = ["2026-08-01", "2026-10-01", "2027-06-01"].map((day) => forecastOf(book, day).outlook.gradedShare);
-    expect(shares).toEqual([0.02, 0.25, 0.95]);
+    expect(shares).toEqual([0.02, 0.25, snap(2 / 3)]);
 });
 
 describe("a year's goal", () => {
@@ -128,7 +128,7 @@ describe("a year's goal", () => {
     test.each([[[13.04, 13.57]], [[13.04, 13.57, null]]])("after %j", (semesters) => {
         expect(read(semesters, 14)).toEqual([
             "For 14 this year you need 15.39 in Semester 3",
-            "This year is heading for about 13.57 / 20",
+            "This year is heading for about 13.57",
         ]);
     });
 

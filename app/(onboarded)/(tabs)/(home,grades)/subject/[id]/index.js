@@ -1,11 +1,12 @@
 import {useLocalSearchParams} from "expo-router";
-import {StyleSheet} from "react-native";
+import {StyleSheet, View} from "react-native";
 import AssessmentRow from "@/components/assessment/AssessmentRow";
 import {goToCreate} from "@/components/grades/goToCreate";
 import GradeRow from "@/components/grades/GradeRow";
 import SubjectChart from "@/components/grades/SubjectChart";
 import TargetPanel from "@/components/grades/TargetPanel";
 import Button from "@/components/inputs/Button";
+import IconButton from "@/components/inputs/IconButton";
 import ListScreen from "@/components/lists/ListScreen";
 import {goTo} from "@/components/navigation/go";
 import {space} from "@/components/theme";
@@ -24,10 +25,16 @@ export default function SubjectDetail() {
         return <Missing what="subject" />;
     }
     const {subject} = place;
+    const handleAdd = goToCreate(`/assessment/create?subjectId=${subject.id}`, "assessments", subject.assessments);
 
     const header = (
         <Section style={styles.header}>
-            <AppText variant="detail">{semesterTitle(place)}</AppText>
+            <View style={styles.top}>
+                <AppText variant="detail" style={styles.place}>
+                    {semesterTitle(place)}
+                </AppText>
+                <IconButton icon="add-circle" label="Add a mark" onPress={handleAdd} />
+            </View>
             <TargetPanel subject={subject} />
             <SubjectChart subject={subject} />
         </Section>
@@ -62,5 +69,7 @@ export default function SubjectDetail() {
 }
 
 const styles = StyleSheet.create({
-    header: {paddingTop: space.small, paddingBottom: 0, gap: space.small},
+    header: {paddingVertical: 0, gap: 0},
+    top: {flexDirection: "row", alignItems: "center", marginRight: -space.small},
+    place: {flex: 1},
 });
