@@ -90,9 +90,9 @@ test("acceptance 8: plan preview", async ({student, page}) => {
     await expect(student.part("preview")).toContainText("Math1 session60 minHistory1 session60 min");
     await student.tap("Apply");
     for (const monday of ["11 January", "18 January", "25 January", "1 February"]) {
-        await student.tap("Next week");
         await expect(student.text(`Monday ${monday}`)).toBeVisible();
         await expect(student.part("session")).toHaveText([/Math16:00–17:00/, /History17:00–18:00/]);
+        await student.tap("Next week");
     }
     expect((await student.stored()).sessions).toHaveLength(8);
 });
@@ -102,7 +102,7 @@ test("acceptance 9: reminder without permission", async ({student}) => {
     await student.tap("Add a session");
     await student.choose("15 min");
     await student.save();
-    await expect(student.part("session")).toContainText("16:00–16:45 · reminder 15 min before");
+    await expect(student.part("session")).toContainText("16:00–16:45 · no reminder will come");
     await expect(student.part("reminder-banner")).toContainText("A browser cannot schedule reminders");
     expect(await student.stored()).toMatchObject({
         sessions: [{reminderMin: 15, notificationId: null}],

@@ -8,6 +8,10 @@ test("a school year with every default", async ({student, page}) => {
         );
         await page.goto("/");
     }
+    async function moveOn(name) {
+        await student.tap(`Start ${name}`);
+        await expect(student.part("toast")).toContainText(`${name} has started`);
+    }
     async function addMarks(name, ...marks) {
         for (const Mark of marks) {
             await student.tap(`Add a mark to ${name}`);
@@ -24,7 +28,7 @@ test("a school year with every default", async ({student, page}) => {
     await addMarks("Art", 13.08);
 
     await on(2027, 2, 1);
-    await student.tap("Start Semester 2");
+    await moveOn("Semester 2");
     await addMarks("Art", 7);
     await expect(student.part("headline")).toContainText("Semester 2 is heading for about");
     await expect(student.part("remarks")).toContainText("Early estimate for next semester: 0.96 / 20");
@@ -32,13 +36,13 @@ test("a school year with every default", async ({student, page}) => {
     await addMarks("Math", 14.14);
 
     await on(2027, 5, 10);
-    await student.tap("Start Semester 3");
+    await moveOn("Semester 3");
     await expect(student.part("headline")).toContainText("Predicted average for Semester 314.10");
     await expect(student.part("remarks")).toContainText("This year is heading for about 13.57");
     await addMarks("Math", 15);
 
     await on(2027, 9, 2);
-    await student.tap("Start 2027–28 · Semester 1");
+    await moveOn("2027–28 · Semester 1");
     await expect(student.button(/^(Math|Art)/)).toHaveCount(2);
     await expect(student.part("predicted")).toHaveText("15.83");
 });

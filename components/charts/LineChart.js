@@ -12,7 +12,7 @@ import ColumnLabels from "./ColumnLabels";
 import {Curve, LineSegment, Point} from "./marks";
 import {useChartWidth} from "./useChartWidth";
 
-const MARGIN = 14;
+const MARGIN = 18;
 const AXIS_WIDTH = 28;
 // Room outside the first and last columns, for their labels and for the predicted figure.
 const EDGE = 58;

@@ -6,7 +6,7 @@ import {assessmentsByDate} from "@/lib/grades/averages";
 import {scoreOf} from "@/lib/grades/parts";
 import {useSettings} from "@/store/hooks";
 
-const HEIGHT = 110;
+const HEIGHT = 120;
 
 export default memo(function SubjectChart({subject}) {
     const {maxMark} = useSettings();

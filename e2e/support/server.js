@@ -3,8 +3,8 @@ import {createServer} from "node:http";
 import sirv from "sirv";
 
 /** Serves the web build on loopback, on a free port. */
-export async function serveBuild() {
-    const server = createServer(sirv("dist", {single: true, etag: true})).listen(0, "127.0.0.1");
+export async function serveBuild(folder = "dist") {
+    const server = createServer(sirv(folder, {single: true, etag: true})).listen(0, "127.0.0.1");
     await once(server, "listening");
     server.unref();
     return `http://127.0.0.1:${server.address().port}`;

@@ -7,7 +7,7 @@ import {gradebook, note, subject} from "./school.js";
 const NAMES = ["Math", "English", "History", "Biology", "French", "Physics", "Art", "Geography", "Music", "Chemistry"];
 
 export const SIZES = {
-    typical: {years: 1, semesters: 2, subjects: 8, assessments: 5, notes: 10, hours: 1.5},
+    typical: {years: 1, semesters: 2, subjects: 10, assessments: 8, notes: 10, hours: 1.5},
     large: {years: 10, semesters: 2, subjects: 20, assessments: 25, notes: 200, hours: 4},
     limits: {years: 12, semesters: 3, subjects: 25, assessments: 30, notes: 500, hours: 8},
 };

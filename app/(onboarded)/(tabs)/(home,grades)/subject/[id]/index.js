@@ -42,10 +42,7 @@ export default function SubjectDetail() {
 
     const footer = (
         <Section>
-            <Button
-                label="Add an assessment"
-                onPress={goToCreate(`/assessment/create?subjectId=${subject.id}`, "assessments", subject.assessments)}
-            />
+            <Button label="Add an assessment" onPress={handleAdd} />
             <Button secondary label="What if I get…" onPress={goTo(`/subject/${subject.id}/try`)} />
             <Button secondary label={`Notes for ${subject.name}`} onPress={goTo(`/subject/${subject.id}/notes`)} />
         </Section>
