@@ -142,7 +142,10 @@ test("an older note's markup is tidied on screen, and saving it unchanged change
 });
 
 const STEP = fc.oneof(
-    {weight: 4, arbitrary: fc.record({way: fc.constantFrom("type", "compose", "paste")})},
+    {
+        weight: 4,
+        arbitrary: fc.record({way: fc.constantFrom("type", "compose", "paste"), over: fc.constantFrom(0, 0, 0, 2, 6)}),
+    },
     {weight: 4, arbitrary: fc.record({format: fc.constantFrom("Bold", "Heading", "Bulleted list", "Numbered list")})},
     {
         weight: 5,
@@ -178,11 +181,12 @@ for (const [run, steps] of fc
         await page.setViewportSize({width: 640, height: 844});
         const editor = await openNote(student);
         let model = ["", ""];
-        for (const [index, {way, format, key}] of steps.entries()) {
+        for (const [index, {way, over, format, key}] of steps.entries()) {
             if (way) {
                 const word = way === "paste" ? `${index}\n<` : `w${index} `;
+                await editor.press(...Array(over).fill("Shift+ArrowLeft"));
                 await editor[way](word);
-                model = [model[0] + word, model[1]];
+                model = [model[0].slice(0, Math.max(0, model[0].length - over)) + word, model[1]];
             } else if (format) {
                 await editor.format(format);
             } else {

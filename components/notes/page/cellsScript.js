@@ -118,8 +118,23 @@ function showCaret() {
     if (box) note.scrollTop += Math.min(0, box.top) + Math.max(0, box.bottom - note.clientHeight);
 }
 
+/** Leaves the blocks that are the same at either end, as laying out thousands again takes half a second. */
 function drawPage(html, ends) {
-    note.innerHTML = html;
+    const fresh = document.createElement("div");
+    fresh.innerHTML = html;
+    const changed = new Range();
+    changed.selectNodeContents(note);
+    while (!changed.collapsed && note.childNodes[changed.startOffset].isEqualNode(fresh.firstChild)) {
+        changed.setStart(note, changed.startOffset + 1);
+        fresh.firstChild.remove();
+    }
+    while (!changed.collapsed && note.childNodes[changed.endOffset - 1].isEqualNode(fresh.lastChild)) {
+        changed.setEnd(note, changed.endOffset - 1);
+        fresh.lastChild.remove();
+    }
+    changed.deleteContents();
+    changed.insertNode(fresh);
+    fresh.replaceWith(...fresh.childNodes);
     selection.setBaseAndExtent(...pointAt(ends[0]), ...pointAt(ends[1]));
     showCaret();
 }

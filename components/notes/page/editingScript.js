@@ -105,23 +105,27 @@ function isTooLong(text) {
 const floodIn = (text) => (text.length > ${MOST_CODE_UNITS} ? "length" : ${MARK_FLOOD}.test(text) ? "marks" : null);
 
 /** Draws the page once. The browser's insertText lays it out again for every line. */
-function insertPlainText(pasted) {
-    if (!pasted) return;
-    if (floodIn(pasted)) return send("REFUSED", floodIn(pasted));
+function replaceSelection(text) {
     const {cells, ends} = readPage();
     const [start, end] = inOrder(ends);
     const {kind} = lineEnd(cells, start);
     const bold = document.queryCommandState("bold");
-    const chars = pasted.replace(/\r\n?/g, "\n").replaceAll("\0", "").split("");
+    const chars = text.replace(/\r\n?/g, "\n").replaceAll("\0", "").split("");
     const added = chars.map((char) => (char === "\n" ? {char, bold, kind} : {char, bold}));
     const result = cells.slice(0, start).concat(added, cells.slice(end));
-    if (isTooLong(result.map((cell) => cell.char).join(""))) return send("REFUSED", "length");
+    if (text && isTooLong(result.map((cell) => cell.char).join(""))) return send("REFUSED", "length");
     // A list goes on over the new lines, but a heading does not.
     const caret = start + added.length;
     [...added.filter((cell) => cell.kind), lineEnd(result, caret)].forEach(
         (line, index) => (line.kind = kind === "h2" && index > 0 ? "div" : kind),
     );
     commit({cells: result, ends: [caret, caret]});
+}
+
+function insertPlainText(text) {
+    const flood = floodIn(text);
+    if (flood) send("REFUSED", flood);
+    else if (text) replaceSelection(text);
 }
 
 Object.assign(editorActions.heading2, lineFormat("h2"));
@@ -139,7 +143,14 @@ editorActions.init = () => {
 
 // In place of the library's handler, which formats the paragraph in mid-word.
 note.oninput = (event) => (composing ? sendChange() : commit(readPage(), event.inputType === "insertText"));
-note.addEventListener("compositionstart", () => (composing = true));
+note.addEventListener("compositionstart", () => {
+    // Chromium garbles a word that is composed over a line break.
+    if (!selection.isCollapsed) {
+        const {cells, ends} = readPage();
+        if (cells.slice(...inOrder(ends)).some((cell) => cell.kind)) replaceSelection("");
+    }
+    composing = true;
+});
 note.addEventListener("compositionend", () => {
     composing = false;
     commit(readPage(), true);
