@@ -2,7 +2,7 @@ import {Pressable, StyleSheet} from "react-native";
 import {useShieldedPress} from "@/components/overlays/doubleTap";
 import {touchSize} from "@/components/theme";
 
-/** The base of every control: large enough for a thumb, and visibly pressed. A double tap presses a `once` once. */
+/** The base of every control: large enough for a thumb, and visibly pressed. With `once`, a double tap is one press. */
 export default function Touchable({role = "button", once, style, onPress, ...props}) {
     const handlePress = useShieldedPress(onPress, once);
     return (

@@ -29,7 +29,7 @@ export function shieldLastTouch() {
     }
 }
 
-/** Wraps a control's `onPress`, to raise the shield if the press takes the control away, or at once if it acts `once`. */
+/** Wraps a control's `onPress`. The shield goes up if the press takes the control away, and always with `once`. */
 export function useShieldedPress(onPress, once) {
     const pressedBy = useRef(null);
 

@@ -3,8 +3,9 @@ import FormText from "@/components/forms/FormText";
 import {useSchemaForm} from "@/components/forms/useSchemaForm";
 import AppText from "@/components/ui/AppText";
 import {ERASE_WORD, eraseSchema} from "@/lib/schemas/erase";
+import {eraseAll} from "@/store/deletion";
 
-export default function EraseForm({onErase}) {
+export default function EraseForm() {
     const form = useSchemaForm(eraseSchema, {word: ""});
     return (
         <FormScreen
@@ -13,7 +14,7 @@ export default function EraseForm({onErase}) {
             saveLabel="Erase everything"
             verb="erase"
             replacesScreen
-            onSave={onErase}
+            onSave={eraseAll}
         >
             <AppText>
                 This deletes all your years, marks, study sessions, reminders, notes and settings. You cannot undo it.

@@ -128,7 +128,7 @@ test.each(["/subject/y1s3j1", "/subject/create", "/settings"])(
         mockDrawing.throws = false;
         await tap("Go to Home");
         expect(screen).toHavePathname("/");
-        expect(screen.getByTestId("predicted")).toBeOnTheScreen();
+        expect(screen.getByTestId("prediction-card")).toBeOnTheScreen();
         expect(stored()).toEqual(before);
     },
 );
