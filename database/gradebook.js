@@ -1,7 +1,7 @@
 import {groupBy} from "es-toolkit/array";
 import {SNAP_UNITS} from "../lib/common/numbers.js";
 import {DEFAULT_SETTINGS} from "../lib/gradebook/defaults.js";
-import {COLUMNS, get, remove, save} from "./tables.js";
+import {COLUMNS, remove, save} from "./tables.js";
 
 const SETTINGS_ID = 1;
 
@@ -9,17 +9,21 @@ const SETTINGS_ID = 1;
 // the smallest unit. At 27,000 assessments, rows or decimals as text are much slower.
 const DECIMALS = ["coefficient", "targetMark", "weight", "mark", "outOf", "counts", "goal"];
 
-/** In order of entry: NOT INDEXED makes SQLite walk the table by rowid. */
-async function readTable(db, table) {
-    const columns = COLUMNS[table];
+const TABLES = ["years", "semesters", "subjects", "categories", "assessments"];
+
+/** One row of lists, in order of entry: NOT INDEXED makes SQLite walk the table by rowid. */
+function listsOf(table) {
     const value = (column) =>
         DECIMALS.includes(column) ? `CAST(round(${column} * ${SNAP_UNITS}) AS INTEGER)` : `"${column}"`;
-    const lists = columns.map((column) => `json_group_array(${value(column)}) AS "${column}"`);
-    const texts = await db.getFirstAsync(`SELECT ${lists.join()} FROM ${table} NOT INDEXED`);
+    const lists = COLUMNS[table].map((column) => `json_group_array(${value(column)}) AS "${table}.${column}"`);
+    return `(SELECT ${lists.join()} FROM ${table} NOT INDEXED)`;
+}
+
+function recordsOf(lists, table) {
     const records = [];
-    for (const column of columns) {
+    for (const column of COLUMNS[table]) {
         const isDecimal = DECIMALS.includes(column);
-        JSON.parse(texts[column]).forEach((stored, row) => {
+        JSON.parse(lists[`${table}.${column}`]).forEach((stored, row) => {
             (records[row] ??= {})[column] = isDecimal && stored !== null ? stored / SNAP_UNITS : stored;
         });
     }
@@ -33,20 +37,18 @@ function nest(parents, kind, children, column) {
     return parents.map((parent) => ({...parent, [kind]: byParent[parent.id] ?? []}));
 }
 
-async function loadSettings(db) {
-    const {id, remindersEnabled, onboarded, adConsent, ...settings} =
-        (await get(db, "settings", SETTINGS_ID)) ?? DEFAULT_SETTINGS;
+function settingsOf(lists) {
+    const [{id, remindersEnabled, onboarded, adConsent, ...settings} = DEFAULT_SETTINGS] = recordsOf(lists, "settings");
     return {...settings, remindersEnabled: !!remindersEnabled, onboarded: !!onboarded, adConsent: !!adConsent};
 }
 
+/** One statement, as each costs several trips to SQLite's thread. */
 export async function loadGradebook(db) {
-    // One after the other: on Android, statements that run side by side can lose each other's native objects.
-    const settings = await loadSettings(db);
-    const years = await readTable(db, "years");
-    const semesters = await readTable(db, "semesters");
-    const subjects = await readTable(db, "subjects");
-    const withCategories = nest(subjects, "categories", await readTable(db, "categories"), "subjectId");
-    const fullSubjects = nest(withCategories, "assessments", await readTable(db, "assessments"), "subjectId");
+    const lists = await db.getFirstAsync(`SELECT * FROM ${["settings", ...TABLES].map(listsOf).join()}`);
+    const settings = settingsOf(lists);
+    const [years, semesters, subjects, categories, assessments] = TABLES.map((table) => recordsOf(lists, table));
+    const withCategories = nest(subjects, "categories", categories, "subjectId");
+    const fullSubjects = nest(withCategories, "assessments", assessments, "subjectId");
     const fullSemesters = nest(inOrder(semesters), "subjects", fullSubjects, "semesterId");
     return {
         settings,

@@ -66,6 +66,10 @@ function beginAt(book, number, context) {
 }
 
 export function finishFirstRun(book, {yearName, semesterNow, ...settings}, context) {
+    // A backup that was being restored meanwhile has done it.
+    if (book.settings.onboarded) {
+        return book;
+    }
     const next = saveYear(changeSettings(book, {...settings, onboarded: true}), {name: yearName, order: 1}, context);
     return beginAt(next, semesterNow, context);
 }

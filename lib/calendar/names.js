@@ -1,3 +1,4 @@
+import {LIMITS} from "../common/limits.js";
 import {findNamed} from "../gradebook/rules.js";
 
 const FIRST_CALENDAR_YEAR = 1900;
@@ -79,7 +80,7 @@ export function semesterNumber(name) {
 
 /** The first of the `wishes` that no sibling has, else the last with a number after it. */
 export function freeName(siblings, ...wishes) {
-    const names = wishes.filter(Boolean);
+    const names = wishes.filter((name) => name && name.length <= LIMITS.nameLength);
     const numbered = siblings.map((_, index) => `${names.at(-1)} (${index + 2})`);
     return [...names, ...numbered].find((name) => !findNamed(siblings, name));
 }
