@@ -1,3 +1,4 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
 import {DefaultTheme, ThemeProvider} from "@react-navigation/native";
 import {Stack} from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
@@ -13,6 +14,7 @@ const THEME = {...DefaultTheme, colors: {...DefaultTheme.colors, background: col
 
 // Not in an effect: Android mounts this layout again whenever it recreates the activity.
 start();
+Ionicons.loadFont();
 keepLight();
 SplashScreen.preventAutoHideAsync();
 

@@ -1,4 +1,5 @@
 import {saveChanges} from "./gradebook.js";
+import {passOnReminders} from "./sessions.js";
 import {remove} from "./tables.js";
 
 const CHILDREN = {
@@ -25,6 +26,7 @@ async function countCascade(db, table, id) {
 /** Deletes a record with all below it, saves the `changes` that close its gap, and gives the counts. */
 async function deleteCascade(db, table, id, changes) {
     const counts = await countCascade(db, table, id);
+    await passOnReminders(db, table, id);
     await remove(db, table, [id]);
     await saveChanges(db, {...changes, removed: {}});
     return counts;

@@ -7,6 +7,7 @@ const FOLDERS = ["app", "assets", "components", "database", "lib", "services", "
 const FILES = [
     "app.json",
     "babel.config.cjs",
+    "index.web.js",
     "jsconfig.json",
     "metro.config.cjs",
     "package.json",

@@ -2,8 +2,10 @@ import pLimit from "p-limit";
 import {openConnection, problemOf} from "@/database/open";
 import {prepareConnection} from "@/database/prepare";
 import {createRepository} from "@/database/repository";
+import {toMinute} from "@/lib/common/dates";
 import {syncReminders} from "./reminders";
 import {useApp} from "./state";
+import {answerAhead} from "./useQuery";
 
 const inTurn = pLimit(1);
 
@@ -24,7 +26,10 @@ export const start = () =>
             const connection = await connect();
             await prepareConnection(connection);
             const repository = createRepository(connection);
-            useApp.setState({repository, book: await repository.loadGradebook(), problem: null});
+            const book = await repository.loadGradebook();
+            // A session that came later would push Home's subjects down under a finger.
+            const answersAhead = await answerAhead(repository, "readUpcoming", toMinute(new Date()));
+            useApp.setState({repository, book, answersAhead, problem: null});
             syncReminders();
         } catch (error) {
             useApp.setState({problem: problemOf(error)});

@@ -11,6 +11,7 @@ export const useApp = create(() => ({
     repository: null,
     book: null,
     problem: null,
+    answersAhead: {},
     sessionsRevision: 0,
     notesRevision: 0,
     reminders: {permission: null, wanted: false},

@@ -1,6 +1,6 @@
 import {minBy} from "es-toolkit/array";
 import {clamp, range} from "es-toolkit/math";
-import {useState} from "react";
+import {Fragment, useState} from "react";
 import {StyleSheet, View} from "react-native";
 import Svg, {G} from "react-native-svg";
 import Pager from "@/components/inputs/Pager";
@@ -72,20 +72,22 @@ export default function LineChart({
             >
                 <View aria-hidden style={styles.drawing}>
                     <Svg width={width} height={height}>
-                        {ticks.map((tick) => (
-                            <G key={tick} testID="tick">
-                                <LineSegment
-                                    x1={AXIS_WIDTH}
-                                    x2={gridEnd}
-                                    y1={y(tick)}
-                                    y2={y(tick)}
-                                    style={STYLES.grid}
-                                />
-                                <ChartText x={AXIS_WIDTH - 5} y={y(tick)} textAnchor="end">
-                                    {String(tick)}
-                                </ChartText>
-                            </G>
-                        ))}
+                        <G testID="ticks">
+                            {ticks.map((tick) => (
+                                <Fragment key={tick}>
+                                    <LineSegment
+                                        x1={AXIS_WIDTH}
+                                        x2={gridEnd}
+                                        y1={y(tick)}
+                                        y2={y(tick)}
+                                        style={STYLES.grid}
+                                    />
+                                    <ChartText x={AXIS_WIDTH - 5} y={y(tick)} textAnchor="end">
+                                        {String(tick)}
+                                    </ChartText>
+                                </Fragment>
+                            ))}
+                        </G>
                         {selected === null ? null : (
                             <LineSegment
                                 x1={x(selected)}

@@ -3,10 +3,14 @@ import AppText from "@/components/ui/AppText";
 
 /** An average or a mark at the end of a row, from `averageDisplay` or `markDisplay`. */
 export default function Figure({main, unit, beside, strong}) {
+    const figure = <AppText variant={strong ? "strong" : "body"}>{main}</AppText>;
+    if (!unit && !beside) {
+        return figure;
+    }
     return (
         <View style={styles.figure}>
             <AppText>
-                <AppText variant={strong ? "strong" : "body"}>{main}</AppText>
+                {figure}
                 {unit}
             </AppText>
             {beside ? <AppText variant="detail">{beside}</AppText> : null}

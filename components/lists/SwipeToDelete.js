@@ -1,6 +1,7 @@
 import {useRef, useState} from "react";
 import {StyleSheet, View} from "react-native";
-import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
+// The Reanimated version of this component would load all of that library to open a subject.
+import Swipeable from "react-native-gesture-handler/Swipeable";
 import {colours, space} from "@/components/theme";
 import Icon from "@/components/ui/Icon";
 

@@ -3,9 +3,9 @@ export function readChart(student) {
     return student.part("line-chart").evaluate((chart) => {
         const all = (selector) => [...chart.querySelectorAll(selector)];
         const part = (testId) => all(`[data-testid="${testId}"] > *`);
-        const ticks = all('[data-testid="tick"]').map((tick) => ({
+        const ticks = all('[data-testid="ticks"] > text').map((tick) => ({
             mark: Number(tick.textContent),
-            y: tick.firstChild.y1.baseVal.value,
+            y: tick.previousSibling.y1.baseVal.value,
         }));
         const [bottom, top] = [ticks[0], ticks.at(-1)];
         const toMark = (y) =>

@@ -2,6 +2,7 @@ import fc from "fast-check";
 import {dayOf} from "@/lib/common/dates";
 import {draftPlan} from "@/lib/plan/draft";
 import {findOverlap} from "@/lib/plan/sessions";
+import {deleteRecord} from "@/store/deletion";
 import {syncReminders} from "@/store/reminders";
 import {applyPlan, saveSession, setSessionStatus} from "@/store/sessions";
 import {useApp} from "@/store/state";
@@ -149,6 +150,16 @@ describe("a day's first plan session", () => {
         expect(await reminded()).toEqual(times);
         await applyPlan(SCHOOL_DAYS);
         expect(await reminded()).toEqual(times);
+    });
+
+    test.each([
+        ["sessions", "id"],
+        ["subjects", "subjectId"],
+    ])("passes its reminder on when it is deleted from %s", async (table, column) => {
+        const {day, reminded} = await startPlan();
+        await deleteRecord(table, day[0][column]);
+        const heir = day.find((other) => other[column] !== day[0][column]);
+        expect(await reminded()).toEqual([heir.start.slice(11)]);
     });
 
     test.each(["planned", "skipped"])(

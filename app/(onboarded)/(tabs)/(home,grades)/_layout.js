@@ -1,6 +1,7 @@
 import {Stack} from "expo-router";
 import RecordTitle from "@/components/grades/RecordTitle";
 import RecordTools from "@/components/grades/RecordTools";
+import {screenLayout} from "@/components/navigation/screenLayout";
 import {stackOptions} from "@/components/navigation/stackOptions";
 
 // Home and Grades each have their own stack of these screens, so Back returns to where the student came from.
@@ -22,5 +23,5 @@ function screenOptions({route: {name, params}}) {
 }
 
 export default function GradesLayout() {
-    return <Stack screenOptions={screenOptions} />;
+    return <Stack screenLayout={screenLayout} screenOptions={screenOptions} />;
 }
