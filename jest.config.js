@@ -11,11 +11,6 @@ const phone = (platform, folders) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: [`<rootDir>/tests/{${folders}}/**/*.test.js`],
-    // Metro takes this component from its source, where Babel can find its worklets.
-    moduleNameMapper: {
-        ...shared.moduleNameMapper,
-        "gesture-handler/ReanimatedSwipeable$": "react-native-gesture-handler/src/components/ReanimatedSwipeable",
-    },
     setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/tests/support/nativeMocks.js"],
 });
 

@@ -7,13 +7,13 @@ import AppFrame from "@/components/shell/AppFrame";
 import {keepLight} from "@/components/shell/keepLight";
 import StartFailure from "@/components/shell/StartFailure";
 import {colours} from "@/components/theme";
-import {start} from "@/store/start";
+import {launch} from "@/store/start";
 import {useApp} from "@/store/state";
 
 const THEME = {...DefaultTheme, colors: {...DefaultTheme.colors, background: colours.ground, primary: colours.accent}};
 
 // Not in an effect: Android mounts this layout again whenever it recreates the activity.
-start();
+launch();
 Ionicons.loadFont();
 keepLight();
 SplashScreen.preventAutoHideAsync();

@@ -24,7 +24,10 @@ function doubleText() {
 
 function clippedTexts() {
     return [...document.querySelectorAll('[dir="auto"]')]
-        .filter((text) => text.checkVisibility() && !text.closest('h1, [role="tab"]'))
+        .filter(
+            (text) =>
+                text.checkVisibility() && !text.closest('h1, [role="tab"]') && text.style.fontFamily !== "ionicons",
+        )
         .filter((text) => {
             const {left, right} = text.getBoundingClientRect();
             return (

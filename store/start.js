@@ -1,3 +1,4 @@
+import {once} from "es-toolkit/function";
 import pLimit from "p-limit";
 import {openConnection, problemOf} from "@/database/open";
 import {prepareConnection} from "@/database/prepare";
@@ -35,3 +36,6 @@ export const start = () =>
             useApp.setState({problem: problemOf(error)});
         }
     });
+
+/** For whichever module runs first. A browser would answer a second failed try with another error. */
+export const launch = once(start);

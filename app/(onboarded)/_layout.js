@@ -8,6 +8,7 @@ const TITLES = {
     "(tabs)": "Home",
     "year/create": "Add year",
     "year/[id]/edit": "Edit year",
+    "year/[id]/goal": "Goal for the year",
     "semester/create": "Add semester",
     "semester/[id]/edit": "Edit semester",
     "subject/create": "Add subject",

@@ -39,7 +39,14 @@ export default function WeightFields({subject, assessment}) {
                     <Button secondary label="Count it like the others" onPress={handleMakeRoom} />
                 </Notice>
             ) : null}
-            <FormText name="weight" label="Weight (%)" placeholder="Only if you know it" hint={share} numeric />
+            <FormText
+                name="weight"
+                label="Weight (%)"
+                placeholder="Only if you know it"
+                hint={share}
+                numeric
+                onTyped={(text) => !isBlank(text) && setValue("categoryId", null)}
+            />
             {isBlank(typed.weight) ? (
                 <CountsFields startsOpen={assessment && assessment.counts !== 1} offersCategory={!hasCategories}>
                     <CategoryChoice subject={subject} />

@@ -1,11 +1,19 @@
 import Button from "@/components/inputs/Button";
 import {goTo} from "@/components/navigation/go";
 import EmptyState from "@/components/ui/EmptyState";
+import {currentPlace} from "@/lib/gradebook/lookup";
+import {useBook} from "@/store/hooks";
+import SubjectButtons from "./SubjectButtons";
 
 export default function NeedsSubjects({text}) {
+    const semester = currentPlace(useBook())?.semester;
     return (
         <EmptyState icon="school-outline" title="Add a subject first" text={text}>
-            <Button label="Add a subject" onPress={goTo("/subject/create")} />
+            {semester ? (
+                <SubjectButtons semester={semester} />
+            ) : (
+                <Button label="Add a subject" onPress={goTo("/subject/create")} />
+            )}
         </EmptyState>
     );
 }

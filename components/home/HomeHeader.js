@@ -33,5 +33,5 @@ export default function HomeHeader() {
 }
 
 const styles = StyleSheet.create({
-    top: {paddingTop: space.small, paddingBottom: 0},
+    top: {paddingVertical: space.small},
 });

@@ -33,7 +33,7 @@ export default function SwipeToDelete({onDelete, children}) {
             childrenContainerStyle={styles.row}
             renderRightActions={renderHint}
             onSwipeableOpenStartDrag={() => setSwiping(true)}
-            onSwipeableWillOpen={handleOpen}
+            onSwipeableOpen={handleOpen}
             onSwipeableClose={() => setSwiping(false)}
         >
             {children(swiping)}

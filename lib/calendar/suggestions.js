@@ -50,6 +50,9 @@ export function semesterNumbers({semesters}, spans) {
 
 /** The numbers that a year lacks. One that its semesters already fill in time, under another count, is not lacking. */
 export function missingNumbers(book, year, day) {
+    if (year.semesters.length >= book.settings.semesterCount) {
+        return [];
+    }
     const spans = semesterSpans(book, year, day);
     const taken = semesterNumbers(year, spans);
     const isFilled = (span) =>

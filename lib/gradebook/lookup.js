@@ -54,7 +54,6 @@ export function copySource(years, semesterId) {
 }
 
 export const recordKey = memoizeByIdentity((record) => nameKey(record.name));
-export const subjectKey = recordKey;
 
 /** One choice per subject name. It stands for `preferredId`'s subject, else the current semester's, else the latest. */
 export function subjectChoices({years, settings}, preferredId) {
@@ -62,8 +61,8 @@ export function subjectChoices({years, settings}, preferredId) {
     const preferred = findSubject(years, preferredId)?.subject;
     const semesters = [...timeline(years), ...(current ? [current] : [])].reverse();
     const subjects = semesters.flatMap(({semester}) => semester.subjects);
-    return uniqBy(subjects, subjectKey)
-        .map((subject) => (preferred && subjectKey(subject) === subjectKey(preferred) ? preferred : subject))
+    return uniqBy(subjects, recordKey)
+        .map((subject) => (preferred && recordKey(subject) === recordKey(preferred) ? preferred : subject))
         .map(({id, name}) => ({value: id, label: name}));
 }
 

@@ -1,9 +1,9 @@
-import {findSubject, subjectChoices, subjectKey} from "../gradebook/lookup.js";
+import {findSubject, subjectChoices, recordKey} from "../gradebook/lookup.js";
 
 /** What a subject shares with its namesakes in other semesters; undefined if it has been deleted. */
 export function subjectKeyOf(years, subjectId) {
     const subject = findSubject(years, subjectId)?.subject;
-    return subject && subjectKey(subject);
+    return subject && recordKey(subject);
 }
 
 /** The choice that stands for a subject name: the current semester's subject, else the latest. */

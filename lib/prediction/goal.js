@@ -33,8 +33,9 @@ export function neededAverage(goal, terms, maxMark) {
 export const termToCome = (name) => ({semester: {name, subjects: []}, finished: false});
 
 function termsOfYear(book, {year, semester: current}, day) {
-    const last = semesterNumbers(year, semesterSpans(book, year, day)).at(-1);
-    const toCome = missingNumbers(book, year, day).filter((number) => number > last);
+    const toCome = missingNumbers(book, year, day).filter(
+        (number) => number > semesterNumbers(year, semesterSpans(book, year, day)).at(-1),
+    );
     return [
         ...year.semesters.map((semester) => ({semester, finished: semester.order < current.order})),
         ...toCome.map((number) => termToCome(suggestSemester(book, year, day, number).name)),

@@ -115,7 +115,7 @@ test("a tap that closes a form shields its spot for a moment, and only then", as
     expect(shield()).toBeNull();
 });
 
-test.each(["/subject/y1s3j1", "/subject/create", "/settings"])(
+test.each(["/performance", "/subject/create", "/settings"])(
     "when %s throws while drawing, a plain screen leads back to Home",
     async (url) => {
         const {stored} = await openApp("/", SCHOOL);
