@@ -7,17 +7,13 @@ import {isWeighable} from "./targets.js";
 
 const categoryOf = (subject, {categoryId}) => subject.categories.find(({id}) => id === categoryId);
 
-/** What an assessment counts for, in its row: "Homework · ×2 · 13.3%". */
-export function weightSummary(subject, assessment, maxMark) {
+/** What an assessment counts for, in its row: "20%" or "Homework · Counts ×2". */
+export function weightSummary(subject, assessment) {
     if (isTyped(assessment)) {
         return `${formatPlain(assessment.weight)}%`;
     }
-    const {counts} = assessment;
-    const size =
-        counts === 0
-            ? ["Does not count"]
-            : [counts !== 1 && `×${formatPlain(counts)}`, percentText(shareOf(subject, assessment, maxMark))];
-    return [categoryOf(subject, assessment)?.name, ...size].filter(Boolean).join(" · ");
+    const size = assessment.counts === 0 ? "Does not count" : `Counts ×${formatPlain(assessment.counts)}`;
+    return [categoryOf(subject, assessment)?.name, size].filter(Boolean).join(" · ");
 }
 
 /** The share that an assessment will have, in its form. */

@@ -122,11 +122,11 @@ test("rows and the form say what each mark counts for", () => {
         {categories},
     );
 
-    expect(math.assessments.map((one) => weightSummary(math, one, 100))).toEqual([
+    expect(math.assessments.map((one) => weightSummary(math, one))).toEqual([
         "10%",
-        "Homework · ×2 · 13.3%",
-        "Homework · 6.7%",
-        "40%",
+        "Homework · Counts ×2",
+        "Homework · Counts ×1",
+        "Counts ×1",
         "Does not count",
     ]);
     expect(shareText(math, math.assessments[2], 100)).toBe(

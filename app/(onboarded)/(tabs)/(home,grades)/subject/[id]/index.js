@@ -19,7 +19,7 @@ import {weightSummary} from "@/lib/grades/weightWording";
 import {useBook} from "@/store/hooks";
 
 export default function SubjectDetail() {
-    const {years, settings} = useBook();
+    const {years} = useBook();
     const place = findSubject(years, useLocalSearchParams().id);
     if (!place) {
         return <Missing what="subject" />;
@@ -53,10 +53,7 @@ export default function SubjectDetail() {
             header={header}
             records={assessmentsByDate(subject)}
             renderRow={(assessment) => (
-                <AssessmentRow
-                    assessment={assessment}
-                    weighting={weightSummary(subject, assessment, settings.maxMark)}
-                />
+                <AssessmentRow assessment={assessment} weighting={weightSummary(subject, assessment)} />
             )}
             emptyText="No assessments yet. Add a test, a quiz or a piece of homework."
             footer={footer}
