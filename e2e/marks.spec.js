@@ -1,4 +1,7 @@
+import Database from "better-sqlite3";
+import {readFileSync} from "node:fs";
 import {gradebook, subject} from "../tests/support/school.js";
+import {writeDatabase} from "./support/storage.js";
 import {expect, test} from "./support/test.js";
 
 async function startWithMath(launch, values) {
@@ -139,4 +142,16 @@ test("the 4.0 display adds the transcript-style GPA", async ({student}) => {
     await student.page.goto("/grades");
 
     await expect(student.part("transcript")).toContainText("all years2.73");
+});
+
+test("a format-1 database upgrades by itself, and its next mark counts like the others", async ({student, page}) => {
+    const old = new Database(":memory:").exec(readFileSync("tests/fixtures/format-1.sql", "utf8"));
+    old.exec("UPDATE assessments SET weight = 20, mark = 12 WHERE subjectId = 'math'");
+    await writeDatabase(page, old.serialize());
+    await page.goto("/");
+    await expect(student.button(/^Math Target/)).toContainText("12.00");
+    await addMark(student, 18);
+
+    await expect(student.part("toast")).toHaveText("Math 12.00 → 14.00");
+    expect(await student.stored()).toMatchObject({notes: [{title: "Équations"}], settings: [{semesterCount: 2}]});
 });

@@ -2,14 +2,16 @@ import {isBlank} from "../../lib/common/typed.js";
 import {likelyRange, stretchedTo} from "../../lib/prediction/range.js";
 import {predict} from "../../lib/prediction/trend.js";
 import {errorOf, judge, meanOf, rangeLine, rangeScores, show} from "./scores.js";
-import {refuseUnknown} from "./table.js";
 
 const isTerm = (key) => /^term\d+$/.test(key);
-const LABELS = ["maxmark", "student", "name", "id"];
 
 /** One {maxMark, points} per student. An empty cell is a term without marks, and keeps its place. */
 export function readHistories({headings, rows}) {
-    refuseUnknown(headings, (key) => isTerm(key) || LABELS.includes(key), "maxMark, term1, term2 and so on");
+    // Other columns are ignored, but not one that may be a term under a wrong name.
+    const misspelt = headings.find(({key}) => !isTerm(key) && /\d|term/.test(key));
+    if (misspelt) {
+        throw new Error(`the heading "${misspelt.text}" is not known. Terms are headed term1, term2 and so on.`);
+    }
     const terms = headings.map(({key}) => key).filter(isTerm);
     if (terms.length < 2) {
         throw new Error("the header needs maxMark and at least term1 and term2.");

@@ -7,7 +7,6 @@ import {semesterAverage, subjectMark} from "../../lib/grades/averages.js";
 import {toPercent} from "../../lib/grades/scales.js";
 import {forecastFrom} from "../../lib/prediction/forecast.js";
 import {errorOf, judge, meanOf, rangeLine, rangeScores, show} from "./scores.js";
-import {refuseUnknown} from "./table.js";
 
 const COLUMNS = ["student", "term", "subject", "weight", "mark", "maxmark"];
 const SCALE = 100;
@@ -19,14 +18,13 @@ export const isMarkByMark = ({headings}) => headings.some(({key}) => key === "te
 
 /** For each student, their terms in order, each a list of marks in order of arrival, in percent. */
 export function readStudents({headings, rows}) {
-    refuseUnknown(headings, (key) => COLUMNS.includes(key), "student, term, subject, weight, mark and maxMark");
     const missing = COLUMNS.find((column) => !headings.some(({key}) => key === column));
     if (missing) {
         throw new Error(`the column ${missing} is missing.`);
     }
     const totals = new Map();
     const marks = rows.map((row) => {
-        const name = (key) => nameKey(row.text(key)) || row.fail(`${key} is empty.`);
+        const name = (key) => nameKey(row.text(key).normalize("NFKC")) || row.fail(`${key} is empty.`);
         const maxMark = row.number("maxmark", 1, 1000);
         const place = {student: name("student"), term: row.number("term", 0, 1000), subject: name("subject")};
         const weight = row.number("weight", 0.01, FULL_WEIGHT);

@@ -52,10 +52,3 @@ export function readTable(csv) {
     });
     return {headings, rows};
 }
-
-export function refuseUnknown(headings, isKnown, expected) {
-    const unknown = headings.find(({key}) => !isKnown(key));
-    if (unknown) {
-        throw new Error(`the heading "${unknown.text}" is not known. The columns are ${expected}.`);
-    }
-}

@@ -73,6 +73,10 @@ describe("the backtest", () => {
         expect(termEnd.width).toBeCloseTo(15.987, 3);
     });
 
+    test("ignores a column of remarks", () => {
+        expect(readHistories("maxMark,term1,term2,term3,Remarks\n20,14,15,13.5,good\n")).toEqual(readHistories(CLEAN));
+    });
+
     test("names the line of a bad cell", () => {
         expect(() => readHistories(`${CLEAN}20,14,B+,3\n`)).toThrow('line 3: term2 is "B+"');
     });
