@@ -132,6 +132,16 @@ test("a pending mark takes three taps from Home, and setting it back can be undo
     await expect(student.part("pinned")).toHaveText("Current mark80.00");
 });
 
+test("Undo does not follow the student to another screen", async ({student}) => {
+    await student.open("/", gradebook([[[subject("Math")]]]));
+    await addMark(student, 70);
+    await expect(student.button("Undo")).toBeVisible();
+    await student.tab("Grades");
+    await expect(student.button("Add a year")).toBeVisible();
+
+    await expect(student.button("Undo")).toBeHidden({timeout: 2000});
+});
+
 test("the 4.0 display adds the transcript-style GPA", async ({student}) => {
     const subjects = [98, 91, 88, 81].map((mark, index) =>
         subject(`S${index}`, [[mark]], {coefficient: index === 3 ? 2 : 1}),

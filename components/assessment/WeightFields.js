@@ -22,7 +22,13 @@ export default function WeightFields({subject, assessment}) {
     const typed = Object.fromEntries(useWatch({name: WATCHED}).map((value, index) => [WATCHED[index], value]));
     const {data: weighting} = weightingSchema(subject, assessment).safeParse(typed);
     const draft = weighting && tryWeighting(subject, assessment, weighting);
-    const share = draft && (draft.problem ?? shareText(draft.subject, draft.assessment, maxMark));
+    const doesNotFit = draft?.problem && draft.field === "weight";
+    const describe = (tried) => (tried && !tried.problem ? shareText(tried.subject, tried.assessment, maxMark) : null);
+    const withRoom =
+        doesNotFit &&
+        !assessment &&
+        canShareWeights(subject) &&
+        describe(tryWeighting(subject, null, {shareWeights: true}));
     const hasCategories = subject.categories.length > 0;
 
     function handleMakeRoom() {
@@ -34,8 +40,10 @@ export default function WeightFields({subject, assessment}) {
     return (
         <>
             {hasCategories ? <CategoryChoice subject={subject} /> : null}
-            {draft?.problem && draft.field === "weight" && !assessment && canShareWeights(subject) ? (
-                <Notice text="This weight does not fit. Your earlier marks can make room: they keep their proportions, so their average stays the same.">
+            {withRoom ? (
+                <Notice
+                    text={`This weight does not fit, but your earlier marks can make room, and their average stays the same. ${withRoom}`}
+                >
                     <Button secondary label="Count it like the others" onPress={handleMakeRoom} />
                 </Notice>
             ) : null}
@@ -43,7 +51,7 @@ export default function WeightFields({subject, assessment}) {
                 name="weight"
                 label="Weight (%)"
                 placeholder="Only if you know it"
-                hint={share}
+                hint={doesNotFit ? draft.problem : describe(draft)}
                 numeric
                 onTyped={(text) => !isBlank(text) && setValue("categoryId", null)}
             />

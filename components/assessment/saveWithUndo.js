@@ -8,8 +8,12 @@ import {saveAssessment, undoSave} from "@/store/gradebook";
 export async function saveWithUndo(values) {
     const books = await saveAssessment(values);
     const [before, after] = [books.before, books.after].map(({years}) => findSubject(years, values.subjectId).subject);
-    showToast(changeText(before, after, books.after.settings.maxMark), {
-        label: "Undo",
-        onPress: () => attempt(() => undoSave({before, after})),
-    });
+    const {maxMark} = books.after.settings;
+
+    async function undo() {
+        await undoSave({before, after});
+        showToast(`Undone. ${changeText(after, before, maxMark)}`);
+    }
+
+    showToast(changeText(before, after, maxMark), {label: "Undo", onPress: () => attempt(undo)});
 }

@@ -17,7 +17,7 @@ import ColourChoice from "./ColourChoice";
 export default function SubjectForm({semester, subject}) {
     const {years, settings} = useBook();
     const siblings = semester?.subjects ?? [];
-    const form = useSchemaForm(subjectSchema(siblings, subject, settings.maxMark), {
+    const form = useSchemaForm(subjectSchema(siblings, subject, settings), {
         name: subject?.name ?? "",
         coefficient: formatPlain(subject?.coefficient ?? 1),
         targetMark: formatPlain(subject?.targetMark ?? null),

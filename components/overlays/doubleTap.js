@@ -21,6 +21,8 @@ export function noteTouch({nativeEvent: {pageX, pageY}}) {
     return false;
 }
 
+export const getLastTouch = () => lastTouch;
+
 export function shieldLastTouch() {
     if (lastTouch && Math.abs(Date.now() - lastTouch.time) < CAUSE_MS) {
         useShield.setState({spot: lastTouch});

@@ -1,17 +1,24 @@
 import Toast from "react-native-toast-message";
 import {create} from "zustand";
+import {getLastTouch} from "./doubleTap";
 
 export const useOverlays = create(() => ({question: null, sheet: null}));
 
 const TOAST_MS = {toNotice: 2500, perCharacter: 50, toAct: 4000};
 
+let touchAtToast = null;
+
 /** `action` is an optional {label, onPress}, such as Undo. */
 export function showToast(text, action) {
     const visibilityTime = TOAST_MS.toNotice + TOAST_MS.perCharacter * text.length + (action ? TOAST_MS.toAct : 0);
+    touchAtToast = getLastTouch();
     Toast.show({text1: text, props: {action}, visibilityTime});
 }
 
 export const hideToast = () => Toast.hide();
+
+/** A toast outlives the form that showed it, but does not follow the student on: its Undo would lie over other controls. */
+export const hideEarlierToast = () => getLastTouch() !== touchAtToast && hideToast();
 
 /** Asks {title, text, confirmLabel, cancelLabel, destructive} in a dialog, and gives the answer. */
 export function confirm(question) {

@@ -5,7 +5,7 @@ import Wrap from "@/components/ui/Wrap";
 import {formatPlain} from "@/lib/common/numbers";
 import {averageDisplay, nearMissNote} from "@/lib/grades/display";
 import {roughly} from "@/lib/prediction/range";
-import {outlookLabel, predictionLabel, rangeText} from "@/lib/prediction/wording";
+import {isForThePast, outlookLabel, predictionLabel, rangeText} from "@/lib/prediction/wording";
 import {useSettings} from "@/store/hooks";
 
 /** The one large figure: the prediction, or the outlook while that is an early estimate. */
@@ -26,7 +26,9 @@ export default function Headline({forecast}) {
                 </AppText>
                 {unit ? <AppText style={styles.unit}>{unit.trim()}</AppText> : null}
                 {beside ? <AppText variant="detail">{[beside, nearMiss].filter(Boolean).join(" · ")}</AppText> : null}
-                <AppText variant="strong">likely {rangeText(early ? outlook : forecast, settings)}</AppText>
+                {isForThePast(forecast) ? null : (
+                    <AppText variant="strong">likely {rangeText(early ? outlook : forecast, settings)}</AppText>
+                )}
             </Wrap>
         </View>
     );

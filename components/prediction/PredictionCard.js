@@ -28,7 +28,8 @@ export default function PredictionCard() {
                   clampText(forecast) ?? directionText(forecast, settings),
                   forecast.outlook && outlookText(forecast, settings),
               ]),
-        goalText(year, settings) ?? (year.names.length > 0 && forecast.basis === "trend" && yearText(year, settings)),
+        goalText(year, settings) ??
+            (!forecast.outlook && year.names.length > 0 && forecast.basis === "trend" && yearText(year, settings)),
     ];
 
     return (

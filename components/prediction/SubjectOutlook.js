@@ -17,7 +17,7 @@ export default function SubjectOutlook({subject}) {
     if (!outlook || outlook.ungraded === 0) {
         return null;
     }
-    const chance = chanceText(outlook);
+    const chance = chanceText(outlook, maxMark);
 
     return (
         <View testID="subject-outlook" style={styles.outlook}>

@@ -62,7 +62,12 @@ export default function TryMark({semester, subject, choices}) {
                 />
             </Section>
             <View testID="tried" aria-live="polite">
-                <GradeRow strong title={subject.name} detail={`Now ${formatFigure(real.mark)}`} mark={supposed.mark} />
+                <GradeRow
+                    strong
+                    title={subject.name}
+                    detail={`Now ${formatFigure(real.mark)}`}
+                    subject={supposed.subject}
+                />
                 <GradeRow
                     strong
                     title={`${semester.name} average`}

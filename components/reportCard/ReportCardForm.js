@@ -29,7 +29,7 @@ export default function ReportCardForm({yearId}) {
     const book = useBook();
     const {maxMark} = book.settings;
     const [{places, values}] = useState(() => opening(book, yearId));
-    const form = useSchemaForm(reportCardSchema(places, maxMark), values);
+    const form = useSchemaForm(reportCardSchema(places, book.settings), values);
     const {control, getValues} = form;
     const {fields, append, replace} = useFieldArray({control, name: "rows"});
     const indexOf = (key) => places.findIndex((place) => place.key === key);

@@ -7,8 +7,8 @@ import {saveGoal} from "@/store/gradebook";
 import {useSettings} from "@/store/hooks";
 
 export default function GoalForm({year}) {
-    const {maxMark} = useSettings();
-    const form = useSchemaForm(goalSchema(year, maxMark), {goal: formatPlain(year.goal)});
+    const settings = useSettings();
+    const form = useSchemaForm(goalSchema(year, settings), {goal: formatPlain(year.goal)});
 
     return (
         <FormScreen
@@ -18,7 +18,7 @@ export default function GoalForm({year}) {
         >
             <FormText
                 name="goal"
-                label={`Goal, out of ${maxMark}`}
+                label={`Goal, out of ${settings.maxMark}`}
                 hint="Leave it empty for no goal."
                 numeric
                 autoFocus

@@ -1,8 +1,9 @@
+import {useWatch} from "react-hook-form";
 import FormScreen from "@/components/forms/FormScreen";
 import FormText from "@/components/forms/FormText";
 import {useSchemaForm} from "@/components/forms/useSchemaForm";
 import {useSuggestions} from "@/components/forms/useSuggestions";
-import {orderForName} from "@/lib/calendar/names";
+import {orderForName, yearsMovedByName} from "@/lib/calendar/names";
 import {suggestYearName} from "@/lib/calendar/suggestions";
 import {today} from "@/lib/common/dates";
 import {without} from "@/lib/gradebook/edits";
@@ -19,6 +20,8 @@ export default function YearForm({year}) {
     const order = year?.order ?? years.length + 1;
     const form = useSchemaForm(yearSchema(years, year), {name: nameAt(order), order});
     const {suggest, settle} = useSuggestions(form);
+    const typedName = useWatch({control: form.control, name: "name"});
+    const movesDates = year && yearsMovedByName(year.name, typedName) !== 0;
 
     function handleName(name) {
         settle("name");
@@ -36,7 +39,14 @@ export default function YearForm({year}) {
             question={year ? "What should change in this year?" : "Which year do you want to add?"}
             onSave={(values) => saveYear({...values, id: year?.id})}
         >
-            <FormText name="name" label="Name" autoFocus replacing={!year} onTyped={handleName} />
+            <FormText
+                name="name"
+                label="Name"
+                hint={movesDates && "Its semesters’ dates move to that year too."}
+                autoFocus
+                replacing={!year}
+                onTyped={handleName}
+            />
             <PositionField what="year" others={others} onPicked={handlePosition} />
         </FormScreen>
     );

@@ -7,6 +7,7 @@ import {useOpenScreens} from "@/components/navigation/openScreens";
 import {useScreenChange} from "@/components/navigation/useScreenChange";
 import ConfirmHost from "@/components/overlays/ConfirmHost";
 import {shieldLastTouch} from "@/components/overlays/doubleTap";
+import {hideEarlierToast} from "@/components/overlays/overlays";
 import SheetHost from "@/components/overlays/SheetHost";
 import TapGuard from "@/components/overlays/TapGuard";
 import ToastHost from "@/components/overlays/ToastHost";
@@ -17,6 +18,7 @@ import ErrorBoundary from "@/components/ui/ErrorBoundary";
 export default function AppFrame({children}) {
     useOpenScreens();
     useScreenChange(shieldLastTouch);
+    useScreenChange(hideEarlierToast);
     useEffect(() => SplashScreen.hide(), []);
 
     return (

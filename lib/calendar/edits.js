@@ -3,7 +3,8 @@ import {refuseIf} from "../common/errors.js";
 import {changeSettings, existing, put, without, withSemesters, withYears} from "../gradebook/edits.js";
 import {findSemester, findYear, semesterIndex, timeline} from "../gradebook/lookup.js";
 import {nameProblem} from "../gradebook/rules.js";
-import {includes, stretchTo} from "./spans.js";
+import {yearsMovedByName} from "./names.js";
+import {includes, movedByYears, stretchTo} from "./spans.js";
 import {semesterOn, semesterSpans, suggestSemester, suggestYearName} from "./suggestions.js";
 
 // A year is still on in the holidays on either side of it.
@@ -20,7 +21,12 @@ export function saveYear(book, {id, name, order}, {newId, now}) {
     const base = id
         ? existing(findYear(book.years, id))
         : {id: newId(), createdAt: now.toISOString(), goal: null, semesters: []};
-    return withYears(book, putAt("years", book.years, {...base, name, order}));
+    const shift = id ? yearsMovedByName(base.name, name) : 0;
+    const semesters =
+        shift === 0
+            ? base.semesters
+            : base.semesters.map((semester) => ({...semester, ...movedByYears(semester, shift)}));
+    return withYears(book, putAt("years", book.years, {...base, name, order, semesters}));
 }
 
 export function saveGoal(book, {yearId, goal}) {

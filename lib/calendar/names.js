@@ -13,6 +13,12 @@ export function firstYearIn(name) {
     return (first + 1) % 100 === second % 100 ? (first < 100 ? 2000 + first : first) : null;
 }
 
+/** Renaming "2025–26" to "2024–25" moves its dates by −1 year. Other names say nothing about dates. */
+export function yearsMovedByName(from, to) {
+    const [before, after] = [from, to].map(firstYearIn);
+    return before && after ? after - before : 0;
+}
+
 /** Where a name says that it stands: a `value` that rises with time, among names of its `kind`. Null if it does not say. */
 function rankOf(name) {
     const number = firstYearIn(name) ?? numbersIn(name)[0];

@@ -68,10 +68,8 @@ export function fitBetween(wish, before, after) {
     }
     const within = (day) => earlier(later(day, first), last);
     const cut = {startDate: within(wish.startDate), endDate: within(wish.endDate)};
-    const length = daysBetween(wish.startDate, wish.endDate);
-    if (daysBetween(cut.startDate, cut.endDate) >= Math.min(length, SHORTEST_DAYS)) {
-        return cut;
-    }
-    const endDate = within(addDays(cut.startDate, length));
-    return {startDate: within(addDays(endDate, -length)), endDate};
+    // A span that was pushed aside stays short, so that it does not run into another year.
+    const least = Math.min(daysBetween(wish.startDate, wish.endDate), SHORTEST_DAYS);
+    const endDate = later(cut.endDate, within(addDays(cut.startDate, least)));
+    return {startDate: earlier(cut.startDate, within(addDays(endDate, -least))), endDate};
 }

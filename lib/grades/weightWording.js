@@ -48,5 +48,5 @@ export function changeText(before, after, maxMark) {
             ? `${after.name} starts at ${to}`
             : `${after.name} ${from} → ${to}`;
     }
-    return subjectMark(after, maxMark) === null ? `Saved in ${after.name}` : `${after.name} stays at ${to}`;
+    return subjectMark(after, maxMark) === null ? `${after.name} has no mark yet` : `${after.name} stays at ${to}`;
 }

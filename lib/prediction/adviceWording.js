@@ -13,8 +13,16 @@ const CHANCES = [
 ];
 
 /** The chance of a target in words, or null where there is none or nothing is left to chance. */
-export function chanceText({chance, ungraded}) {
-    return chance === null || ungraded === 0 ? null : CHANCES.find(([floor]) => chance >= floor)[1];
+export function chanceText(outlook, maxMark) {
+    const {chance, ungraded, subject} = outlook;
+    if (chance === null || ungraded === 0) {
+        return null;
+    }
+    const words = CHANCES.find(([floor]) => chance >= floor)[1];
+    // Rounding outwards can bring the target into the range beside these words.
+    const {low, high} = roughly(outlook, maxMark);
+    const isInRange = chance > 0 && chance < 1 && low <= subject.targetMark && subject.targetMark <= high;
+    return isInRange ? words.replace("very ", "") : words;
 }
 
 export function subjectOutlookText(outlook, maxMark) {

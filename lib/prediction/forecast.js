@@ -1,4 +1,5 @@
 import {memoize} from "es-toolkit/function";
+import {clamp} from "es-toolkit/math";
 import {memoizeByIdentity} from "../common/memoize.js";
 import {semesterAverage} from "../grades/averages.js";
 import {outlookOf} from "./outlook.js";
@@ -10,7 +11,8 @@ const EARLY_BELOW = 0.5;
 
 /**
  * The prediction from all `terms`, or null with no marks. It adds to `predict`: the `outlook` of the last graded
- * semester while that is in progress, whether it is an `early` estimate, and its likely range from `low` to `high`.
+ * semester while that is in progress, whether it is an `early` estimate, its likely range from `low` to `high`, and
+ * the average to expect of the semesters `ahead`.
  */
 export function forecastFrom(terms, maxMark) {
     const points = terms
@@ -33,7 +35,9 @@ export function forecastFrom(terms, maxMark) {
         maxMark,
         outlook?.deviation,
     );
-    return {...trend, ...(early ? range : stretchedTo(range, trend.value)), terms, outlook, early};
+    // Marks rarely follow the line, so it is believed only as far as it is likely.
+    const ahead = outlook?.value ?? clamp(trend.value, range.low, range.high);
+    return {...trend, ...(early ? range : stretchedTo(range, trend.value)), terms, outlook, early, ahead};
 }
 
 const byDay = memoizeByIdentity((book) => memoize((day) => forecastFrom(termsOf(book, day), book.settings.maxMark)));

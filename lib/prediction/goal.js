@@ -67,8 +67,8 @@ export function yearOutlook(book, day) {
 
     function expectedEnd(semester) {
         const isInProgress = forecast.outlook && forecast.terms[forecast.points.at(-1).index].semester === semester;
-        const ahead = forecast.early ? forecast.outlook.value : forecast.value;
-        return isInProgress ? forecast.outlook.value : (semesterAverage(semester, maxMark) ?? ahead);
+
+        return isInProgress ? forecast.outlook.value : (semesterAverage(semester, maxMark) ?? forecast.ahead);
     }
 
     const hasMark = meanOfSemesters(place.year.semesters, maxMark).mean !== null;

@@ -6,12 +6,14 @@ import {isWeighable} from "../grades/targets.js";
 // A part with a mark is never wholly ungraded, whatever the date.
 const LEAST_SHARE = 0.02;
 
-/** No more of a shared part is graded than of the semester's dates has `elapsed`, and one more mark may always come. */
+/**
+ * No more of a shared part is graded than of the semester's dates has `elapsed`. Two more marks may always come at its
+ * start and one at its end, so that a single mark is not half a semester.
+ */
 function gradedShareAfter(elapsed, part) {
     const {weight} = part.graded;
-    return part.shared
-        ? Math.min(listedShare(part), Math.max(elapsed, LEAST_SHARE), weight / (weight + 1))
-        : listedShare(part);
+    const most = part.shared ? Math.min(Math.max(elapsed, LEAST_SHARE), weight / (weight + 2 - elapsed)) : 1;
+    return Math.min(listedShare(part), most);
 }
 
 function tallyOrDone(subject, maxMark, gradedShare) {

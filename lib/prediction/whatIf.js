@@ -1,3 +1,4 @@
+import {orderBy} from "es-toolkit/array";
 import {roundDown, roundUp} from "../common/numbers.js";
 import {canShareWeights, saveAssessment} from "../gradebook/assessmentEdits.js";
 import {suggestAssessment} from "../gradebook/defaults.js";
@@ -28,10 +29,10 @@ export function whatIfTrend({points}, index, average, maxMark) {
     return predict([...points.filter((point) => point.index < index), {index, average}], maxMark);
 }
 
-/** Further assessments as the form would save them: one in each category, and one outside them if there is room. */
+/** Further assessments as the form would save them: one in each category, heaviest first, and one outside them if there is room. */
 function nextAssessments(subject, day) {
     const {weight, ...next} = suggestAssessment(subject, day);
-    const inCategories = subject.categories.map(({id, name}) => ({
+    const inCategories = orderBy(subject.categories, ["weight"], ["desc"]).map(({id, name}) => ({
         label: `A next mark in ${name}`,
         values: {...next, categoryId: id},
     }));
@@ -60,6 +61,7 @@ export function figuresAround(book, subjectId, day) {
     const {semester, subject} = findSubject(book.years, subjectId);
     const {maxMark} = book.settings;
     return {
+        subject,
         mark: subjectMark(subject, maxMark),
         average: semesterAverage(semester, maxMark),
         forecast: forecastOf(book, day),

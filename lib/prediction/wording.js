@@ -39,11 +39,13 @@ export function rangeText(estimate, {maxMark, gpaDisplay}) {
         : markRangeText(estimate, maxMark);
 }
 
-/** What the spec's figure is for. An empty semester that is over is not offered as the future. */
+/** An empty semester that is over is not offered as the future. */
+export const isForThePast = ({terms, index}) => terms[index]?.finished === true;
+
 export function predictionLabel(forecast) {
     const name = placeName(forecast, forecast.index);
-    if (forecast.terms[forecast.index]?.finished) {
-        return `Trend at ${name} (over, no marks)`;
+    if (isForThePast(forecast)) {
+        return `Where your trend stood in ${name}`;
     }
     return `${forecast.early ? "Early estimate" : "Predicted average"} for ${name}`;
 }

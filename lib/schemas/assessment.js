@@ -1,6 +1,6 @@
 import {z} from "zod";
 import {LIMITS, RANGES} from "../common/limits.js";
-import {canShareWeights, placeAssessment, withSharedWeights} from "../gradebook/assessmentEdits.js";
+import {placeAssessment} from "../gradebook/assessmentEdits.js";
 import {roomProblem} from "../gradebook/rules.js";
 import {dayField, numberField, textField} from "./fields.js";
 import {markSchema} from "./mark.js";
@@ -25,7 +25,7 @@ function countsField(stored) {
 function sharingSchema(subject, stored) {
     return dependentFields(({counts, categoryId, newCategory, shareWeights}, {read}) => ({
         counts: read(countsField(stored?.counts), counts, "counts"),
-        shareWeights: shareWeights && canShareWeights(subject),
+        shareWeights,
         ...(categoryId === NEW_CATEGORY
             ? {newCategory: read(categorySchema(subject.categories), newCategory, "newCategory")}
             : {categoryId}),
@@ -49,8 +49,8 @@ export function tryWeighting(subject, stored, weighting) {
         return {problem: noRoom, field: "weight"};
     }
     let count = 0;
-    const base = weighting.shareWeights ? withSharedWeights(subject) : subject;
-    const placed = placeAssessment(base, {...weighting, id: stored?.id, mark: null}, () => `draft-${count++}`);
+
+    const placed = placeAssessment(subject, {...weighting, id: stored?.id, mark: null}, () => `draft-${count++}`);
     if (placed.problem && weighting.weight === null && !weighting.newCategory && subject.categories.length > 0) {
         return {problem: "Choose its category.", field: "categoryId"};
     }

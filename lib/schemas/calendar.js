@@ -1,7 +1,8 @@
 import {z} from "zod";
 import {SEMESTER_COUNTS} from "../common/limits.js";
 import {MAX_MARKS} from "../grades/scales.js";
-import {dayField, markField, textField} from "./fields.js";
+import {dayField, textField} from "./fields.js";
+import {aimField} from "./mark.js";
 import {uniqueName} from "./subject.js";
 
 export const firstRunSchema = z.object({
@@ -15,7 +16,7 @@ export const firstRunSchema = z.object({
 
 export const yearSchema = (years, year) => z.object({name: uniqueName("years", years, year?.id), order: z.int()});
 
-export const goalSchema = (year, maxMark) => z.object({goal: markField("The goal", maxMark, year.goal)});
+export const goalSchema = (year, settings) => z.object({goal: aimField("The goal", settings, year.goal)});
 
 export const semesterSchema = (year, semester) =>
     z

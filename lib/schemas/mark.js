@@ -1,7 +1,7 @@
 import {RANGES} from "../common/limits.js";
 import {formatPlain} from "../common/numbers.js";
 import {isBlank} from "../common/typed.js";
-import {markField, numberField} from "./fields.js";
+import {markField, numberField, obeys} from "./fields.js";
 import {dependentFields} from "./reading.js";
 
 const totalField = (optional) => numberField("The total", {...RANGES.outOf, example: 20, optional});
@@ -30,3 +30,18 @@ export function markSchema(maxMark, stored = {}) {
         return {mark, outOf: total === maxMark && total !== stored.outOf ? null : total};
     });
 }
+
+const HIGHEST_GPA = 4;
+
+/** Beside 4.0 figures, a goal, target or final mark of 3.5 is more likely a GPA than 3.5 out of 100. */
+export function gpaMixUpProblem(value, {maxMark, gpaDisplay}) {
+    return gpaDisplay === "four" && value > 0 && value <= HIGHEST_GPA
+        ? `${formatPlain(value)} looks like a GPA. Type it out of ${maxMark}, like ${0.85 * maxMark}.`
+        : null;
+}
+
+/** A target or a goal. One that is `stored` is always accepted. */
+export const aimField = (label, settings, stored) =>
+    markField(label, settings.maxMark, stored).superRefine(
+        obeys((value) => value !== stored && gpaMixUpProblem(value, settings)),
+    );

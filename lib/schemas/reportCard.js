@@ -1,17 +1,17 @@
-import {isBlank} from "../common/typed.js";
+import {isBlank, readNumber} from "../common/typed.js";
 import {lockedProblem} from "../gradebook/reportCard.js";
 import {findNamed, roomProblem} from "../gradebook/rules.js";
 import {textField} from "./fields.js";
-import {markSchema} from "./mark.js";
+import {gpaMixUpProblem, markSchema} from "./mark.js";
 import {dependentFields} from "./reading.js";
 import {coefficientField} from "./subject.js";
 
 /** Rows without a mark are skipped unchecked. The others follow the rules of the subject and assessment forms. */
-export function reportCardSchema(places, maxMark) {
+export function reportCardSchema(places, settings) {
     const rowSchema = dependentFields((row, {read}) => ({
         name: read(textField("Name"), row.name, "name"),
         coefficient: read(coefficientField, row.coefficient, "coefficient"),
-        ...read(markSchema(maxMark), row),
+        ...read(markSchema(settings.maxMark), row),
     }));
 
     return dependentFields((card, {read, complain}) => {
@@ -24,6 +24,13 @@ export function reportCardSchema(places, maxMark) {
                 const repeated = findNamed(rows, row.name) && `${row.name} is on this report card twice.`;
                 const problem = repeated || lockedProblem(own, row.name) || roomProblem("subjects", own, added.length);
                 complain(problem, "rows", index, "name");
+                const mixUp = readNumber(typed.mark) && gpaMixUpProblem(row.mark, settings);
+                complain(
+                    mixUp && `${mixUp} If it is that low, type ${row.mark}/${settings.maxMark}.`,
+                    "rows",
+                    index,
+                    "mark",
+                );
                 rows.push(row);
             }
         });

@@ -3,7 +3,8 @@ import {RANGES} from "../common/limits.js";
 import {isBlank} from "../common/typed.js";
 import {nameProblem, weightsProblem} from "../gradebook/rules.js";
 import {withCategories} from "../gradebook/subjectEdits.js";
-import {markField, numberField, obeys, textField} from "./fields.js";
+import {numberField, obeys, textField} from "./fields.js";
+import {aimField} from "./mark.js";
 import {dependentFields} from "./reading.js";
 
 export const coefficientField = numberField("Coefficient", {...RANGES.coefficient, example: 1.5});
@@ -36,12 +37,12 @@ function categoriesSchema(subject = {assessments: []}) {
     });
 }
 
-export function subjectSchema(siblings, subject, maxMark) {
+export function subjectSchema(siblings, subject, settings) {
     return z.object({
         name: uniqueName("subjects", siblings, subject?.id),
         coefficient: coefficientField,
         colour: z.string(),
-        targetMark: markField("Target", maxMark, subject?.targetMark),
+        targetMark: aimField("Target", settings, subject?.targetMark),
         categories: categoriesSchema(subject),
         renameOthers: z.boolean(),
     });

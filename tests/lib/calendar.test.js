@@ -213,6 +213,12 @@ describe("years", () => {
         expect(orderForName([{name: "Year 9"}], "Year 11", {name: "Year 10", order: 1})).toBeNull();
     });
 
+    test("a corrected name takes its dates along", () => {
+        expect(calendarOf(saveYear(gradebook([[70]]), {id: "y1", name: "2024–25", order: 1}, context))).toEqual([
+            "2024–25 · Semester 1 2024-09-01 2024-12-29",
+        ]);
+    });
+
     test("a name is used once, but stored twins can still be saved", () => {
         const book = gradebook([[70], [80]]);
         expect(() => saveYear(book, {name: "2026–27", order: 3}, context)).toThrow("already a year called 2026–27");
@@ -254,6 +260,12 @@ describe("semesters", () => {
             {order: 1, startDate: "2026-09-01"},
             {order: 2, endDate: "2027-06-30"},
         ]);
+    });
+
+    test("stay in their year after one that is dated from the day of installing", () => {
+        const book = gradebook([[70]]);
+        Object.assign(book.years[0].semesters[0], {startDate: DAY, endDate: "2027-06-05"});
+        expect(calendarOf(addSemester(book, 1))[1]).toBe("2026–27 · Semester 2 2027-06-06 2027-07-04");
     });
 
     test("a later one becomes current, even after an empty one", () => {

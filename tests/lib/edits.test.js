@@ -125,6 +125,34 @@ describe("used-up weights", () => {
         expect(subjectMark(math, 100).toFixed(2)).toBe("73.17");
     });
 
+    test.each([
+        [
+            [
+                [90, 10],
+                [90, 10],
+                [null, 80],
+            ],
+            "76.67",
+        ],
+        [
+            [
+                [90, 20.1],
+                [null, 60],
+            ],
+            "70.00",
+        ],
+        [
+            [
+                [90, 20],
+                [90, 20],
+                [90, 60],
+            ],
+            "83.33",
+        ],
+    ])("%j take a mark of 50 like their usual one, not like the exam", (marks, mark) => {
+        expect(subjectMark(mathIn(addByDefault(withMath(marks), 50, {shareWeights: true})), 100).toFixed(2)).toBe(mark);
+    });
+
     test("keep the earlier marks' average, whatever they were", () => {
         fc.assert(
             fc.property(typedMarksOn(100), (marks) => {

@@ -1,5 +1,6 @@
 import {pastPlaces} from "@/lib/calendar/past";
 import {assessmentSchema, NEW_CATEGORY} from "@/lib/schemas/assessment";
+import {goalSchema} from "@/lib/schemas/calendar";
 import {reportCardSchema} from "@/lib/schemas/reportCard";
 import {subjectSchema} from "@/lib/schemas/subject";
 import {outcome} from "../support/outcome";
@@ -148,13 +149,13 @@ test.each([
         categories: [],
         renameOthers: false,
     };
-    expect(outcome(subjectSchema(subjects, undefined, 20), valid, field, typed)).toEqual(result);
+    expect(outcome(subjectSchema(subjects, undefined, {maxMark: 20}), valid, field, typed)).toEqual(result);
 });
 
 describe("a report card", () => {
     const read = (key, ...rows) =>
         outcome(
-            reportCardSchema(pastPlaces(book, new Date(2027, 0, 6)), 100),
+            reportCardSchema(pastPlaces(book, new Date(2027, 0, 6)), book.settings),
             {key},
             "rows",
             rows.map(([name, mark]) => ({name, mark, coefficient: "1"})),
@@ -175,4 +176,17 @@ describe("a report card", () => {
             "A semester can hold at most 25 subjects.",
         );
     });
+});
+
+test("on the 4.0 display, a goal or a final mark that looks like a GPA is a question", () => {
+    const settings = {maxMark: 100, gpaDisplay: "four"};
+    const card = (mark) =>
+        outcome(reportCardSchema(pastPlaces(book, new Date(2027, 0, 6)), settings), {key: 1}, "rows", [
+            {name: "Art", coefficient: "1", mark},
+        ]);
+
+    expect(outcome(goalSchema({goal: null}, settings), {}, "goal", "3.5")).toBe(
+        "3.5 looks like a GPA. Type it out of 100, like 85.",
+    );
+    expect([card("3.7"), card("3/100")]).toMatchObject([expect.stringContaining("type 3.7/100"), [{mark: 3}]]);
 });

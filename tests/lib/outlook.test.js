@@ -97,7 +97,7 @@ test("the words for a chance never contradict secured or unreachable", () => {
                 status === "no-target" || one.ungraded === 0
                     ? null
                     : (ALLOWED[status] ?? expect.stringMatching(/likely|either way/));
-            expect(chanceText(one)).toEqual(words);
+            expect(chanceText(one, maxMark)).toEqual(words);
         }
     });
 });
@@ -192,4 +192,23 @@ describe("trying a mark", () => {
             {numRuns: 60},
         );
     });
+});
+
+test("one mark in each subject is an early estimate, however late in the semester", () => {
+    const book = gradebook([[13.04, [subject("Math", [[7]])]]], {maxMark: 20});
+    expect(forecastOf(book, "2027-04-20")).toMatchObject({early: true, value: expect.closeTo(0.96)});
+});
+
+test("the year does not follow a steep trend", () => {
+    const book = gradebook([[70], [[subject("Math", [[84], [86], [85]])]]]);
+    const {value, outlook} = forecastOf(book, "2026-12-15");
+    expect([value, yearOutlook(book, "2026-12-15").heading]).toEqual([100, expect.closeTo(outlook.value)]);
+});
+
+test("a target inside the range that is shown is not very unlikely", () => {
+    const outlook = {chance: 0.08, ungraded: 0.5, value: 12.8, low: 11.7, high: 13.9};
+    expect([14, 14.5].map((targetMark) => chanceText({...outlook, subject: {targetMark}}, 20))).toEqual([
+        "unlikely",
+        "very unlikely",
+    ]);
 });

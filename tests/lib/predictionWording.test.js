@@ -101,7 +101,7 @@ test("a semester before the current one is finished, whatever it lacks", () => {
 test("an empty semester of last year is named with its year, and is not the future", () => {
     const [forecast, settings] = forecastFor([[70, 75, null], [null]]);
 
-    expect(wording.predictionText(forecast, settings)).toBe("Trend at Semester 3 of 2025–26 (over, no marks): 80.00");
+    expect(wording.predictionText(forecast, settings)).toBe("Where your trend stood in Semester 3 of 2025–26: 80.00");
     expect(whatIfScope(forecast, 100).index).toBe(3);
 });
 
