@@ -23,7 +23,7 @@ export function lineExplanation({basis, points, slope}, settings) {
 export function nextStepExplanation(forecast, {maxMark, gpaDisplay}) {
     const {raw, value, clamped, early, index} = forecast;
     return [
-        `At ${placeName(forecast, index)}, the line reaches ${formatFigure(raw)}.`,
+        `For ${placeName(forecast, index)}, the line reaches ${formatFigure(raw)}.`,
         clamped
             ? `An average stays between 0 and ${maxMark}, so the prediction stops at ${formatFigure(value)}.`
             : "That is the prediction.",
