@@ -4,5 +4,6 @@ export const PHONE = {viewport: {width: 390, height: 844}, hasTouch: true, local
 
 export const LAUNCH = {
     executablePath: which.sync(process.env.CHROMIUM ?? "chromium"),
-    args: ["--disable-gpu", "--disable-quic"],
+    // In a process of its own, the note editor's frame can catch a tap at the place where it was before a scroll.
+    args: ["--disable-gpu", "--disable-quic", "--disable-site-isolation-trials"],
 };
