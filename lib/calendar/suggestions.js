@@ -6,7 +6,7 @@ import {countOn, firstYearIn, freeName, schoolYearName, semesterNumber, stepsBet
 import {divide, firstYearOn, fitBetween, includes, middleOf, movedByYears, septemberToJune} from "./spans.js";
 
 /** The dates that a year's name gives. A bare "2027" is a school year within one calendar year. */
-export function spanInName(name) {
+function spanInName(name) {
     if (/^(19|20)\d\d$/.test(name)) {
         return {startDate: `${name}-02-01`, endDate: `${name}-11-30`};
     }
