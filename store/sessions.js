@@ -1,7 +1,7 @@
 import {dayOf, toDay, toMinute} from "@/lib/common/dates";
 import {refuseIf} from "@/lib/common/errors";
 import {existing} from "@/lib/gradebook/edits";
-import {findSemester} from "@/lib/gradebook/lookup";
+import {currentPlace} from "@/lib/gradebook/lookup";
 import {draftPlan, planProblem} from "@/lib/plan/draft";
 import {overlapDays} from "@/lib/plan/sessions";
 import {syncReminders} from "./reminders";
@@ -35,7 +35,7 @@ export const setSessionStatus = action(async ({repository}, id, status) => {
 
 /** Gives the new sessions. */
 export const applyPlan = action(async ({repository, book, newId, now}, inputs) => {
-    const {semester} = existing(findSemester(book.years, book.settings.currentSemesterId));
+    const {semester} = existing(currentPlace(book));
     refuseIf(semester.subjects.length === 0 && "Add a subject before you make a plan.");
     const {stored} = await repository.readPlanning(toDay(now));
     const draft = draftPlan({...inputs, subjects: semester.subjects, maxMark: book.settings.maxMark, stored, now});

@@ -1,17 +1,9 @@
 import {noteDeletion} from "@/components/navigation/openScreens";
 import {attempt} from "@/components/overlays/attempt";
 import {confirm} from "@/components/overlays/overlays";
+import {NOUNS} from "@/lib/common/nouns";
 import {countOf, listOf} from "@/lib/common/text";
 import {countCascade, deleteRecord} from "@/store/deletion";
-
-const NOUNS = {
-    semesters: "semester",
-    subjects: "subject",
-    assessments: "assessment",
-    sessions: "study session",
-    notes: "note",
-    references: "reference",
-};
 
 /**
  * Asks with the counts of what goes along, then deletes. Gives whether it did. Every open screen that loses its record

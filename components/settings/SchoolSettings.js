@@ -5,7 +5,7 @@ import {attempt} from "@/components/overlays/attempt";
 import {confirm} from "@/components/overlays/overlays";
 import Icon from "@/components/ui/Icon";
 import Section from "@/components/ui/Section";
-import {findSemester} from "@/lib/gradebook/lookup";
+import {currentPlace} from "@/lib/gradebook/lookup";
 import {changeScale, changeSettings} from "@/store/gradebook";
 import {useBook} from "@/store/hooks";
 import {CHOICES} from "./choices";
@@ -13,8 +13,9 @@ import {CHOICES} from "./choices";
 const setter = (name) => (value) => attempt(() => changeSettings({[name]: value}));
 
 export default function SchoolSettings() {
-    const {years, settings} = useBook();
-    const year = findSemester(years, settings.currentSemesterId)?.year ?? years.at(-1);
+    const book = useBook();
+    const {years, settings} = book;
+    const year = currentPlace(book)?.year ?? years.at(-1);
 
     async function handleScale(maxMark) {
         const example = (scale) => `${0.8 * scale} out of ${scale}`;

@@ -3,7 +3,7 @@ import {z} from "zod";
 import {LIMITS, RANGES, REMINDER_LEADS, SEMESTER_COUNTS, SESSION_LENGTHS} from "../common/limits.js";
 import {MAX_MARKS} from "../grades/scales.js";
 import {cleanNoteHtml, visibleCharacters} from "../notes/html.js";
-import {dayField, lengthProblem} from "../schemas/fields.js";
+import {dayField, lengthProblem, within} from "../schemas/fields.js";
 
 // The forms' limits and ranges, for stored values. Where a form has become stricter than an earlier release's (names
 // with nothing visible, the number of decimals), the earlier rule holds here, as all that was ever stored must restore.
@@ -11,7 +11,6 @@ import {dayField, lengthProblem} from "../schemas/fields.js";
 const fits = (text, limit) => !lengthProblem("It", text, limit);
 
 const line = (limit) => z.string().refine((text) => text.trim() !== "" && !/\p{Cc}/u.test(text) && fits(text, limit));
-const within = ({min, max}) => z.number().min(min).max(max);
 
 // Ids become parts of routes and keys of plain objects.
 const id = z.string().refine((text) => /^[\w-]{1,64}$/.test(text) && !(text in Object.prototype));

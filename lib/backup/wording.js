@@ -1,18 +1,6 @@
 import {formatDate, timeOf, toMinute} from "../common/dates.js";
+import {NOUNS} from "../common/nouns.js";
 import {countOf, listOf} from "../common/text.js";
-
-const NOUNS = {
-    years: "year",
-    semesters: "semester",
-    settings: "set of settings",
-    subjects: "subject",
-    categories: "category",
-    assessments: "assessment",
-    plans: "study plan",
-    sessions: "study session",
-    notes: "note",
-    references: "reference",
-};
 
 // Columns whose own names a student would not know.
 const COLUMN_WORDS = {

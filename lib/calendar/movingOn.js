@@ -1,18 +1,18 @@
 import {toDay} from "../common/dates.js";
 import {refuseIf} from "../common/errors.js";
-import {changeSettings} from "../gradebook/edits.js";
+import {changeSettings, draftIds} from "../gradebook/edits.js";
 import {currentPlace, semesterIndex, timeline} from "../gradebook/lookup.js";
 import {roomProblem} from "../gradebook/rules.js";
 import {copySubjects} from "../gradebook/subjectEdits.js";
 import {addSuggestedSemester, addSuggestedYear} from "./edits.js";
-import {missingNumbers, semesterNumbers, semesterSpans} from "./suggestions.js";
+import {missingNumbers, takenNumbers} from "./suggestions.js";
 
 /** The gradebook with a semester straight after the current one, or null where the limit of years leaves no room. */
 function withNextSemester(book, context) {
     const {year, semester} = currentPlace(book);
     const day = toDay(context.now);
-    const numbersOf = (from, one) => semesterNumbers(one, semesterSpans(from, one, day));
-    const number = numbersOf(book, year)[semester.order - 1] + 1;
+
+    const number = takenNumbers(book, year, day)[semester.order - 1] + 1;
     if (missingNumbers(book, year, day).includes(number)) {
         return addSuggestedSemester(book, year.id, number, context);
     }
@@ -37,8 +37,7 @@ function nextStep(book, context) {
 
 /** The place that moving on would start, once the current semester's end date has passed. Else null. */
 export function nextSemesterOffer(book, now) {
-    let count = 0;
-    return nextStep(book, {now, newId: () => `offered-${count++}`})?.place ?? null;
+    return nextStep(book, {now, newId: draftIds()})?.place ?? null;
 }
 
 /** Makes the semester after `fromId` current, with the same subjects. */

@@ -1,10 +1,10 @@
 import {toDay} from "../common/dates.js";
-import {existing, withYears, renumber} from "../gradebook/edits.js";
+import {draftIds, existing, withYears, renumber} from "../gradebook/edits.js";
 import {currentPlace, findSemester, findYear, semesterIndex, timeline} from "../gradebook/lookup.js";
 import {roomProblem} from "../gradebook/rules.js";
 import {addSuggestedSemester, addSuggestedYear, withCurrentSemester} from "./edits.js";
 import {stepsBetween} from "./names.js";
-import {missingNumbers, semesterNumbers, semesterSpans} from "./suggestions.js";
+import {missingNumbers, takenNumbers} from "./suggestions.js";
 
 // Secondary school takes seven years.
 const YEARS_OFFERED = 7;
@@ -14,10 +14,7 @@ function fillYear(book, yearId, context) {
     const day = toDay(context.now);
     const year = findYear(book.years, yearId);
     const current = currentPlace(book);
-    const limit =
-        year === current.year
-            ? semesterNumbers(year, semesterSpans(book, year, day))[current.semester.order - 1]
-            : Infinity;
+    const limit = year === current.year ? takenNumbers(book, year, day)[current.semester.order - 1] : Infinity;
     return missingNumbers(book, year, day)
         .filter((number) => number < limit)
         .reduceRight((next, number) => addSuggestedSemester(next, yearId, number, context), book);
@@ -48,8 +45,7 @@ const upToCurrent = ({years, settings}) =>
 
 /** The places up to the current semester, in time order, existing or not. `key` names one to `withPastSemester`. */
 export function pastPlaces(book, now) {
-    let count = 0;
-    const places = upToCurrent(withWholePast(book, {now, newId: () => `offered-${count++}`}));
+    const places = upToCurrent(withWholePast(book, {now, newId: draftIds()}));
     return places.map((place, index) => ({...place, key: places.length - 1 - index}));
 }
 

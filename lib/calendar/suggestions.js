@@ -37,7 +37,7 @@ export function semesterSpans({years, settings: {semesterCount}}, year, day) {
 }
 
 /** For each of a year's semesters, its number in the year: "Semester 2" stays the second when the first is gone. */
-export function semesterNumbers({semesters}, spans) {
+function semesterNumbers({semesters}, spans) {
     const count = Math.max(spans.length, semesters.length);
     let previous = 0;
     return semesters.map((semester, index) => {
@@ -47,6 +47,8 @@ export function semesterNumbers({semesters}, spans) {
         return previous;
     });
 }
+
+export const takenNumbers = (book, year, day) => semesterNumbers(year, semesterSpans(book, year, day));
 
 /** The numbers that a year lacks. One that its semesters already fill in time, under another count, is not lacking. */
 export function missingNumbers(book, year, day) {
@@ -88,7 +90,7 @@ export function suggestSemester(book, year, day, number, order) {
 
 /** What the form for a new semester starts with: the next one that the year lacks, or the one that fits at `order`. */
 export function suggestNewSemester(book, year, day, order) {
-    const taken = semesterNumbers(year, semesterSpans(book, year, day));
+    const taken = takenNumbers(book, year, day);
     const next = (taken.at(-1) ?? 0) + 1;
     const missing = missingNumbers(book, year, day);
     const usual = missing.includes(next) ? next : (missing.at(-1) ?? next);

@@ -6,6 +6,12 @@ import {roomProblem} from "./rules.js";
 // An edit is (gradebook, values, {newId, now}) → gradebook. It keeps every object that it does not change, which is
 // how the changed rows and the stale averages are found. Values without an id make a new record.
 
+/** A `newId` for an edit that is only looked at, and never saved. */
+export function draftIds() {
+    let count = 0;
+    return () => `draft-${count++}`;
+}
+
 export function existing(found) {
     refuseIf(!found && "That no longer exists.");
     return found;

@@ -57,7 +57,7 @@ export const recordKey = memoizeByIdentity((record) => nameKey(record.name));
 
 /** One choice per subject name. It stands for `preferredId`'s subject, else the current semester's, else the latest. */
 export function subjectChoices({years, settings}, preferredId) {
-    const current = findSemester(years, settings.currentSemesterId);
+    const current = currentPlace({years, settings});
     const preferred = findSubject(years, preferredId)?.subject;
     const semesters = [...timeline(years), ...(current ? [current] : [])].reverse();
     const subjects = semesters.flatMap(({semester}) => semester.subjects);

@@ -1,5 +1,5 @@
 import {meanBy, sumBy} from "es-toolkit/math";
-import {missingNumbers, semesterNumbers, semesterSpans, suggestSemester} from "../calendar/suggestions.js";
+import {missingNumbers, suggestSemester, takenNumbers} from "../calendar/suggestions.js";
 import {snap} from "../common/numbers.js";
 import {currentPlace} from "../gradebook/lookup.js";
 import {meanOfSemesters, semesterAverage} from "../grades/averages.js";
@@ -33,9 +33,7 @@ export function neededAverage(goal, terms, maxMark) {
 export const termToCome = (name) => ({semester: {name, subjects: []}, finished: false});
 
 function termsOfYear(book, {year, semester: current}, day) {
-    const toCome = missingNumbers(book, year, day).filter(
-        (number) => number > semesterNumbers(year, semesterSpans(book, year, day)).at(-1),
-    );
+    const toCome = missingNumbers(book, year, day).filter((number) => number > takenNumbers(book, year, day).at(-1));
     return [
         ...year.semesters.map((semester) => ({semester, finished: semester.order < current.order})),
         ...toCome.map((number) => termToCome(suggestSemester(book, year, day, number).name)),

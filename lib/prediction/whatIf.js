@@ -2,6 +2,7 @@ import {orderBy} from "es-toolkit/array";
 import {roundDown, roundUp} from "../common/numbers.js";
 import {canShareWeights, saveAssessment} from "../gradebook/assessmentEdits.js";
 import {suggestAssessment} from "../gradebook/defaults.js";
+import {draftIds} from "../gradebook/edits.js";
 import {findSubject} from "../gradebook/lookup.js";
 import {roomProblem, weightLeft} from "../gradebook/rules.js";
 import {assessmentsByDate, semesterAverage, subjectMark} from "../grades/averages.js";
@@ -54,7 +55,7 @@ export function marksToTry(subject, day) {
 
 /** The gradebook as it would be with the assessment saved. Nothing is written. */
 export const withTriedMark = (book, subjectId, values) =>
-    saveAssessment(book, {...values, subjectId}, {newId: () => "tried"});
+    saveAssessment(book, {...values, subjectId}, {newId: draftIds()});
 
 /** The figures that a subject's marks move. */
 export function figuresAround(book, subjectId, day) {

@@ -1,6 +1,7 @@
 import {z} from "zod";
 import {LIMITS, RANGES} from "../common/limits.js";
 import {placeAssessment} from "../gradebook/assessmentEdits.js";
+import {draftIds} from "../gradebook/edits.js";
 import {roomProblem} from "../gradebook/rules.js";
 import {dayField, numberField, textField} from "./fields.js";
 import {markSchema} from "./mark.js";
@@ -48,9 +49,8 @@ export function tryWeighting(subject, stored, weighting) {
     if (noRoom) {
         return {problem: noRoom, field: "weight"};
     }
-    let count = 0;
 
-    const placed = placeAssessment(subject, {...weighting, id: stored?.id, mark: null}, () => `draft-${count++}`);
+    const placed = placeAssessment(subject, {...weighting, id: stored?.id, mark: null}, draftIds());
     if (placed.problem && weighting.weight === null && !weighting.newCategory && subject.categories.length > 0) {
         return {problem: "Choose its category.", field: "categoryId"};
     }

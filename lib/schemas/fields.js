@@ -78,3 +78,6 @@ export function markField(label, maxMark, stored) {
 }
 
 export const dayField = z.iso.date("Pick a date.");
+
+/** A number that is stored or read from a file, not typed. */
+export const within = ({min, max}) => z.number().min(min).max(max);

@@ -2,9 +2,8 @@ import {z} from "zod";
 import {FULL_WEIGHT, RANGES} from "../../lib/common/limits.js";
 import {findNamed, weightsProblem} from "../../lib/gradebook/rules.js";
 import {MAX_MARKS} from "../../lib/grades/scales.js";
-import {obeys} from "../../lib/schemas/fields.js";
+import {obeys, within} from "../../lib/schemas/fields.js";
 
-const within = ({min, max}) => z.number().min(min).max(max);
 const orNull = (schema) => schema.nullable().default(null);
 
 let unnamed = 0;

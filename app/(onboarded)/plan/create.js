@@ -3,15 +3,15 @@ import NeedsSubjects from "@/components/grades/NeedsSubjects";
 import {useNow} from "@/components/hooks/useNow";
 import PlanForm from "@/components/plan/PlanForm";
 import ReadFailure from "@/components/ui/ReadFailure";
-import {findSemester} from "@/lib/gradebook/lookup";
+import {currentPlace} from "@/lib/gradebook/lookup";
 import {useBook} from "@/store/hooks";
 import {usePlanning} from "@/store/sessions";
 
 export default function PlanGenerator() {
-    const {years, settings} = useBook();
+    const book = useBook();
     const now = useNow();
     const {data: planning, failed} = usePlanning(now);
-    const subjects = findSemester(years, settings.currentSemesterId)?.semester.subjects ?? [];
+    const subjects = currentPlace(book)?.semester.subjects ?? [];
 
     if (subjects.length === 0) {
         return (
