@@ -1,5 +1,5 @@
-import {useApp} from "./state";
+import {useShown} from "./screenState";
 
-export const useBook = () => useApp((state) => state.book);
-export const useSettings = () => useApp((state) => state.book.settings);
-export const useReminders = () => useApp((state) => state.reminders);
+export const useBook = () => useShown((state) => state.book);
+export const useSettings = () => useShown((state) => state.book.settings);
+export const useReminders = () => useShown((state) => state.reminders);

@@ -5,7 +5,7 @@ import {useQuery} from "./useQuery";
 export {openInBrowser as openReference} from "@/services/links";
 
 export const useNotes = () => useQuery("listNotes", null, "notesRevision");
-export const useNote = (id) => useQuery("readNote", id, "notesRevision");
+export const useNote = (id) => useQuery("readNote", id);
 
 /** A note that has not changed keeps its date. */
 export const saveNote = action(async ({repository, newId, now}, values) => {

@@ -10,10 +10,11 @@ import {action, revised, useApp} from "./state";
 import {useQuery} from "./useQuery";
 
 export const useSessions = (days) => useQuery("listSessions", days, "sessionsRevision");
-export const useSession = (id) => useQuery("getSession", id, "sessionsRevision");
+
 export const useUpcoming = (now) => useQuery("readUpcoming", toMinute(now), "sessionsRevision");
 
 // A form does not read again after its own save: while it closes, it would warn of the sessions that it just wrote.
+export const useSession = (id) => useQuery("getSession", id);
 export const useNearbySessions = (day) => useQuery("listSessions", overlapDays(day));
 export const usePlanning = (now) => useQuery("readPlanning", toDay(now));
 

@@ -1,6 +1,6 @@
 import {Stack} from "expo-router";
-import {screenLayout} from "@/components/navigation/screenLayout";
 import {stackOptions} from "@/components/navigation/stackOptions";
+import {screenLayout} from "@/components/shell/screenLayout";
 
 export const unstable_settings = {anchor: "(tabs)"};
 

@@ -1,32 +1,43 @@
-import {use} from "react";
+import {use, useCallback} from "react";
 import {useController} from "react-hook-form";
 import TextField from "@/components/inputs/TextField";
 import {ReturnKeyContext} from "./ReturnKeyContext";
 
 /** The keyboard's return key moves to `next` (a field's name, or a function), or saves if there is none. */
 export default function FormText({name, next, onTyped, ...props}) {
-    const {field, fieldState} = useController({name});
+    const {
+        field: {value, ref, onChange},
+        fieldState: {error},
+    } = useController({name});
     const returnKey = use(ReturnKeyContext);
 
-    function register(input) {
-        field.ref(input);
-        returnKey.inputs.set(name, input);
-    }
+    // These keep their identity, as react-hook-form runs every field again when a form opens and when it is saved.
+    const register = useCallback(
+        (input) => {
+            ref(input);
+            returnKey.inputs.set(name, input);
+        },
+        [ref, returnKey, name],
+    );
 
-    function handleChange(text) {
-        field.onChange(text);
-        onTyped?.(text);
-    }
+    const handleChange = useCallback(
+        (text) => {
+            onChange(text);
+            onTyped?.(text);
+        },
+        [onChange, onTyped],
+    );
 
-    function handleReturn() {
-        return typeof next === "string" ? returnKey.inputs.get(next)?.focus() : (next ?? returnKey.submit)();
-    }
+    const handleReturn = useCallback(
+        () => (typeof next === "string" ? returnKey.inputs.get(next)?.focus() : (next ?? returnKey.submit)()),
+        [next, returnKey],
+    );
 
     return (
         <TextField
             ref={register}
-            value={field.value}
-            error={fieldState.error?.message}
+            value={value}
+            error={error?.message}
             enterKeyHint={next ? "next" : "done"}
             submitBehavior="submit"
             blurOnSubmit={false}

@@ -1,12 +1,8 @@
 import {HeaderTitle} from "@react-navigation/elements";
 import {colours} from "@/components/theme";
 import {drawable} from "@/lib/common/text";
-import {useRecordPlace} from "./useRecordPlace";
+import {useRecordName} from "./useRecordName";
 
 export default function RecordTitle({what, id}) {
-    return (
-        <HeaderTitle tintColor={colours.onPrimary}>
-            {drawable(useRecordPlace(what, id)[what]?.name ?? "Not found")}
-        </HeaderTitle>
-    );
+    return <HeaderTitle tintColor={colours.onPrimary}>{drawable(useRecordName(what, id) ?? "Not found")}</HeaderTitle>;
 }

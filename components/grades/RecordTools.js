@@ -3,13 +3,13 @@ import {confirmDelete} from "@/components/deletion/confirmDelete";
 import IconButton from "@/components/inputs/IconButton";
 import {goTo} from "@/components/navigation/go";
 import {colours} from "@/components/theme";
-import {useRecordPlace} from "./useRecordPlace";
+import {useRecordName} from "./useRecordName";
 
 /** The pencil and the trash beside the name of a year, semester or subject (`what`). */
 export default function RecordTools({what, id}) {
-    const record = useRecordPlace(what, id)[what];
+    const name = useRecordName(what, id);
 
-    return record ? (
+    return name ? (
         <View style={styles.tools}>
             <IconButton
                 icon="pencil"
@@ -21,7 +21,7 @@ export default function RecordTools({what, id}) {
                 icon="trash"
                 label={`Delete ${what}`}
                 colour={colours.onPrimary}
-                onPress={() => confirmDelete(`${what}s`, record)}
+                onPress={() => confirmDelete(`${what}s`, {id, name})}
             />
         </View>
     ) : null;

@@ -1,4 +1,5 @@
-import {useState} from "react";
+import {isEqual} from "es-toolkit/predicate";
+import {memo, useState} from "react";
 import {StyleSheet, TextInput} from "react-native";
 import {useReveal} from "@/components/hooks/useReveal";
 import {showToast} from "@/components/overlays/overlays";
@@ -11,7 +12,7 @@ import {selectOnFocus} from "./selectOnFocus";
 const CUT_AT = LONGEST_LINE + 100;
 
 /** A `replacing` field selects its text on focus, so that typing replaces a default. */
-export default function TextField({
+function TextField({
     label,
     value = "",
     error,
@@ -64,6 +65,9 @@ export default function TextField({
         </Outline>
     );
 }
+
+// By value, as a style is often a new object with the same contents.
+export default memo(TextField, isEqual);
 
 const styles = StyleSheet.create({
     // The frame shows the focus, in place of the browser's outline.

@@ -19,9 +19,6 @@ import ScheduleHeader from "./ScheduleHeader";
 import SessionRow from "./SessionRow";
 import {showSessionActions} from "./showSessionActions";
 
-// In screens. A full week has 133 sessions, and every row that is drawn slows each change.
-const DRAWN_HEIGHT = 3;
-
 /** A week of sessions, listed from the picked day on, so that this day is at the top. */
 export default function Schedule() {
     const now = useNow();
@@ -36,10 +33,11 @@ export default function Schedule() {
     const hasEarlier = sessions.some(({start}) => start < shownDay);
 
     const list = useRef(null);
-    const pick = useSchedule();
     useEffect(() => {
-        list.current.scrollToOffset({offset: 0, animated: false});
-    }, [pick, today]);
+        const showTop = () => list.current.scrollToOffset({offset: 0, animated: false});
+        showTop();
+        return useSchedule.subscribe(showTop);
+    }, [today]);
 
     const freeText =
         sessions.length > 0 ? "No sessions on this day." : "No sessions this week. Make a plan, or add one with +.";
@@ -63,7 +61,7 @@ export default function Schedule() {
     return (
         <ListScreen
             ref={list}
-            windowSize={DRAWN_HEIGHT}
+
             header={<ScheduleHeader week={week} shownDay={shownDay} today={today} />}
             records={data && !stale ? agendaFrom(shownDay, week) : []}
             renderRow={renderRow}

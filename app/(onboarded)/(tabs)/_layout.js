@@ -1,6 +1,6 @@
 import {Tabs} from "expo-router";
 import {useSafeAreaInsets} from "react-native-safe-area-context";
-import {screenLayout} from "@/components/navigation/screenLayout";
+import {screenLayout} from "@/components/shell/screenLayout";
 import {colours, headerOptions} from "@/components/theme";
 import Icon from "@/components/ui/Icon";
 import {useReminderUpkeep} from "@/store/reminders";

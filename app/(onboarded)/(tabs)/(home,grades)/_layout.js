@@ -1,8 +1,8 @@
 import {Stack} from "expo-router";
 import RecordTitle from "@/components/grades/RecordTitle";
 import RecordTools from "@/components/grades/RecordTools";
-import {screenLayout} from "@/components/navigation/screenLayout";
 import {stackOptions} from "@/components/navigation/stackOptions";
+import {screenLayout} from "@/components/shell/screenLayout";
 
 // Home and Grades each have their own stack of these screens, so Back returns to where the student came from.
 export const unstable_settings = {home: {anchor: "index"}, grades: {anchor: "grades"}};
