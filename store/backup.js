@@ -6,7 +6,7 @@ import {inconsistent, isOversized, REFUSALS} from "@/lib/backup/refusals";
 import {toMinute} from "@/lib/common/dates";
 import {refuseIf, RuleError} from "@/lib/common/errors";
 import {openFile, saveFile} from "@/services/files";
-import {showEverywhere} from "./gradebook";
+import {ALL_TOPICS, showBook} from "./gradebook";
 import {syncReminders} from "./reminders";
 import {action} from "./state";
 
@@ -57,7 +57,7 @@ export const countStored = action(({repository, book}) =>
 );
 
 export const restoreBackup = action(async ({repository, now}, {tables}) => {
-    showEverywhere(await repository.write(replaceTables, tables));
+    await showBook(await repository.write(replaceTables, tables), ALL_TOPICS);
     // A new phone has not been asked for permission yet.
     const minute = toMinute(now);
     if (tables.sessions.some(({status, reminderMin, start}) => status === "planned" && reminderMin && start > minute)) {

@@ -6,7 +6,7 @@ export function editing(edit, show = (book) => useApp.setState({book})) {
     return action(async ({repository, book, ...context}, values) => {
         const next = edit(book, values, context);
         await repository.saveChanges(changedRecords(book, next));
-        show(next);
+        await show(next);
         return {before: book, after: next};
     });
 }

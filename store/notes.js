@@ -1,11 +1,12 @@
 import {isSameNote} from "@/lib/notes/changes";
-import {action, revised, useApp} from "./state";
+import {queryOf, renewAnswers} from "./answers";
+import {action} from "./state";
 import {useQuery} from "./useQuery";
 
 export {openInBrowser as openReference} from "@/services/links";
 
-export const useNotes = () => useQuery("listNotes", null, "notesRevision");
-export const useNote = (id) => useQuery("readNote", id);
+export const useNotes = () => useQuery(queryOf("listNotes", null, "notes"));
+export const useNote = (id) => useQuery(queryOf("readNote", id));
 
 /** A note that has not changed keeps its date. */
 export const saveNote = action(async ({repository, newId, now}, values) => {
@@ -15,5 +16,5 @@ export const saveNote = action(async ({repository, newId, now}, values) => {
     const id = values.id ?? newId();
     const references = values.references.map((reference) => ({...reference, id: newId(), noteId: id}));
     await repository.saveNote({...values, id, references, updatedAt: now.toISOString()});
-    useApp.setState(revised("notesRevision"));
+    await renewAnswers(["notes"]);
 });

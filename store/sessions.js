@@ -4,34 +4,36 @@ import {existing} from "@/lib/gradebook/edits";
 import {currentPlace} from "@/lib/gradebook/lookup";
 import {draftPlan, planProblem} from "@/lib/plan/draft";
 import {overlapDays} from "@/lib/plan/sessions";
+import {queryOf, renewAnswers} from "./answers";
 import {syncReminders} from "./reminders";
 import {showDay} from "./schedule";
-import {action, revised, useApp} from "./state";
+import {action} from "./state";
 import {useQuery} from "./useQuery";
 
-export const useSessions = (days) => useQuery("listSessions", days, "sessionsRevision");
+export const upcomingQuery = (now) => queryOf("readUpcoming", toMinute(now), "sessions");
 
-export const useUpcoming = (now) => useQuery("readUpcoming", toMinute(now), "sessionsRevision");
+export const useUpcoming = (now) => useQuery(upcomingQuery(now));
+export const useSessions = (days) => useQuery(queryOf("listSessions", days, "sessions"));
 
 // A form does not read again after its own save: while it closes, it would warn of the sessions that it just wrote.
-export const useSession = (id) => useQuery("getSession", id);
-export const useNearbySessions = (day) => useQuery("listSessions", overlapDays(day));
-export const usePlanning = (now) => useQuery("readPlanning", toDay(now));
+export const useSession = (id) => useQuery(queryOf("getSession", id));
+export const useNearbySessions = (day) => useQuery(queryOf("listSessions", overlapDays(day)));
+export const usePlanning = (now) => useQuery(queryOf("readPlanning", toDay(now)));
 
-function showSessions({ask}) {
-    useApp.setState(revised("sessionsRevision"));
+async function showSessions({ask}) {
+    await renewAnswers(["sessions"]);
     syncReminders({ask});
 }
 
 export const saveSession = action(async ({repository, newId}, values) => {
     await (values.id ? repository.changeSession(values) : repository.addSession({...values, id: newId()}));
     showDay(dayOf(values.start));
-    showSessions({ask: values.reminderMin !== null});
+    await showSessions({ask: values.reminderMin !== null});
 });
 
 export const setSessionStatus = action(async ({repository}, id, status) => {
     await repository.changeSession({id, status});
-    showSessions({ask: false});
+    await showSessions({ask: false});
 });
 
 /** Gives the new sessions. */
@@ -48,6 +50,6 @@ export const applyPlan = action(async ({repository, book, newId, now}, inputs) =
         replacedIds: draft.replaced.map(({id}) => id),
     });
     showDay(dayOf(draft.sessions[0].start));
-    showSessions({ask: true});
+    await showSessions({ask: true});
     return draft.sessions;
 });

@@ -3,10 +3,10 @@ import pLimit from "p-limit";
 import {openConnection, problemOf} from "@/database/open";
 import {prepareConnection} from "@/database/prepare";
 import {createRepository} from "@/database/repository";
-import {toMinute} from "@/lib/common/dates";
+import {readAnswers} from "./answers";
 import {syncReminders} from "./reminders";
+import {upcomingQuery} from "./sessions";
 import {useApp} from "./state";
-import {answerAhead} from "./useQuery";
 
 const inTurn = pLimit(1);
 
@@ -29,8 +29,8 @@ export const start = () =>
             const repository = createRepository(connection);
             const book = await repository.loadGradebook();
             // A session that came later would push Home's subjects down under a finger.
-            const answersAhead = await answerAhead(repository, "readUpcoming", toMinute(new Date()));
-            useApp.setState({repository, book, answersAhead, problem: null});
+            const answers = await readAnswers(repository, [upcomingQuery(new Date())]);
+            useApp.setState({repository, book, answers, problem: null});
             syncReminders();
         } catch (error) {
             useApp.setState({problem: problemOf(error)});

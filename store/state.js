@@ -4,20 +4,16 @@ import {create} from "zustand";
 
 /**
  * `book` is the gradebook, once it has been read; `problem` says why it could not be.
- * Sessions and notes stay in the database, and their counters tell the screens when to read them again.
+ * Sessions and notes stay in the database; `answers` holds only those that a screen shows.
  */
 export const useApp = create(() => ({
     connection: null,
     repository: null,
     book: null,
     problem: null,
-    answersAhead: {},
-    sessionsRevision: 0,
-    notesRevision: 0,
+    answers: {},
     reminders: {permission: null, wanted: false},
 }));
-
-export const revised = (revision) => ({[revision]: useApp.getState()[revision] + 1});
 
 const inTurn = pLimit(1);
 

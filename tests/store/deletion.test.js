@@ -1,3 +1,4 @@
+import {queryOf, watch} from "@/store/answers";
 import {deleteRecord} from "@/store/deletion";
 import {useApp} from "@/store/state";
 import {startSchool} from "../support/startStore";
@@ -11,14 +12,21 @@ test.each([
     ["years", "y2", {sessions: true, notes: true}],
 ])("deleting from %s renews only what they can hold", async (kind, id, renewed) => {
     const {db} = await startSchool();
+    const queries = {
+        sessions: queryOf("listSessions", {from: "2027"}, "sessions"),
+        notes: queryOf("listNotes", null, "notes"),
+    };
+    const stops = Object.values(queries).map(watch);
+    await jest.runOnlyPendingTimersAsync();
     db.statements.length = 0;
-    const before = useApp.getState();
+    const before = useApp.getState().answers;
     await deleteRecord(kind, id);
     await jest.runOnlyPendingTimersAsync();
-    const after = useApp.getState();
+    const after = useApp.getState().answers;
+    stops.forEach((stop) => stop());
     expect({
-        sessions: after.sessionsRevision !== before.sessionsRevision,
-        notes: after.notesRevision !== before.notesRevision,
+        sessions: after[queries.sessions] !== before[queries.sessions],
+        notes: after[queries.notes] !== before[queries.notes],
         reminders: db.statements.some((sql) => sql.includes("notificationId")),
     }).toEqual({...renewed, reminders: renewed.sessions});
 });
