@@ -1,11 +1,13 @@
-import {create} from "zustand";
 import {today} from "@/lib/common/dates";
-
-export const useSchedule = create(() => ({day: null, pickedOn: null}));
+import {useShown} from "./screenState";
+import {useApp} from "./state";
 
 /** Turns the schedule to a day, from any screen. */
-export const showDay = (day) => useSchedule.setState({day, pickedOn: today()});
+export const showDay = (day) => useApp.setState({dayPick: {day, pickedOn: today()}});
+
+/** A new object each time that a day is picked, even the same one. */
+export const useDayPick = () => useShown((state) => state.dayPick);
 
 /** A day that was picked holds until midnight, so an app that is left running comes back to today. */
 export const useShownDay = (currentDay) =>
-    useSchedule(({day, pickedOn}) => (pickedOn === currentDay ? day : currentDay));
+    useShown(({dayPick}) => (dayPick?.pickedOn === currentDay ? dayPick.day : currentDay));

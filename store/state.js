@@ -12,6 +12,7 @@ export const useApp = create(() => ({
     book: null,
     problem: null,
     answers: {},
+    dayPick: null,
     reminders: {permission: null, wanted: false},
 }));
 

@@ -11,7 +11,7 @@ export default function FormText({name, next, onTyped, ...props}) {
     } = useController({name});
     const returnKey = use(ReturnKeyContext);
 
-    // These keep their identity, as react-hook-form runs every field again when a form opens and when it is saved.
+    // These keep their identity, as saving runs every field again.
     const register = useCallback(
         (input) => {
             ref(input);

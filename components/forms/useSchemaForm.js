@@ -1,9 +1,14 @@
 import {zodResolver} from "@hookform/resolvers/zod";
-import {useEffect} from "react";
-import {useForm} from "react-hook-form";
+import {useEffect, useState} from "react";
+import {createFormControl} from "react-hook-form";
 
+/**
+ * A form for FormScreen, with or without a `schema`. `useForm` is called there and not here, as it draws its component
+ * a second time on opening, and every field with it.
+ */
 export function useSchemaForm(schema, defaultValues) {
-    const form = useForm({resolver: zodResolver(schema), defaultValues});
+    const resolver = schema ? zodResolver(schema) : undefined;
+    const [form] = useState(() => createFormControl({resolver, defaultValues}));
 
     // The library checks only the field that changed, but its error can stand at another one.
     useEffect(() => {
@@ -19,5 +24,5 @@ export function useSchemaForm(schema, defaultValues) {
         };
     }, [form]);
 
-    return form;
+    return {...form, resolver};
 }

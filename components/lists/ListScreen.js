@@ -16,7 +16,6 @@ export default function ListScreen({header, records, renderRow, emptyText, foote
             <FlatList
                 testID="list"
                 data={records}
-
                 keyboardShouldPersistTaps="handled"
                 keyExtractor={(record) => record.id}
                 renderItem={({item}) => renderRow(item)}

@@ -1,6 +1,7 @@
-import {useForm, useWatch} from "react-hook-form";
+import {useWatch} from "react-hook-form";
 import FormField from "@/components/forms/FormField";
 import FormScreen from "@/components/forms/FormScreen";
+import {useSchemaForm} from "@/components/forms/useSchemaForm";
 import Choice from "@/components/inputs/Choice";
 import DateField from "@/components/inputs/DateField";
 import {showToast} from "@/components/overlays/overlays";
@@ -24,7 +25,7 @@ async function handleApply(inputs) {
 /** It opens with the last plan's `habits`, and before the first plan with those of the school level. */
 export default function PlanForm({subjects, habits, stored, now}) {
     const {level, maxMark} = useSettings();
-    const form = useForm({defaultValues: {...(habits ?? PLAN_DEFAULTS[level]), startDate: earliestStart(now)}});
+    const form = useSchemaForm(null, {...(habits ?? PLAN_DEFAULTS[level]), startDate: earliestStart(now)});
     const inputs = useWatch({control: form.control});
     const draft = draftPlan({...inputs, subjects, maxMark, stored, now});
     const problem = planProblem(inputs, draft, now);

@@ -12,7 +12,7 @@ import {agendaFrom, weekOf} from "@/lib/plan/agenda";
 import {reminderText} from "@/lib/plan/reminders";
 import {weekMinutes} from "@/lib/plan/sessions";
 import {useReminders} from "@/store/hooks";
-import {showDay, useSchedule, useShownDay} from "@/store/schedule";
+import {showDay, useDayPick, useShownDay} from "@/store/schedule";
 import {useSessions} from "@/store/sessions";
 import DayHeading from "./DayHeading";
 import ScheduleHeader from "./ScheduleHeader";
@@ -33,11 +33,10 @@ export default function Schedule() {
     const hasEarlier = sessions.some(({start}) => start < shownDay);
 
     const list = useRef(null);
+    const pick = useDayPick();
     useEffect(() => {
-        const showTop = () => list.current.scrollToOffset({offset: 0, animated: false});
-        showTop();
-        return useSchedule.subscribe(showTop);
-    }, [today]);
+        list.current.scrollToOffset({offset: 0, animated: false});
+    }, [pick, today]);
 
     const freeText =
         sessions.length > 0 ? "No sessions on this day." : "No sessions this week. Make a plan, or add one with +.";
@@ -61,7 +60,6 @@ export default function Schedule() {
     return (
         <ListScreen
             ref={list}
-
             header={<ScheduleHeader week={week} shownDay={shownDay} today={today} />}
             records={data && !stale ? agendaFrom(shownDay, week) : []}
             renderRow={renderRow}

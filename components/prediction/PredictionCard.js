@@ -33,12 +33,7 @@ export default function PredictionCard() {
     ];
 
     return (
-        <Touchable
-            testID="prediction-card"
-
-            style={styles.card}
-            onPress={goTo("/performance")}
-        >
+        <Touchable testID="prediction-card" style={styles.card} onPress={goTo("/performance")}>
             <View style={styles.words}>
                 <Headline forecast={forecast} />
                 <Remarks lines={lines} />

@@ -1,6 +1,5 @@
 import {openDatabaseAsync} from "expo-sqlite";
 import {scheduler} from "@/services/scheduler";
-import {useSchedule} from "@/store/schedule";
 import {useApp} from "@/store/state";
 import {createFakeScheduler} from "./fakeScheduler";
 import {databaseOf} from "./school";
@@ -16,6 +15,5 @@ export async function prepareDevice(book, rows, notifications) {
     Object.assign(scheduler, {permission, schedule, cancel, pending});
     openDatabaseAsync.mockResolvedValue(db);
     useApp.setState(useApp.getInitialState(), true);
-    useSchedule.setState(useSchedule.getInitialState());
     return {db, system, stored: () => dump(db.raw)};
 }
