@@ -5,9 +5,10 @@ const config = getDefaultConfig(__dirname);
 // expo-sqlite runs as WebAssembly in the browser.
 config.resolver.assetExts.push("wasm");
 
-// A module runs when it is first used, so a start runs only what Home needs.
+// A module runs when it is first used, so a start runs only what Home needs. React Native's own import transform, which
+// Jest uses too, makes exports plain properties; Expo's makes each a getter.
 config.transformer.getTransformOptions = async () => ({
-    transform: {experimentalImportSupport: true, inlineRequires: true},
+    transform: {experimentalImportSupport: false, inlineRequires: true},
 });
 
 config.resolver.resolveRequest = (context, name, platform) => {

@@ -12,12 +12,10 @@ const USUAL = [
 ];
 
 /** Behind one line, as most marks need none of it. If it `offersCategory`, its `children` are that choice. */
-export default function CountsFields({startsOpen, offersCategory, children}) {
+export default function CountsFields({offersCategory, children}) {
     const {setValue, getValues} = useFormContext();
     const counts = useWatch({name: "counts"});
-    const [open, setOpen] = useState(
-        startsOpen || counts !== "1" || (offersCategory && getValues("categoryId") !== null),
-    );
+    const [open, setOpen] = useState(counts !== "1" || (offersCategory && getValues("categoryId") !== null));
 
     return open ? (
         <>

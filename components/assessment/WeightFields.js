@@ -56,7 +56,7 @@ export default function WeightFields({subject, assessment}) {
                 onTyped={(text) => !isBlank(text) && setValue("categoryId", null)}
             />
             {isBlank(typed.weight) ? (
-                <CountsFields startsOpen={assessment && assessment.counts !== 1} offersCategory={!hasCategories}>
+                <CountsFields offersCategory={!hasCategories}>
                     <CategoryChoice subject={subject} />
                 </CountsFields>
             ) : null}

@@ -1,9 +1,8 @@
 import AppText from "@/components/ui/AppText";
 import Section from "@/components/ui/Section";
 import BusyButton from "./BusyButton";
+import {save} from "./flows";
 import RestoreButton from "./RestoreButton";
-
-const save = () => require("./flows").save();
 
 export default function BackupSettings() {
     return (

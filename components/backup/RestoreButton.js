@@ -1,6 +1,5 @@
 import BusyButton from "./BusyButton";
-
-const restore = (showStep) => require("./flows").restore(showStep);
+import {restore} from "./flows";
 
 export default function RestoreButton() {
     return <BusyButton label="Restore a backup" busyLabel="Opening…" verb="restore" work={restore} />;

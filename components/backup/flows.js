@@ -2,8 +2,6 @@ import {confirm, showToast} from "@/components/overlays/overlays";
 import {replaceQuestion} from "@/lib/backup/wording";
 import {countStored, openBackup, restoreBackup, saveBackup} from "@/store/backup";
 
-// The buttons require this file when they are tapped, which keeps all backup code out of the app's start.
-
 export async function save() {
     const name = await saveBackup();
     if (name) {

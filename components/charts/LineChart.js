@@ -4,11 +4,11 @@ import {Fragment, useState} from "react";
 import {StyleSheet, View} from "react-native";
 import Svg, {G} from "react-native-svg";
 import Pager from "@/components/inputs/Pager";
-import {colours} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
 import {columnScale, linearScale, markTicks} from "@/lib/charts/layout";
 import ChartText from "./ChartText";
 import ColumnLabels from "./ColumnLabels";
+import {LINE_STYLES as STYLES} from "./lineStyles";
 import {Curve, LineSegment, Point} from "./marks";
 import {useChartWidth} from "./useChartWidth";
 
@@ -17,14 +17,6 @@ const AXIS_WIDTH = 28;
 // Room outside the first and last columns, for their labels and for the predicted figure.
 const EDGE = 58;
 const CROWDED = 14;
-
-const STYLES = {
-    grid: {stroke: colours.grid, strokeWidth: 1},
-    line: {stroke: colours.accent, strokeWidth: 2.5, strokeLinejoin: "round"},
-    dot: {fill: colours.accent},
-    unfinished: {fill: colours.surface, stroke: colours.accent, strokeWidth: 2},
-    cursor: {stroke: colours.text, strokeWidth: 1},
-};
 
 /**
  * A solid line through the `columns` ({label, sublabel, value, caption, unfinished}) that have a value. The axis also

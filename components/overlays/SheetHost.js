@@ -6,7 +6,7 @@ const close = () => showSheet(null);
 /** Hides its children from screen readers while a sheet covers them. */
 export default function SheetHost({children}) {
     const sheet = useOverlays((state) => state.sheet);
-    // Loaded on first use, to keep it off the start-up path.
+    // Metro runs a default import at once, and this one brings all of Reanimated.
     const ActionSheet = sheet && require("./ActionSheet").default;
     return (
         <>

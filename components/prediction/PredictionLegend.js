@@ -1,8 +1,9 @@
 import {memo} from "react";
 import {StyleSheet, View} from "react-native";
 import Svg from "react-native-svg";
+import {LINE_STYLES} from "@/components/charts/lineStyles";
 import {LineSegment, Point} from "@/components/charts/marks";
-import {colours, space} from "@/components/theme";
+import {space} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
 import Wrap from "@/components/ui/Wrap";
 import {PREDICTION_STYLES as STYLES} from "./predictionStyles";
@@ -10,8 +11,8 @@ import {PREDICTION_STYLES as STYLES} from "./predictionStyles";
 const ACROSS = {x1: 0, x2: 16, y1: 8, y2: 8};
 
 const KEYS = {
-    Average: <Point x={8} y={8} size={4.5} style={{fill: colours.accent}} />,
-    "So far": <Point x={8} y={8} size={4.5} style={STYLES.unfinished} />,
+    Average: <Point x={8} y={8} size={4.5} style={LINE_STYLES.dot} />,
+    "So far": <Point x={8} y={8} size={4.5} style={LINE_STYLES.unfinished} />,
     Trend: <LineSegment {...ACROSS} style={STYLES.trend} />,
     Predicted: <Point x={8} y={8} size={6} style={STYLES.predicted} />,
     Likely: <LineSegment {...ACROSS} style={STYLES.range} />,

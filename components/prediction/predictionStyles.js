@@ -3,7 +3,6 @@ import {colours} from "@/components/theme";
 export const PREDICTION_STYLES = {
     range: {stroke: colours.secondary, strokeWidth: 18},
     outlook: {stroke: colours.secondary, strokeWidth: 8},
-    unfinished: {fill: colours.surface, stroke: colours.accent, strokeWidth: 2},
     trend: {stroke: colours.outline, strokeWidth: 1},
     // Keeps the trend from filling the gaps between the dashes.
     gaps: {stroke: colours.ground, strokeWidth: 3},
