@@ -133,6 +133,7 @@ test("a link to a deleted record gets a clear screen", async ({student, page}) =
         ["year", "/year/gone"],
         ["semester", "/semester/gone"],
         ["page", "/no/such/page"],
+        ["page", "/_sitemap"],
     ]) {
         await page.goto(url);
         await expect(student.text(`This ${what} no longer exists`)).toBeVisible();

@@ -1,0 +1,78 @@
+import {router} from "expo-router";
+import {act, fireEvent, screen} from "expo-router/testing-library";
+import {deleteRecord} from "@/store/deletion";
+import {saveAssessment} from "@/store/gradebook";
+import {useApp} from "@/store/state";
+import {openApp, SCHOOL, settle, tap, type} from "../support/renderApp";
+import {note, session} from "../support/school";
+
+const ANYWHERE = {includeHiddenElements: true};
+const [TEST] = SCHOOL.years[0].semesters[2].subjects[0].assessments;
+const ROWS = {sessions: [session("session", "y1s3j1", "2027-01-07T16:00")], notes: [note("note", "y1s3j1", "Verbs")]};
+
+const homeAverage = () => screen.getAllByTestId("pinned", ANYWHERE)[0];
+
+async function changeMarkOverHome() {
+    await openApp("/", SCHOOL);
+    act(() => router.navigate("/subject/y1s3j1"));
+    await act(() => saveAssessment({...TEST, mark: 55}));
+    expect(screen.getAllByTestId("pinned").at(-1)).toHaveTextContent("Current mark55.00");
+}
+
+function nativeScreenOf(element) {
+    return element.props.onWillAppear ? element : nativeScreenOf(element.parent);
+}
+
+function openTab(name) {
+    fireEvent.press(screen.getByLabelText(name));
+}
+
+test("a covered screen is not drawn again by a save, and is right as soon as it is back", async () => {
+    await changeMarkOverHome();
+    expect(homeAverage()).toHaveTextContent(/^Semester average80\.00/);
+    act(() => router.back());
+    expect(homeAverage()).toHaveTextContent(/^Semester average55\.00/);
+});
+
+// RNSScreen.mm sends these from viewWillAppear and viewWillDisappear. Home gets the focus only when the swipe has ended.
+test("the start of a swipe back uncovers the new figure, and the next screen freezes it again", async () => {
+    await changeMarkOverHome();
+    fireEvent(nativeScreenOf(homeAverage()), "willAppear");
+    expect(homeAverage()).toHaveTextContent(/^Semester average55\.00/);
+    expect(screen).toHavePathname("/subject/y1s3j1");
+
+    act(() => router.back());
+    act(() => router.navigate("/performance"));
+    fireEvent(nativeScreenOf(homeAverage()), "willDisappear");
+    await act(() => saveAssessment({...TEST, mark: 60}));
+    expect(homeAverage()).toHaveTextContent(/^Semester average55\.00/);
+});
+
+test("a deleted subject's sessions and notes are gone from the first frame of their tabs", async () => {
+    const {db} = await openApp("/plan", SCHOOL, ROWS);
+    expect(screen.getByTestId("session")).toBeOnTheScreen();
+    openTab("Notes");
+    await settle();
+    expect(screen.getByTestId("note")).toBeOnTheScreen();
+    openTab("Settings");
+    await act(() => deleteRecord("subjects", "y1s3j1"));
+
+    db.failWhen = () => true;
+    openTab("Plan");
+    expect(screen.queryByTestId("session")).toBeNull();
+    expect(screen.getByText("Planned 0 min")).toBeOnTheScreen();
+    openTab("Notes");
+    expect(screen.queryByTestId("note")).toBeNull();
+    await settle();
+});
+
+test("a note's form reads it anew each time, and the state keeps nothing of a closed screen", async () => {
+    await openApp("/notes", SCHOOL, ROWS);
+    const shown = Object.keys(useApp.getState().answers);
+    await tap(/^Verbs/);
+    await type("Title", "Nouns");
+    await tap("Save");
+    expect(Object.keys(useApp.getState().answers)).toEqual(shown);
+    await tap(/^Nouns/);
+    expect(screen.getByLabelText("Title")).toHaveDisplayValue("Nouns");
+});
