@@ -39,7 +39,7 @@ export function watch(query) {
     };
 }
 
-/** Ends a write. Its `changes` to the state arrive with the new answers, so no screen shows one without the other. */
+/** The `changes` to the state arrive with the new answers, so no screen shows one without the other. */
 export async function renewAnswers(topics, changes) {
     const outdated = uniq(watched).filter((query) => topics.includes(JSON.parse(query).topic));
     publish(await readAnswers(useApp.getState().repository, outdated), changes);

@@ -6,8 +6,8 @@ import {inconsistent, isOversized, REFUSALS} from "@/lib/backup/refusals";
 import {toMinute} from "@/lib/common/dates";
 import {refuseIf, RuleError} from "@/lib/common/errors";
 import {openFile, saveFile} from "@/services/files";
-import {ALL_TOPICS, showBook} from "./gradebook";
 import {syncReminders} from "./reminders";
+import {ALL_TOPICS, showWrite} from "./showWrite";
 import {action} from "./state";
 
 /** Puts a message for the student in place of a failure that has none. */
@@ -57,7 +57,7 @@ export const countStored = action(({repository, book}) =>
 );
 
 export const restoreBackup = action(async ({repository, now}, {tables}) => {
-    await showBook(await repository.write(replaceTables, tables), ALL_TOPICS);
+    await showWrite(ALL_TOPICS, {book: await repository.write(replaceTables, tables)});
     // A new phone has not been asked for permission yet.
     const minute = toMinute(now);
     if (tables.sessions.some(({status, reminderMin, start}) => status === "planned" && reminderMin && start > minute)) {

@@ -1,6 +1,6 @@
 import {changedRecords} from "@/lib/gradebook/changes";
 import * as edits from "@/lib/gradebook/edits";
-import {ALL_TOPICS, showBook} from "./gradebook";
+import {ALL_TOPICS, showWrite} from "./showWrite";
 import {action} from "./state";
 
 /** What deleting a record can change. A year, a semester or a subject holds both sessions and notes. */
@@ -12,8 +12,8 @@ export const countCascade = action(({repository}, kind, id) => repository.countC
 export const deleteRecord = action(async ({repository, book}, kind, id) => {
     const next = edits.removeRecord(book, kind, id);
     const counts = await repository.deleteCascade(kind, id, changedRecords(book, next));
-    await showBook(next, TOPICS[kind] ?? ALL_TOPICS);
+    await showWrite(TOPICS[kind] ?? ALL_TOPICS, {book: next});
     return counts;
 });
 
-export const eraseAll = action(async ({repository}) => showBook(await repository.eraseAll(), ALL_TOPICS));
+export const eraseAll = action(async ({repository}) => showWrite(ALL_TOPICS, {book: await repository.eraseAll()}));

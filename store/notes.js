@@ -1,5 +1,6 @@
 import {isSameNote} from "@/lib/notes/changes";
-import {queryOf, renewAnswers} from "./answers";
+import {queryOf} from "./answers";
+import {showWrite} from "./showWrite";
 import {action} from "./state";
 import {useQuery} from "./useQuery";
 
@@ -16,5 +17,5 @@ export const saveNote = action(async ({repository, newId, now}, values) => {
     const id = values.id ?? newId();
     const references = values.references.map((reference) => ({...reference, id: newId(), noteId: id}));
     await repository.saveNote({...values, id, references, updatedAt: now.toISOString()});
-    await renewAnswers(["notes"]);
+    await showWrite(["notes"]);
 });

@@ -4,9 +4,9 @@ import {existing} from "@/lib/gradebook/edits";
 import {currentPlace} from "@/lib/gradebook/lookup";
 import {draftPlan, planProblem} from "@/lib/plan/draft";
 import {overlapDays} from "@/lib/plan/sessions";
-import {queryOf, renewAnswers} from "./answers";
-import {syncReminders} from "./reminders";
+import {queryOf} from "./answers";
 import {showDay} from "./schedule";
+import {showWrite} from "./showWrite";
 import {action} from "./state";
 import {useQuery} from "./useQuery";
 
@@ -20,20 +20,15 @@ export const useSession = (id) => useQuery(queryOf("getSession", id));
 export const useNearbySessions = (day) => useQuery(queryOf("listSessions", overlapDays(day)));
 export const usePlanning = (now) => useQuery(queryOf("readPlanning", toDay(now)));
 
-async function showSessions({ask}) {
-    await renewAnswers(["sessions"]);
-    syncReminders({ask});
-}
-
 export const saveSession = action(async ({repository, newId}, values) => {
     await (values.id ? repository.changeSession(values) : repository.addSession({...values, id: newId()}));
     showDay(dayOf(values.start));
-    await showSessions({ask: values.reminderMin !== null});
+    await showWrite(["sessions"], {ask: values.reminderMin !== null});
 });
 
 export const setSessionStatus = action(async ({repository}, id, status) => {
     await repository.changeSession({id, status});
-    await showSessions({ask: false});
+    await showWrite(["sessions"]);
 });
 
 /** Gives the new sessions. */
@@ -50,6 +45,6 @@ export const applyPlan = action(async ({repository, book, newId, now}, inputs) =
         replacedIds: draft.replaced.map(({id}) => id),
     });
     showDay(dayOf(draft.sessions[0].start));
-    await showSessions({ask: true});
+    await showWrite(["sessions"], {ask: true});
     return draft.sessions;
 });

@@ -1,7 +1,7 @@
-import {memo, useCallback, useEffect} from "react";
-import {useController} from "react-hook-form";
+import {memo, useEffect} from "react";
 import {View} from "react-native";
 import {useReveal} from "@/components/hooks/useReveal";
+import {useField} from "./useField";
 
 // Saving runs every field again.
 const UnlessSame = memo(function UnlessSame({as: Input, ...props}) {
@@ -10,26 +10,15 @@ const UnlessSame = memo(function UnlessSame({as: Input, ...props}) {
 
 /** Binds any input that takes `value` and `onChange` to the form. `onPicked` hears of the student's choices. */
 export default function FormField({name, onPicked, ...props}) {
-    const {
-        field: {value, onChange},
-        fieldState: {error},
-    } = useController({name});
+    const {value, error, onChange} = useField(name, onPicked);
     const [frame, reveal] = useReveal();
 
     // A text field with an error gets the focus, which brings it into view. These inputs cannot take the focus.
     useEffect(() => error && reveal(), [error, reveal]);
 
-    const handleChange = useCallback(
-        (picked) => {
-            onChange(picked);
-            onPicked?.(picked);
-        },
-        [onChange, onPicked],
-    );
-
     return (
         <View {...frame}>
-            <UnlessSame {...props} value={value} error={error?.message} onChange={handleChange} />
+            <UnlessSame {...props} value={value} error={error?.message} onChange={onChange} />
         </View>
     );
 }

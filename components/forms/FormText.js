@@ -1,14 +1,11 @@
 import {use, useCallback} from "react";
-import {useController} from "react-hook-form";
 import TextField from "@/components/inputs/TextField";
 import {ReturnKeyContext} from "./ReturnKeyContext";
+import {useField} from "./useField";
 
 /** The keyboard's return key moves to `next` (a field's name, or a function), or saves if there is none. */
 export default function FormText({name, next, onTyped, ...props}) {
-    const {
-        field: {value, ref, onChange},
-        fieldState: {error},
-    } = useController({name});
+    const {value, error, ref, onChange} = useField(name, onTyped);
     const returnKey = use(ReturnKeyContext);
 
     // These keep their identity, as saving runs every field again.
@@ -18,14 +15,6 @@ export default function FormText({name, next, onTyped, ...props}) {
             returnKey.inputs.set(name, input);
         },
         [ref, returnKey, name],
-    );
-
-    const handleChange = useCallback(
-        (text) => {
-            onChange(text);
-            onTyped?.(text);
-        },
-        [onChange, onTyped],
     );
 
     const handleReturn = useCallback(
@@ -42,7 +31,7 @@ export default function FormText({name, next, onTyped, ...props}) {
             submitBehavior="submit"
             blurOnSubmit={false}
             {...props}
-            onChange={handleChange}
+            onChange={onChange}
             onSubmitEditing={handleReturn}
         />
     );

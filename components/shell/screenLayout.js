@@ -1,4 +1,4 @@
 import ScreenFrame from "./ScreenFrame";
 
-/** For every navigator. */
+/** For every navigator behind first run. */
 export const screenLayout = ({children}) => <ScreenFrame>{children}</ScreenFrame>;
