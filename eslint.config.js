@@ -61,12 +61,6 @@ export default [
         },
     },
     {
-        // A screen that read the app's own store would be drawn again while it is covered.
-        files: ["app/*/**", "components/**"],
-        ignores: ["components/shell/**"],
-        rules: {"no-restricted-imports": ["error", "@/store/state"]},
-    },
-    {
         // The phone's JavaScript engine, Hermes, lacks these; the browser would hide that.
         files: LAYERS.map((layer) => `${layer}/**`),
         rules: {

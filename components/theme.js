@@ -15,7 +15,6 @@ export const colours = {
     whatIf: "#1F4E9E",
     toast: "#262626",
     backdrop: "rgba(0, 0, 0, 0.5)",
-    pressed: "rgba(0, 0, 0, 0.08)",
     bands: ["#1B8A2F", "#90D977", "#F7DC2B", "#FF8C00", "#D92B1F"],
 };
 

@@ -1,10 +1,10 @@
 import {countRows, FORMAT, migrateTables, readTables, replaceTables} from "@/database/backup";
 import {withScratchDatabase} from "@/database/scratch";
 import {checkTables} from "@/lib/backup/check";
-import {backupName, decodeBackup, encodeBackup} from "@/lib/backup/file";
-import {inconsistent, isOversized, REFUSALS} from "@/lib/backup/refusals";
+import {backupName, decodeBackup, encodeBackup, readBackupText} from "@/lib/backup/file";
+import {inconsistent, REFUSALS} from "@/lib/backup/refusals";
 import {toMinute} from "@/lib/common/dates";
-import {refuseIf, RuleError} from "@/lib/common/errors";
+import {RuleError} from "@/lib/common/errors";
 import {openFile, saveFile} from "@/services/files";
 import {syncReminders} from "./reminders";
 import {ALL_TOPICS, showWrite} from "./showWrite";
@@ -27,11 +27,6 @@ export async function saveBackup() {
     return saved ? name : null;
 }
 
-function readText(file) {
-    refuseIf(isOversized(file.size) && REFUSALS.oversized);
-    return file.text();
-}
-
 function migrated(backup) {
     return withScratchDatabase((scratch) => migrateTables(scratch, backup)).catch(
         refuseWith(inconsistent("Its records are incomplete or do not fit together.")),
@@ -40,7 +35,7 @@ function migrated(backup) {
 
 /** The checked {savedAt, tables} of a file that the student picks, or null if they cancel. It changes nothing. */
 export async function openBackup() {
-    const text = await openFile(readText).catch(refuseWith(REFUSALS.unreadable));
+    const text = await openFile(readBackupText).catch(refuseWith(REFUSALS.unreadable));
     if (text === null) {
         return null;
     }

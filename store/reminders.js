@@ -6,8 +6,7 @@ import {toMinute} from "@/lib/common/dates";
 import {changeSettings} from "@/lib/gradebook/edits";
 import {remindersFor} from "@/lib/plan/reminders";
 import {scheduler} from "@/services/scheduler";
-import {editing} from "./editing";
-import {useApp} from "./state";
+import {editing, useApp} from "./state";
 
 // Before first run, and after an erase, the database must stay empty.
 const storeEnabled = editing((book, remindersEnabled) =>

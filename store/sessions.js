@@ -1,14 +1,23 @@
-import {dayOf, toDay, toMinute} from "@/lib/common/dates";
+import {dayOf, toDay, today, toMinute} from "@/lib/common/dates";
 import {refuseIf} from "@/lib/common/errors";
 import {existing} from "@/lib/gradebook/edits";
 import {currentPlace} from "@/lib/gradebook/lookup";
 import {draftPlan, planProblem} from "@/lib/plan/draft";
 import {overlapDays} from "@/lib/plan/sessions";
 import {queryOf} from "./answers";
-import {showDay} from "./schedule";
 import {showWrite} from "./showWrite";
-import {action} from "./state";
+import {action, useApp} from "./state";
 import {useQuery} from "./useQuery";
+
+/** Turns the schedule to a day, from any screen. */
+export const showDay = (day) => useApp.setState({dayPick: {day, pickedOn: today()}});
+
+/** A new object each time that a day is picked, even the same one. */
+export const useDayPick = () => useApp((state) => state.dayPick);
+
+/** A day that was picked holds until midnight, so an app that is left running comes back to today. */
+export const useShownDay = (currentDay) =>
+    useApp(({dayPick}) => (dayPick?.pickedOn === currentDay ? dayPick.day : currentDay));
 
 export const upcomingQuery = (now) => queryOf("readUpcoming", toMinute(now), "sessions");
 

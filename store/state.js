@@ -1,6 +1,7 @@
 import {randomUUID} from "expo-crypto";
 import pLimit from "p-limit";
 import {create} from "zustand";
+import {changedRecords} from "@/lib/gradebook/changes";
 
 /**
  * `book` is the gradebook, once it has been read; `problem` says why it could not be.
@@ -16,6 +17,10 @@ export const useApp = create(() => ({
     reminders: {permission: null, wanted: false},
 }));
 
+export const useBook = () => useApp((state) => state.book);
+export const useSettings = () => useApp((state) => state.book.settings);
+export const useReminders = () => useApp((state) => state.reminders);
+
 const inTurn = pLimit(1);
 
 /**
@@ -29,3 +34,13 @@ export const action =
             const {repository, book} = useApp.getState();
             return work({repository, book, newId: randomUUID, now: new Date()}, ...args);
         });
+
+/** Makes an action from a gradebook edit: it saves the records that changed, shows the result, and gives both gradebooks. */
+export function editing(edit, show = (book) => useApp.setState({book})) {
+    return action(async ({repository, book, ...context}, values) => {
+        const next = edit(book, values, context);
+        await repository.saveChanges(changedRecords(book, next));
+        await show(next);
+        return {before: book, after: next};
+    });
+}

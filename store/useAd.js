@@ -1,10 +1,10 @@
 import {useEffect, useState} from "react";
 import {adSlot} from "@/services/adSlot";
-import {useShown} from "./screenState";
+import {useApp} from "./state";
 
 /** The ad for Home, or null. Without consent none is asked for, and a failure stays silent. */
 export function useAd() {
-    const consent = useShown((state) => state.book.settings.adConsent);
+    const consent = useApp((state) => state.book.settings.adConsent);
     const [ad, setAd] = useState(null);
 
     useEffect(() => {

@@ -1,10 +1,10 @@
 import {useEffect, useRef} from "react";
 import {watch} from "./answers";
-import {useShown} from "./screenState";
+import {useApp} from "./state";
 
 /** At first, `data` is undefined. While another query is being read, the last answer stays and is `stale`. */
 export function useQuery(query) {
-    const answer = useShown((state) => state.answers[query]);
+    const answer = useApp((state) => state.answers[query]);
     const last = useRef({});
     last.current = answer ?? last.current;
 

@@ -10,7 +10,7 @@ import {today} from "@/lib/common/dates";
 import {formatPlain} from "@/lib/common/numbers";
 import {suggestAssessment} from "@/lib/gradebook/defaults";
 import {assessmentSchema} from "@/lib/schemas/assessment";
-import {useSettings} from "@/store/hooks";
+import {useSettings} from "@/store/state";
 import {saveWithUndo} from "./saveWithUndo";
 import WeightFields from "./WeightFields";
 

@@ -5,13 +5,13 @@ import GradeRow from "@/components/grades/GradeRow";
 import IconButton from "@/components/inputs/IconButton";
 import SwipeToDelete from "@/components/lists/SwipeToDelete";
 import {goTo} from "@/components/navigation/go";
-import {attempt} from "@/components/overlays/attempt";
 import {showSheet} from "@/components/overlays/overlays";
+import {tryWrite} from "@/components/overlays/tryWrite";
 import AppText from "@/components/ui/AppText";
 import {formatDate} from "@/lib/common/dates";
 import {assessmentDisplay} from "@/lib/grades/display";
 import {scoreOf} from "@/lib/grades/parts";
-import {useSettings} from "@/store/hooks";
+import {useSettings} from "@/store/state";
 import {saveWithUndo} from "./saveWithUndo";
 
 /** `weighting` says what it counts for. */
@@ -23,7 +23,7 @@ export default memo(function AssessmentRow({assessment, weighting}) {
     const handleDelete = () => confirmDelete("assessments", assessment);
 
     function showActions() {
-        const clear = () => attempt(() => saveWithUndo({...assessment, mark: null}));
+        const clear = () => tryWrite(() => saveWithUndo({...assessment, mark: null}));
         showSheet({
             title: name,
             detail,

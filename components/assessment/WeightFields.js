@@ -8,7 +8,7 @@ import {isBlank} from "@/lib/common/typed";
 import {canShareWeights} from "@/lib/gradebook/assessmentEdits";
 import {shareText} from "@/lib/grades/weightWording";
 import {tryWeighting, weightingSchema} from "@/lib/schemas/assessment";
-import {useSettings} from "@/store/hooks";
+import {useSettings} from "@/store/state";
 import CategoryChoice from "./CategoryChoice";
 import CountsFields from "./CountsFields";
 

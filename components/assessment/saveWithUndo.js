@@ -1,5 +1,5 @@
-import {attempt} from "@/components/overlays/attempt";
 import {showToast} from "@/components/overlays/overlays";
+import {tryWrite} from "@/components/overlays/tryWrite";
 import {findSubject} from "@/lib/gradebook/lookup";
 import {changeText} from "@/lib/grades/weightWording";
 import {saveAssessment, undoSave} from "@/store/gradebook";
@@ -15,5 +15,5 @@ export async function saveWithUndo(values) {
         showToast(`Undone. ${changeText(after, before, maxMark)}`);
     }
 
-    showToast(changeText(before, after, maxMark), {label: "Undo", onPress: () => attempt(undo)});
+    showToast(changeText(before, after, maxMark), {label: "Undo", onPress: () => tryWrite(undo)});
 }

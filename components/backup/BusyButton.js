@@ -1,6 +1,6 @@
 import {useState} from "react";
 import Button from "@/components/inputs/Button";
-import {attempt} from "@/components/overlays/attempt";
+import {tryWrite} from "@/components/overlays/tryWrite";
 
 /** While `work(showStep)` runs, the button takes no taps, and reads `busyLabel` or the step that was last shown. */
 export default function BusyButton({label, busyLabel, verb, work}) {
@@ -9,7 +9,7 @@ export default function BusyButton({label, busyLabel, verb, work}) {
 
     async function handlePress() {
         setStep(busyLabel);
-        await attempt(() => work(setStep), verb);
+        await tryWrite(() => work(setStep), verb);
         setStep(null);
     }
 

@@ -1,9 +1,9 @@
 import {noteDeletion} from "@/components/navigation/openScreens";
-import {attempt} from "@/components/overlays/attempt";
 import {confirm} from "@/components/overlays/overlays";
+import {tryWrite} from "@/components/overlays/tryWrite";
 import {NOUNS} from "@/lib/common/nouns";
 import {countOf, listOf} from "@/lib/common/text";
-import {countCascade, deleteRecord} from "@/store/deletion";
+import {countCascade, deleteRecord} from "@/store/gradebook";
 
 /**
  * Asks with the counts of what goes along, then deletes. Gives whether it did. Every open screen that loses its record
@@ -11,7 +11,7 @@ import {countCascade, deleteRecord} from "@/store/deletion";
  */
 export async function confirmDelete(kind, {id, name}) {
     let confirmed = false;
-    const worked = await attempt(async () => {
+    const worked = await tryWrite(async () => {
         const counts = Object.entries(await countCascade(kind, id)).filter(([, count]) => count > 0);
         const along = listOf(counts.map(([child, count]) => countOf(count, NOUNS[child])));
         confirmed = await confirm({

@@ -3,7 +3,7 @@ import {FormProvider, useForm} from "react-hook-form";
 import {StyleSheet, View} from "react-native";
 import {useSafeAreaInsets} from "react-native-safe-area-context";
 import Button from "@/components/inputs/Button";
-import {attempt} from "@/components/overlays/attempt";
+import {tryWrite} from "@/components/overlays/tryWrite";
 import {colours, space} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
 import KeyboardScroll from "@/components/ui/KeyboardScroll";
@@ -30,7 +30,7 @@ export default function FormScreen({form: {formControl, resolver}, question, rep
         let saved = false;
         await beforeSave?.();
         await form.handleSubmit(async (values) => {
-            saved = await attempt(() => onSave(values), verb);
+            saved = await tryWrite(() => onSave(values), verb);
         })();
         busy.current = saved;
         if (saved && !replacesScreen) {

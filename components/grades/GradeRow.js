@@ -3,7 +3,7 @@ import {colours} from "@/components/theme";
 import {gradeBand, subjectMark} from "@/lib/grades/averages";
 import {averageDisplay, markDisplay, nearMissNote} from "@/lib/grades/display";
 import {subjectBand} from "@/lib/grades/targets";
-import {useSettings} from "@/store/hooks";
+import {useSettings} from "@/store/state";
 import Figure from "./Figure";
 
 /**

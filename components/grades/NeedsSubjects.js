@@ -2,7 +2,7 @@ import Button from "@/components/inputs/Button";
 import {goTo} from "@/components/navigation/go";
 import EmptyState from "@/components/ui/EmptyState";
 import {currentPlace} from "@/lib/gradebook/lookup";
-import {useBook} from "@/store/hooks";
+import {useBook} from "@/store/state";
 import SubjectButtons from "./SubjectButtons";
 
 export default function NeedsSubjects({text}) {

@@ -1,7 +1,7 @@
 import Button from "@/components/inputs/Button";
 import CopySubjectsButton from "@/components/schoolYear/CopySubjectsButton";
 import {copySource} from "@/lib/gradebook/lookup";
-import {useBook} from "@/store/hooks";
+import {useBook} from "@/store/state";
 import {goToCreate} from "./goToCreate";
 
 /** The ways to give a semester subjects. Copying comes first for an empty one, and afterwards only if it `alwaysCopies`. */

@@ -4,7 +4,7 @@ import {formatDate, formatShortDate} from "@/lib/common/dates";
 import {formatFigure} from "@/lib/common/numbers";
 import {assessmentsByDate} from "@/lib/grades/averages";
 import {scoreOf} from "@/lib/grades/parts";
-import {useSettings} from "@/store/hooks";
+import {useSettings} from "@/store/state";
 
 const HEIGHT = 120;
 

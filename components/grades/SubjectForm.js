@@ -10,7 +10,7 @@ import {leastUsedColour} from "@/lib/gradebook/defaults";
 import {namesakesToRename} from "@/lib/gradebook/subjectEdits";
 import {subjectSchema} from "@/lib/schemas/subject";
 import {saveSubject} from "@/store/gradebook";
-import {useBook} from "@/store/hooks";
+import {useBook} from "@/store/state";
 import CategoryList from "./CategoryList";
 import ColourChoice from "./ColourChoice";
 

@@ -5,7 +5,7 @@ import AppText from "@/components/ui/AppText";
 import {isFinished} from "@/lib/gradebook/lookup";
 import {targetReport} from "@/lib/grades/targetWording";
 import {unassignedText} from "@/lib/grades/weightWording";
-import {useBook} from "@/store/hooks";
+import {useBook} from "@/store/state";
 
 export default function TargetPanel({subject}) {
     const book = useBook();

@@ -4,7 +4,7 @@ import AppText from "@/components/ui/AppText";
 import Wrap from "@/components/ui/Wrap";
 import {formatFigure} from "@/lib/common/numbers";
 import {transcriptGpa} from "@/lib/grades/fourPoint";
-import {useSettings} from "@/store/hooks";
+import {useSettings} from "@/store/state";
 
 /** Only on the 4.0 display. */
 export default function TranscriptGpa({title, semesters}) {

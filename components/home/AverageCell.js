@@ -5,7 +5,7 @@ import {colours, space} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
 import {gradeBand} from "@/lib/grades/averages";
 import {averageDisplay, nearMissNote} from "@/lib/grades/display";
-import {useSettings} from "@/store/hooks";
+import {useSettings} from "@/store/state";
 
 export default function AverageCell({title, average, href}) {
     const settings = useSettings();

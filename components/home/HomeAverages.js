@@ -1,6 +1,6 @@
 import {StyleSheet, View} from "react-native";
 import {annualAverage, semesterAverage} from "@/lib/grades/averages";
-import {useSettings} from "@/store/hooks";
+import {useSettings} from "@/store/state";
 import AverageCell from "./AverageCell";
 
 export default function HomeAverages({year, semester}) {

@@ -1,16 +1,16 @@
 import {StyleSheet} from "react-native";
 import Select from "@/components/inputs/Select";
-import {attempt} from "@/components/overlays/attempt";
+import {tryWrite} from "@/components/overlays/tryWrite";
 import NextSession from "@/components/plan/NextSession";
 import PredictionCard from "@/components/prediction/PredictionCard";
 import {space} from "@/components/theme";
 import Section from "@/components/ui/Section";
 import {semesterChoices, timeline} from "@/lib/gradebook/lookup";
 import {changeSettings} from "@/store/gradebook";
-import {useBook} from "@/store/hooks";
+import {useBook} from "@/store/state";
 import MovingOn from "./MovingOn";
 
-const handleSemester = (currentSemesterId) => attempt(() => changeSettings({currentSemesterId}));
+const handleSemester = (currentSemesterId) => tryWrite(() => changeSettings({currentSemesterId}));
 
 export default function HomeHeader() {
     const {years, settings} = useBook();

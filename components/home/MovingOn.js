@@ -1,13 +1,13 @@
 import {useNow} from "@/components/hooks/useNow";
 import Button from "@/components/inputs/Button";
-import {attempt} from "@/components/overlays/attempt";
 import {showToast} from "@/components/overlays/overlays";
+import {tryWrite} from "@/components/overlays/tryWrite";
 import Notice from "@/components/ui/Notice";
-import {nextSemesterOffer} from "@/lib/calendar/movingOn";
 import {formatDate} from "@/lib/common/dates";
 import {currentPlace, hasSubjects, semesterTitle} from "@/lib/gradebook/lookup";
+import {nextSemesterOffer} from "@/lib/schoolYear/movingOn";
 import {startNextSemester} from "@/store/gradebook";
-import {useBook} from "@/store/hooks";
+import {useBook} from "@/store/state";
 
 /** Once the current semester has ended, offers the next. */
 export default function MovingOn() {
@@ -20,7 +20,7 @@ export default function MovingOn() {
     const name = offer.year.id === year.id ? offer.semester.name : semesterTitle(offer);
 
     async function handleStart() {
-        if (await attempt(() => startNextSemester({fromId: semester.id}))) {
+        if (await tryWrite(() => startNextSemester({fromId: semester.id}))) {
             showToast(`${name} has started. Your earlier marks are under Grades.`);
         }
     }

@@ -9,8 +9,8 @@ import {subjectChoices} from "@/lib/gradebook/lookup";
 import {cleanNoteHtml} from "@/lib/notes/html";
 import {subjectForNewNote} from "@/lib/notes/subjects";
 import {noteSchema} from "@/lib/schemas/note";
-import {useBook} from "@/store/hooks";
 import {saveNote} from "@/store/notes";
+import {useBook} from "@/store/state";
 import BodyEditor from "./BodyEditor";
 import ReferenceFields from "./ReferenceFields";
 

@@ -13,8 +13,8 @@ import {savedBetween} from "@/lib/notes/changes";
 import {filterNotes, widenFilter} from "@/lib/notes/filter";
 import {MARK_FLOOD, REFUSALS} from "@/lib/notes/size";
 import {choiceFor, subjectKeyOf} from "@/lib/notes/subjects";
-import {useBook} from "@/store/hooks";
 import {useNotes} from "@/store/notes";
+import {useBook} from "@/store/state";
 import NoteRow from "./NoteRow";
 
 const ALL = {value: "", label: "All subjects"};

@@ -4,8 +4,7 @@ import {goTo} from "@/components/navigation/go";
 import Icon from "@/components/ui/Icon";
 import ReadFailure from "@/components/ui/ReadFailure";
 import {dayOf, formatWeekday, toDay, toMinute} from "@/lib/common/dates";
-import {showDay} from "@/store/schedule";
-import {useUpcoming} from "@/store/sessions";
+import {showDay, useUpcoming} from "@/store/sessions";
 import SessionRow from "./SessionRow";
 
 function whenText({start}, now) {

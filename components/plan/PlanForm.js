@@ -10,8 +10,8 @@ import {formatWeekday} from "@/lib/common/dates";
 import {SESSION_LENGTHS} from "@/lib/common/limits";
 import {countOf} from "@/lib/common/text";
 import {draftPlan, earliestStart, PLAN_DEFAULTS, planProblem} from "@/lib/plan/draft";
-import {useSettings} from "@/store/hooks";
 import {applyPlan} from "@/store/sessions";
+import {useSettings} from "@/store/state";
 import HoursSliders from "./HoursSliders";
 import PlanPreview from "./PlanPreview";
 

@@ -1,6 +1,6 @@
 import {useWatch} from "react-hook-form";
 import Notice from "@/components/ui/Notice";
-import {useReminders} from "@/store/hooks";
+import {useReminders} from "@/store/state";
 import ExactAlarmHint from "./ExactAlarmHint";
 import {REMINDER_WORDING} from "./reminderWording";
 

@@ -1,6 +1,6 @@
 import Row from "@/components/lists/Row";
 import Section from "@/components/ui/Section";
-import {useReminders} from "@/store/hooks";
+import {useReminders} from "@/store/state";
 import ExactAlarmHint from "./ExactAlarmHint";
 import ReminderBanner from "./ReminderBanner";
 import {REMINDER_WORDING} from "./reminderWording";

@@ -8,7 +8,7 @@ import AppText from "@/components/ui/AppText";
 import Section from "@/components/ui/Section";
 import {formatDate, formatShortDate} from "@/lib/common/dates";
 import {stepWeeks} from "@/lib/plan/agenda";
-import {showDay} from "@/store/schedule";
+import {showDay} from "@/store/sessions";
 import ReminderBanner from "./ReminderBanner";
 
 export default function ScheduleHeader({week, shownDay, today}) {

@@ -16,9 +16,8 @@ import {suggestStart} from "@/lib/plan/sessions";
 import {sessionSubjects} from "@/lib/plan/subjects";
 import {sessionWarnings} from "@/lib/plan/warnings";
 import {sessionSchema} from "@/lib/schemas/session";
-import {useBook} from "@/store/hooks";
-import {useShownDay} from "@/store/schedule";
-import {saveSession, useNearbySessions} from "@/store/sessions";
+import {useShownDay, saveSession, useNearbySessions} from "@/store/sessions";
+import {useBook} from "@/store/state";
 import ReminderNotice from "./ReminderNotice";
 import SessionWarnings from "./SessionWarnings";
 

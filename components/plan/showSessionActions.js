@@ -1,7 +1,7 @@
 import {confirmDelete} from "@/components/deletion/confirmDelete";
 import {goTo} from "@/components/navigation/go";
-import {attempt} from "@/components/overlays/attempt";
 import {showSheet} from "@/components/overlays/overlays";
+import {tryWrite} from "@/components/overlays/tryWrite";
 import {formatWeekday} from "@/lib/common/dates";
 import {timeSpanText} from "@/lib/plan/sessions";
 import {setSessionStatus} from "@/store/sessions";
@@ -22,7 +22,7 @@ export function showSessionActions(session) {
             ...statusActions.map(({status, ...action}) => ({
                 ...action,
                 inPlace: true,
-                onPress: () => attempt(() => setSessionStatus(session.id, status)),
+                onPress: () => tryWrite(() => setSessionStatus(session.id, status)),
             })),
             {icon: "pencil", label: "Edit", onPress: goTo(`/session/${session.id}/edit`)},
             {icon: "trash", label: "Delete", onPress: handleDelete},

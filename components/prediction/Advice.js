@@ -8,7 +8,7 @@ import {today} from "@/lib/common/dates";
 import {goalText, whereToWorkText, yearText} from "@/lib/prediction/adviceWording";
 import {yearOutlook} from "@/lib/prediction/goal";
 import {whereToWork} from "@/lib/prediction/whereToWork";
-import {useBook} from "@/store/hooks";
+import {useBook} from "@/store/state";
 
 /** What the student can do: the subject to work on, and the year's goal. */
 export default function Advice({forecast}) {

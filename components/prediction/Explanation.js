@@ -5,7 +5,7 @@ import AppText from "@/components/ui/AppText";
 import {formatFigure} from "@/lib/common/numbers";
 import * as wording from "@/lib/prediction/explanation";
 import {placeName} from "@/lib/prediction/wording";
-import {useSettings} from "@/store/hooks";
+import {useSettings} from "@/store/state";
 
 function tableRow(key, [name, average, line], variant = "body") {
     return (

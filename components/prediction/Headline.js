@@ -6,7 +6,7 @@ import {formatPlain} from "@/lib/common/numbers";
 import {averageDisplay, nearMissNote} from "@/lib/grades/display";
 import {roughly} from "@/lib/prediction/range";
 import {isForThePast, outlookLabel, predictionLabel, rangeText} from "@/lib/prediction/wording";
-import {useSettings} from "@/store/hooks";
+import {useSettings} from "@/store/state";
 
 /** The one large figure: the prediction, or the outlook while that is an early estimate. */
 export default function Headline({forecast}) {

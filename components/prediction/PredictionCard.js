@@ -7,7 +7,7 @@ import {today} from "@/lib/common/dates";
 import {goalText, yearText} from "@/lib/prediction/adviceWording";
 import {yearOutlook} from "@/lib/prediction/goal";
 import {clampText, directionText, outlookText, predictionText} from "@/lib/prediction/wording";
-import {useBook} from "@/store/hooks";
+import {useBook} from "@/store/state";
 import Headline from "./Headline";
 import Remarks from "./Remarks";
 import {useForecast} from "./useForecast";

@@ -11,7 +11,7 @@ import {toPercent} from "@/lib/grades/scales";
 import {roughly} from "@/lib/prediction/range";
 import {trendSegment} from "@/lib/prediction/trend";
 import {placeLabel, placeName, predictionText, rangeText} from "@/lib/prediction/wording";
-import {useSettings} from "@/store/hooks";
+import {useSettings} from "@/store/state";
 import {PREDICTION_STYLES as STYLES} from "./predictionStyles";
 
 const LABEL_OFFSET = 12;

@@ -3,7 +3,7 @@ import {View} from "react-native";
 import Section from "@/components/ui/Section";
 import {whatIfScope, whatIfTrend} from "@/lib/prediction/whatIf";
 import {clampText, directionText, outlookText, predictionText} from "@/lib/prediction/wording";
-import {useSettings} from "@/store/hooks";
+import {useSettings} from "@/store/state";
 import Headline from "./Headline";
 import PredictionChart from "./PredictionChart";
 import PredictionLegend from "./PredictionLegend";

@@ -6,7 +6,7 @@ import {formatFigure, snap} from "@/lib/common/numbers";
 import {listOf} from "@/lib/common/text";
 import {semesterChoices, timeline} from "@/lib/gradebook/lookup";
 import {rankSubjects, semesterAverage} from "@/lib/grades/averages";
-import {useBook} from "@/store/hooks";
+import {useBook} from "@/store/state";
 import SubjectBars from "./SubjectBars";
 
 export default function SubjectComparison() {

@@ -6,7 +6,7 @@ import {subjectMark} from "@/lib/grades/averages";
 import {chanceText, subjectOutlookText} from "@/lib/prediction/adviceWording";
 import {subjectOutlookIn} from "@/lib/prediction/forecast";
 import {roughly} from "@/lib/prediction/range";
-import {useSettings} from "@/store/hooks";
+import {useSettings} from "@/store/state";
 import OutlookBar from "./OutlookBar";
 import {useForecast} from "./useForecast";
 

@@ -11,7 +11,7 @@ import {SCALES} from "@/lib/grades/scales";
 import {figuresAround, withTriedMark} from "@/lib/prediction/whatIf";
 import {predictionLabel} from "@/lib/prediction/wording";
 import {markSchema} from "@/lib/schemas/mark";
-import {useBook} from "@/store/hooks";
+import {useBook} from "@/store/state";
 import SupposedInput from "./SupposedInput";
 
 // Where the slider starts in a subject without a mark.

@@ -4,7 +4,7 @@ import {colours, space} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
 import {SCALES} from "@/lib/grades/scales";
 import {placeName, whatIfText} from "@/lib/prediction/wording";
-import {useSettings} from "@/store/hooks";
+import {useSettings} from "@/store/state";
 import SupposedInput from "./SupposedInput";
 
 /** Supposes a semester's average. `trend` is what follows from it, once one is entered. */

@@ -4,7 +4,7 @@ import AppText from "@/components/ui/AppText";
 import Icon from "@/components/ui/Icon";
 import {formatFigure} from "@/lib/common/numbers";
 import {subjectMark} from "@/lib/grades/averages";
-import {useSettings} from "@/store/hooks";
+import {useSettings} from "@/store/state";
 
 export default function LockedRow({subject}) {
     const {maxMark} = useSettings();

@@ -6,14 +6,14 @@ import {useSchemaForm} from "@/components/forms/useSchemaForm";
 import Select from "@/components/inputs/Select";
 import {showToast} from "@/components/overlays/overlays";
 import AppText from "@/components/ui/AppText";
-import {pastPlaces} from "@/lib/calendar/past";
 import {countOf} from "@/lib/common/text";
 import {semesterTitle} from "@/lib/gradebook/lookup";
 import {isLocked, suggestedPlace} from "@/lib/gradebook/reportCard";
 import {BLANK_ROW, reportCardRows} from "@/lib/gradebook/reportCardRows";
 import {reportCardSchema} from "@/lib/schemas/reportCard";
+import {pastPlaces} from "@/lib/schoolYear/past";
 import {saveReportCard} from "@/store/gradebook";
-import {useBook} from "@/store/hooks";
+import {useBook} from "@/store/state";
 import LockedRow from "./LockedRow";
 import ReportCardRow from "./ReportCardRow";
 

@@ -1,7 +1,7 @@
 import {useRef} from "react";
 import Button from "@/components/inputs/Button";
-import {attempt} from "@/components/overlays/attempt";
 import {showToast} from "@/components/overlays/overlays";
+import {tryWrite} from "@/components/overlays/tryWrite";
 import {countOf, listOf} from "@/lib/common/text";
 import {semesterTitle} from "@/lib/gradebook/lookup";
 import {subjectsToCopy} from "@/lib/gradebook/subjectEdits";
@@ -21,7 +21,7 @@ export default function CopySubjectsButton({semesterId, secondary}) {
     async function handlePress() {
         if (!busy.current) {
             busy.current = true;
-            await attempt(async () =>
+            await tryWrite(async () =>
                 showToast(report(subjectsToCopy((await copySubjects({semesterId})).before.years, semesterId))),
             );
             busy.current = false;

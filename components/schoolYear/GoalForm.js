@@ -2,9 +2,9 @@ import FormScreen from "@/components/forms/FormScreen";
 import FormText from "@/components/forms/FormText";
 import {useSchemaForm} from "@/components/forms/useSchemaForm";
 import {formatPlain} from "@/lib/common/numbers";
-import {goalSchema} from "@/lib/schemas/calendar";
+import {goalSchema} from "@/lib/schemas/schoolYear";
 import {saveGoal} from "@/store/gradebook";
-import {useSettings} from "@/store/hooks";
+import {useSettings} from "@/store/state";
 
 export default function GoalForm({year}) {
     const settings = useSettings();

@@ -1,6 +1,6 @@
 import FormField from "@/components/forms/FormField";
 import Select from "@/components/inputs/Select";
-import {positionChoices} from "@/lib/calendar/suggestions";
+import {positionChoices} from "@/lib/schoolYear/suggestions";
 
 /** Where a year or a semester (`what`) goes among the `others`, if there is a choice. */
 export default function PositionField({what, others, onPicked}) {

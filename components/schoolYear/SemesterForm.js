@@ -7,13 +7,13 @@ import {useSchemaForm} from "@/components/forms/useSchemaForm";
 import {useSuggestions} from "@/components/forms/useSuggestions";
 import DateField from "@/components/inputs/DateField";
 import Toggle from "@/components/inputs/Toggle";
-import {suggestNamedSemester, suggestNewSemester} from "@/lib/calendar/suggestions";
 import {today} from "@/lib/common/dates";
 import {without} from "@/lib/gradebook/edits";
 import {currentPlace} from "@/lib/gradebook/lookup";
-import {semesterSchema} from "@/lib/schemas/calendar";
+import {semesterSchema} from "@/lib/schemas/schoolYear";
+import {suggestNamedSemester, suggestNewSemester} from "@/lib/schoolYear/suggestions";
 import {saveSemester} from "@/store/gradebook";
-import {useBook} from "@/store/hooks";
+import {useBook} from "@/store/state";
 import PositionField from "./PositionField";
 
 /** A new semester's name, position and dates follow each other until the student sets them. */

@@ -3,13 +3,13 @@ import FormScreen from "@/components/forms/FormScreen";
 import FormText from "@/components/forms/FormText";
 import {useSchemaForm} from "@/components/forms/useSchemaForm";
 import {useSuggestions} from "@/components/forms/useSuggestions";
-import {orderForName, yearsMovedByName} from "@/lib/calendar/names";
-import {suggestYearName} from "@/lib/calendar/suggestions";
 import {today} from "@/lib/common/dates";
 import {without} from "@/lib/gradebook/edits";
-import {yearSchema} from "@/lib/schemas/calendar";
+import {yearSchema} from "@/lib/schemas/schoolYear";
+import {orderForName, yearsMovedByName} from "@/lib/schoolYear/names";
+import {suggestYearName} from "@/lib/schoolYear/suggestions";
 import {saveYear} from "@/store/gradebook";
-import {useBook} from "@/store/hooks";
+import {useBook} from "@/store/state";
 import PositionField from "./PositionField";
 
 /** The name and the position follow each other until the student sets them. */

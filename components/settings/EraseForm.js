@@ -3,7 +3,7 @@ import FormText from "@/components/forms/FormText";
 import {useSchemaForm} from "@/components/forms/useSchemaForm";
 import AppText from "@/components/ui/AppText";
 import {ERASE_WORD, eraseSchema} from "@/lib/schemas/erase";
-import {eraseAll} from "@/store/deletion";
+import {eraseAll} from "@/store/gradebook";
 
 export default function EraseForm() {
     const form = useSchemaForm(eraseSchema, {word: ""});

@@ -7,10 +7,10 @@ import {useSchemaForm} from "@/components/forms/useSchemaForm";
 import {useSuggestions} from "@/components/forms/useSuggestions";
 import Choice from "@/components/inputs/Choice";
 import AppText from "@/components/ui/AppText";
-import {semesterOn, suggestYearName} from "@/lib/calendar/suggestions";
 import {today} from "@/lib/common/dates";
 import {DEFAULT_SETTINGS} from "@/lib/gradebook/defaults";
-import {firstRunSchema} from "@/lib/schemas/calendar";
+import {firstRunSchema} from "@/lib/schemas/schoolYear";
+import {semesterOn, suggestYearName} from "@/lib/schoolYear/suggestions";
 import {CHOICES} from "./choices";
 
 export default function FirstRunForm({onSave, children}) {

@@ -1,16 +1,16 @@
 import Choice from "@/components/inputs/Choice";
 import Row from "@/components/lists/Row";
 import {goTo} from "@/components/navigation/go";
-import {attempt} from "@/components/overlays/attempt";
 import {confirm} from "@/components/overlays/overlays";
+import {tryWrite} from "@/components/overlays/tryWrite";
 import Icon from "@/components/ui/Icon";
 import Section from "@/components/ui/Section";
 import {currentPlace} from "@/lib/gradebook/lookup";
 import {changeScale, changeSettings} from "@/store/gradebook";
-import {useBook} from "@/store/hooks";
+import {useBook} from "@/store/state";
 import {CHOICES} from "./choices";
 
-const setter = (name) => (value) => attempt(() => changeSettings({[name]: value}));
+const setter = (name) => (value) => tryWrite(() => changeSettings({[name]: value}));
 
 export default function SchoolSettings() {
     const book = useBook();
@@ -24,7 +24,7 @@ export default function SchoolSettings() {
             text: `Every mark, target and goal is rescaled: ${example(settings.maxMark)} becomes ${example(maxMark)}. A mark with its own total, like 7 / 10, stays as it is. Changing back restores them exactly.`,
             confirmLabel: "Rescale",
         });
-        return confirmed && attempt(() => changeScale(maxMark));
+        return confirmed && tryWrite(() => changeScale(maxMark));
     }
 
     return (

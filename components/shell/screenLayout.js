@@ -1,4 +1,4 @@
-import ScreenFrame from "./ScreenFrame";
+import ErrorBoundary from "@/components/ui/ErrorBoundary";
 
-/** For every navigator behind first run. */
-export const screenLayout = ({children}) => <ScreenFrame>{children}</ScreenFrame>;
+/** For every navigator behind first run, so that a screen that throws fails alone. */
+export const screenLayout = ({children}) => <ErrorBoundary>{children}</ErrorBoundary>;

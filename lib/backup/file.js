@@ -26,6 +26,11 @@ export function encodeBackup({format, tables}, now) {
     return bytes;
 }
 
+export function readBackupText(file) {
+    refuseIf(isOversized(file.size) && REFUSALS.oversized);
+    return file.text();
+}
+
 /** Gives {format, savedAt, tables}, with the rows still unchecked. */
 export function decodeBackup(text, latestFormat) {
     const json = text.trim();

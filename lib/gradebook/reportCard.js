@@ -1,8 +1,8 @@
 import {minBy} from "es-toolkit/array";
-import {withPastSemester} from "../calendar/past.js";
 import {refuseIf} from "../common/errors.js";
 import {FULL_WEIGHT} from "../common/limits.js";
 import {semesterAverage} from "../grades/averages.js";
+import {withPastSemester} from "../schoolYear/past.js";
 import {saveAssessment} from "./assessmentEdits.js";
 import {leastUsedColour} from "./defaults.js";
 import {findSemester, semesterIndex, timeline} from "./lookup.js";

@@ -1,5 +1,5 @@
-import {withCurrentSemester} from "../calendar/edits.js";
 import {refuseIf} from "../common/errors.js";
+import {withCurrentSemester} from "../schoolYear/edits.js";
 import {existing, withSubject} from "./edits.js";
 import {copySource, findSemester, timeline} from "./lookup.js";
 import {findNamed, nameProblem, roomProblem, weightsProblem} from "./rules.js";

@@ -1,8 +1,8 @@
 import {meanBy, sumBy} from "es-toolkit/math";
-import {missingNumbers, suggestSemester, takenNumbers} from "../calendar/suggestions.js";
 import {snap} from "../common/numbers.js";
 import {currentPlace} from "../gradebook/lookup.js";
 import {meanOfSemesters, semesterAverage} from "../grades/averages.js";
+import {missingNumbers, suggestSemester, takenNumbers} from "../schoolYear/suggestions.js";
 import {forecastOf} from "./forecast.js";
 import {possibleEnds} from "./progress.js";
 

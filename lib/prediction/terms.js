@@ -1,5 +1,5 @@
-import {elapsedShare} from "../calendar/spans.js";
 import {semesterIndex, timeline} from "../gradebook/lookup.js";
+import {elapsedShare} from "../schoolYear/spans.js";
 
 /** Every semester's place on `day`, with whether it is `finished` and the share of its dates that has `elapsed`. */
 export function termsOf({years, settings}, day) {

@@ -1,9 +1,4 @@
 import fc from "fast-check";
-import {finishFirstRun, saveSemester, saveYear} from "@/lib/calendar/edits";
-import {nextSemesterOffer, startNextSemester} from "@/lib/calendar/movingOn";
-import {orderForName} from "@/lib/calendar/names";
-import {pastPlaces} from "@/lib/calendar/past";
-import {semesterOn, suggestNamedSemester, suggestNewSemester, suggestYearName} from "@/lib/calendar/suggestions";
 import {addDays} from "@/lib/common/dates";
 import {DEFAULT_SETTINGS} from "@/lib/gradebook/defaults";
 import {removeRecord} from "@/lib/gradebook/edits";
@@ -12,6 +7,11 @@ import {saveReportCard, suggestedPlace} from "@/lib/gradebook/reportCard";
 import {reportCardRows} from "@/lib/gradebook/reportCardRows";
 import {semesterAverage} from "@/lib/grades/averages";
 import {forecastOf} from "@/lib/prediction/forecast";
+import {finishFirstRun, saveSemester, saveYear} from "@/lib/schoolYear/edits";
+import {nextSemesterOffer, startNextSemester} from "@/lib/schoolYear/movingOn";
+import {orderForName} from "@/lib/schoolYear/names";
+import {pastPlaces} from "@/lib/schoolYear/past";
+import {semesterOn, suggestNamedSemester, suggestNewSemester, suggestYearName} from "@/lib/schoolYear/suggestions";
 import {contextOn} from "../support/context";
 import {gradebook, subject} from "../support/school";
 

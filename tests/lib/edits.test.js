@@ -1,11 +1,11 @@
 import fc from "fast-check";
-import {saveSemester, saveYear} from "@/lib/calendar/edits";
 import {saveAssessment, undoSave} from "@/lib/gradebook/assessmentEdits";
 import {changedRecords} from "@/lib/gradebook/changes";
 import {suggestAssessment} from "@/lib/gradebook/defaults";
 import {removeRecord} from "@/lib/gradebook/edits";
 import {copySubjects, saveSubject} from "@/lib/gradebook/subjectEdits";
 import {subjectMark} from "@/lib/grades/averages";
+import {saveSemester, saveYear} from "@/lib/schoolYear/edits";
 import {typedMarksOn} from "../support/arbitraries";
 import {contextOn} from "../support/context";
 import {gradebook, subject} from "../support/school";

@@ -1,8 +1,8 @@
-import {pastPlaces} from "@/lib/calendar/past";
 import {assessmentSchema, NEW_CATEGORY} from "@/lib/schemas/assessment";
-import {goalSchema} from "@/lib/schemas/calendar";
 import {reportCardSchema} from "@/lib/schemas/reportCard";
+import {goalSchema} from "@/lib/schemas/schoolYear";
 import {subjectSchema} from "@/lib/schemas/subject";
+import {pastPlaces} from "@/lib/schoolYear/past";
 import {outcome} from "../support/outcome";
 import {gradebook, subject} from "../support/school";
 

@@ -3,7 +3,7 @@ import {act, fireEvent, screen} from "expo-router/testing-library";
 import {Platform} from "react-native";
 import {EDITOR_PAGE} from "@/components/notes/page/editorPage";
 import {patchPage} from "@/components/notes/page/patchPage";
-import {deleteRecord} from "@/store/deletion";
+import {deleteRecord} from "@/store/gradebook";
 import manifest from "../../package.json";
 import {openApp, SCHOOL, settle, tap, type} from "../support/renderApp";
 import {gradebook, note, subject} from "../support/school";

@@ -7,7 +7,7 @@ import {COLUMNS} from "@/database/tables";
 import {MAX_MEGABYTES, REFUSALS} from "@/lib/backup/refusals";
 import {ROW_SCHEMAS} from "@/lib/backup/rows";
 import {openBackup, restoreBackup, saveBackup} from "@/store/backup";
-import {eraseAll} from "@/store/deletion";
+import {eraseAll} from "@/store/gradebook";
 import {syncReminders} from "@/store/reminders";
 import {anyStored} from "../support/anyStored";
 import {folderNames, offerFile, phone, resetPhone, textOf} from "../support/fakeFileSystem";

@@ -1,5 +1,5 @@
 import {queryOf, watch} from "@/store/answers";
-import {deleteRecord} from "@/store/deletion";
+import {deleteRecord} from "@/store/gradebook";
 import {useApp} from "@/store/state";
 import {startSchool} from "../support/startStore";
 

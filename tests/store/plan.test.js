@@ -2,7 +2,7 @@ import fc from "fast-check";
 import {dayOf} from "@/lib/common/dates";
 import {draftPlan} from "@/lib/plan/draft";
 import {findOverlap} from "@/lib/plan/sessions";
-import {deleteRecord} from "@/store/deletion";
+import {deleteRecord} from "@/store/gradebook";
 import {syncReminders} from "@/store/reminders";
 import {applyPlan, saveSession, setSessionStatus} from "@/store/sessions";
 import {useApp} from "@/store/state";

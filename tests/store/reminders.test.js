@@ -1,6 +1,5 @@
 import {addDays} from "@/lib/common/dates";
-import {deleteRecord, eraseAll} from "@/store/deletion";
-import {saveSubject} from "@/store/gradebook";
+import {deleteRecord, eraseAll, saveSubject} from "@/store/gradebook";
 import {syncReminders} from "@/store/reminders";
 import {saveSession, setSessionStatus} from "@/store/sessions";
 import {useApp} from "@/store/state";

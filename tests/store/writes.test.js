@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import {RuleError} from "@/lib/common/errors";
 import {timeline} from "@/lib/gradebook/lookup";
-import {deleteRecord, eraseAll} from "@/store/deletion";
+import {deleteRecord, eraseAll} from "@/store/gradebook";
 import * as grades from "@/store/gradebook";
 import {saveNote} from "@/store/notes";
 import {syncReminders} from "@/store/reminders";

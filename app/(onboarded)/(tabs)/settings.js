@@ -3,15 +3,15 @@ import BackupSettings from "@/components/backup/BackupSettings";
 import Button from "@/components/inputs/Button";
 import Toggle from "@/components/inputs/Toggle";
 import {goTo} from "@/components/navigation/go";
-import {attempt} from "@/components/overlays/attempt";
+import {tryWrite} from "@/components/overlays/tryWrite";
 import ReminderSettings from "@/components/plan/ReminderSettings";
 import SchoolSettings from "@/components/settings/SchoolSettings";
 import AppText from "@/components/ui/AppText";
 import Section from "@/components/ui/Section";
 import {changeSettings} from "@/store/gradebook";
-import {useSettings} from "@/store/hooks";
+import {useSettings} from "@/store/state";
 
-const handleConsent = (adConsent) => attempt(() => changeSettings({adConsent}));
+const handleConsent = (adConsent) => tryWrite(() => changeSettings({adConsent}));
 
 export default function Settings() {
     const {adConsent} = useSettings();

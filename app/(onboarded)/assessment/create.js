@@ -7,7 +7,7 @@ import {hasRoomForMore} from "@/lib/gradebook/defaults";
 import {findSubject} from "@/lib/gradebook/lookup";
 import {assessmentsByDate} from "@/lib/grades/averages";
 import {isPending} from "@/lib/grades/parts";
-import {useBook} from "@/store/hooks";
+import {useBook} from "@/store/state";
 
 /** With `orPending`, the mark can also go to a pending assessment, and starts there if a new one would not fit. */
 export default function CreateAssessment() {

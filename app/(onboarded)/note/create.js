@@ -2,7 +2,7 @@ import {useLocalSearchParams} from "expo-router";
 import NeedsSubjects from "@/components/grades/NeedsSubjects";
 import NoteForm from "@/components/notes/NoteForm";
 import {hasSubjects} from "@/lib/gradebook/lookup";
-import {useBook} from "@/store/hooks";
+import {useBook} from "@/store/state";
 
 export default function CreateNote() {
     const book = useBook();

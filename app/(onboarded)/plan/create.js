@@ -4,8 +4,8 @@ import {useNow} from "@/components/hooks/useNow";
 import PlanForm from "@/components/plan/PlanForm";
 import ReadFailure from "@/components/ui/ReadFailure";
 import {currentPlace} from "@/lib/gradebook/lookup";
-import {useBook} from "@/store/hooks";
 import {usePlanning} from "@/store/sessions";
+import {useBook} from "@/store/state";
 
 export default function PlanGenerator() {
     const book = useBook();

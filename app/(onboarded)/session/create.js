@@ -1,7 +1,7 @@
 import NeedsSubjects from "@/components/grades/NeedsSubjects";
 import SessionForm from "@/components/plan/SessionForm";
 import {hasSubjects} from "@/lib/gradebook/lookup";
-import {useBook} from "@/store/hooks";
+import {useBook} from "@/store/state";
 
 export default function CreateSession() {
     return hasSubjects(useBook().years) ? (

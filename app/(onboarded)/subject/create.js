@@ -2,7 +2,7 @@ import {useLocalSearchParams} from "expo-router";
 import SubjectForm from "@/components/grades/SubjectForm";
 import Missing from "@/components/ui/Missing";
 import {findSemester} from "@/lib/gradebook/lookup";
-import {useBook} from "@/store/hooks";
+import {useBook} from "@/store/state";
 
 export default function CreateSubject() {
     const {years, settings} = useBook();

@@ -9,7 +9,7 @@ import RecordActions from "@/components/schoolYear/RecordActions";
 import Section from "@/components/ui/Section";
 import {countOf} from "@/lib/common/text";
 import {annualAverage} from "@/lib/grades/averages";
-import {useBook} from "@/store/hooks";
+import {useBook} from "@/store/state";
 
 export default function YearList() {
     const {years, settings} = useBook();

@@ -14,7 +14,7 @@ import {currentPlace, hasSubjects} from "@/lib/gradebook/lookup";
 import {isOffTarget} from "@/lib/grades/targets";
 import {targetSummary} from "@/lib/grades/targetWording";
 import {needsHistory} from "@/lib/prediction/forecast";
-import {useBook} from "@/store/hooks";
+import {useBook} from "@/store/state";
 
 const under = (heading, subjects) => (subjects.length > 0 ? [{id: heading, heading}, ...subjects] : []);
 

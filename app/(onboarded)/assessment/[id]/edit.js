@@ -2,7 +2,7 @@ import {useLocalSearchParams} from "expo-router";
 import AssessmentForm from "@/components/assessment/AssessmentForm";
 import Missing from "@/components/ui/Missing";
 import {findAssessment} from "@/lib/gradebook/lookup";
-import {useBook} from "@/store/hooks";
+import {useBook} from "@/store/state";
 
 export default function EditAssessment() {
     const place = findAssessment(useBook().years, useLocalSearchParams().id);

@@ -2,7 +2,7 @@ import {useLocalSearchParams} from "expo-router";
 import SemesterForm from "@/components/schoolYear/SemesterForm";
 import Missing from "@/components/ui/Missing";
 import {findSemester} from "@/lib/gradebook/lookup";
-import {useBook} from "@/store/hooks";
+import {useBook} from "@/store/state";
 
 export default function EditSemester() {
     const book = useBook();

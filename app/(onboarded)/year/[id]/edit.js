@@ -2,7 +2,7 @@ import {useLocalSearchParams} from "expo-router";
 import YearForm from "@/components/schoolYear/YearForm";
 import Missing from "@/components/ui/Missing";
 import {findYear} from "@/lib/gradebook/lookup";
-import {useBook} from "@/store/hooks";
+import {useBook} from "@/store/state";
 
 export default function EditYear() {
     const {years} = useBook();

@@ -11,7 +11,7 @@ import {formatPlain} from "@/lib/common/numbers";
 import {findSemester, isFinished} from "@/lib/gradebook/lookup";
 import {semesterAverage} from "@/lib/grades/averages";
 import {targetSummary} from "@/lib/grades/targetWording";
-import {useBook} from "@/store/hooks";
+import {useBook} from "@/store/state";
 
 export default function SemesterDetail() {
     const book = useBook();

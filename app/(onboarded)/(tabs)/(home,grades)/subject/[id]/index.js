@@ -16,7 +16,7 @@ import Section from "@/components/ui/Section";
 import {findSubject, semesterTitle} from "@/lib/gradebook/lookup";
 import {assessmentsByDate} from "@/lib/grades/averages";
 import {weightSummary} from "@/lib/grades/weightWording";
-import {useBook} from "@/store/hooks";
+import {useBook} from "@/store/state";
 
 export default function SubjectDetail() {
     const {years} = useBook();

@@ -6,7 +6,7 @@ import Missing from "@/components/ui/Missing";
 import {today} from "@/lib/common/dates";
 import {findSubject} from "@/lib/gradebook/lookup";
 import {marksToTry} from "@/lib/prediction/whatIf";
-import {useBook} from "@/store/hooks";
+import {useBook} from "@/store/state";
 
 export default function TryAMark() {
     const place = findSubject(useBook().years, useLocalSearchParams().id);

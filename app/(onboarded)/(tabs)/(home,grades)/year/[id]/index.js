@@ -11,7 +11,7 @@ import Section from "@/components/ui/Section";
 import {formatDate} from "@/lib/common/dates";
 import {findYear} from "@/lib/gradebook/lookup";
 import {annualAverage, semesterAverage} from "@/lib/grades/averages";
-import {useBook} from "@/store/hooks";
+import {useBook} from "@/store/state";
 
 export default function SemesterList() {
     const {years, settings} = useBook();

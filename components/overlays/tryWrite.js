@@ -2,7 +2,7 @@ import {DatabaseError, RuleError} from "@/lib/common/errors";
 import {showToast} from "./overlays";
 
 /** Runs something that writes. Gives whether it worked, and tells the student if it could not `verb`. */
-export async function attempt(write, verb = "save") {
+export async function tryWrite(write, verb = "save") {
     try {
         await write();
         return true;
