@@ -1,4 +1,5 @@
 import {groupBy} from "es-toolkit/array";
+import {identity} from "es-toolkit/function";
 import {SNAP_UNITS} from "../lib/common/numbers.js";
 import {DEFAULT_SETTINGS} from "../lib/gradebook/defaults.js";
 import {COLUMNS, remove, save} from "./tables.js";
@@ -7,7 +8,8 @@ const SETTINGS_ID = 1;
 
 // The gradebook crosses from SQLite to JavaScript as one JSON text per column, with its decimals as whole numbers of
 // the smallest unit. At 27,000 assessments, rows or decimals as text are much slower.
-const DECIMALS = ["coefficient", "targetMark", "weight", "mark", "outOf", "counts", "goal"];
+const DECIMALS = ["coefficient", "targetMark", "weight", "mark", "outOf", "counts", "goal", "reported"];
+const FLAGS = ["remindersEnabled", "onboarded", "adConsent", "lastByPoints", "byPoints"];
 
 const TABLES = ["years", "semesters", "subjects", "categories", "assessments"];
 
@@ -19,12 +21,19 @@ function listsOf(table) {
     return `(SELECT ${lists.join()} FROM ${table} NOT INDEXED)`;
 }
 
+function decoderOf(column) {
+    if (DECIMALS.includes(column)) {
+        return (units) => units / SNAP_UNITS;
+    }
+    return FLAGS.includes(column) ? Boolean : identity;
+}
+
 function recordsOf(lists, table) {
     const records = [];
     for (const column of COLUMNS[table]) {
-        const isDecimal = DECIMALS.includes(column);
+        const decode = decoderOf(column);
         JSON.parse(lists[`${table}.${column}`]).forEach((stored, row) => {
-            (records[row] ??= {})[column] = isDecimal && stored !== null ? stored / SNAP_UNITS : stored;
+            (records[row] ??= {})[column] = stored === null ? null : decode(stored);
         });
     }
     return records;
@@ -37,15 +46,10 @@ function nest(parents, kind, children, column) {
     return parents.map((parent) => ({...parent, [kind]: byParent[parent.id] ?? []}));
 }
 
-function settingsOf(lists) {
-    const [{id, remindersEnabled, onboarded, adConsent, ...settings} = DEFAULT_SETTINGS] = recordsOf(lists, "settings");
-    return {...settings, remindersEnabled: !!remindersEnabled, onboarded: !!onboarded, adConsent: !!adConsent};
-}
-
 /** One statement, as each costs several trips to SQLite's thread. */
 export async function loadGradebook(db) {
     const lists = await db.getFirstAsync(`SELECT * FROM ${["settings", ...TABLES].map(listsOf).join()}`);
-    const settings = settingsOf(lists);
+    const [{id, ...settings} = DEFAULT_SETTINGS] = recordsOf(lists, "settings");
     const [years, semesters, subjects, categories, assessments] = TABLES.map((table) => recordsOf(lists, table));
     const withCategories = nest(subjects, "categories", categories, "subjectId");
     const fullSubjects = nest(withCategories, "assessments", assessments, "subjectId");
@@ -73,6 +77,7 @@ export async function saveChanges(db, {settings, removed = {}, ...records}) {
 const ON_THE_SCALE = [
     ["assessments", "mark", "outOf IS NULL"],
     ["subjects", "targetMark", "true"],
+    ["subjects", "reported", "true"],
     ["years", "goal", "true"],
 ];
 

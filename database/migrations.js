@@ -126,4 +126,13 @@ export const MIGRATIONS = [
     CREATE INDEX assessments_by_subject ON assessments (subjectId);
     CREATE INDEX assessments_by_category ON assessments (categoryId) WHERE categoryId IS NOT NULL;
     `,
+    `
+    -- Null until the student has been asked. The settings keep the last answer.
+    ALTER TABLE subjects ADD COLUMN byPoints INTEGER CHECK (byPoints IN (0, 1));
+    ALTER TABLE settings ADD COLUMN lastByPoints INTEGER NOT NULL DEFAULT 1 CHECK (lastByPoints IN (0, 1));
+
+    ALTER TABLE subjects ADD COLUMN reported REAL CHECK (reported BETWEEN 0 AND 100);
+
+    ALTER TABLE sessions ADD COLUMN moved INTEGER NOT NULL DEFAULT 0 CHECK (moved IN (0, 1));
+    `,
 ];

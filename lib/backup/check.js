@@ -47,6 +47,7 @@ function checkScale({settings: [{maxMark}], years, subjects, assessments}) {
     };
     refuse(above("years", years, "goal"));
     refuse(above("subjects", subjects, "targetMark"));
+    refuse(above("subjects", subjects, "reported"));
     refuse(above("assessments", assessments, "mark"));
 }
 
@@ -72,6 +73,9 @@ function checkSubject(subject) {
         roomProblem("assessments", assessments, 0) ||
         (assessments.some(({categoryId}) => categoryId !== null && !categories.some(({id}) => id === categoryId)) &&
             "An assessment is in a category of another subject.") ||
+        (subject.byPoints &&
+            assessments.some(({outOf}) => outOf === null) &&
+            "It is counted by points, but a mark has no total.") ||
         weightsProblem(subject);
     refuse(problem && `${describeRow("subjects", subject)} breaks a rule. ${problem}`);
 }

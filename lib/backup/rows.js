@@ -44,6 +44,7 @@ export const ROW_SCHEMAS = {
         adConsent: flag,
         currentSemesterId: parentId.nullable(),
         semesterCount: z.literal(SEMESTER_COUNTS),
+        lastByPoints: flag,
     }),
     subjects: row({
         semesterId: parentId,
@@ -51,6 +52,8 @@ export const ROW_SCHEMAS = {
         coefficient: within(RANGES.coefficient),
         colour: z.string().regex(/^#[\da-f]{6}$/i),
         targetMark: mark,
+        byPoints: flag.nullable(),
+        reported: mark,
     }),
     categories: row({subjectId: parentId, name, weight: within(RANGES.weight)}),
     assessments: row({
@@ -80,6 +83,7 @@ export const ROW_SCHEMAS = {
         reminderMin: z.literal(REMINDER_LEADS).nullable(),
         notificationId: z.string().nullable(),
         planId: parentId.nullable(),
+        moved: flag,
     }),
     notes: row({
         subjectId: parentId,

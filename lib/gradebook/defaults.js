@@ -12,6 +12,7 @@ export const DEFAULT_SETTINGS = {
     adConsent: false,
     currentSemesterId: null,
     semesterCount: 2,
+    lastByPoints: true,
 };
 
 export const SUBJECT_COLOURS = [

@@ -1,3 +1,4 @@
+import {pick} from "es-toolkit/object";
 import {refuseIf} from "../common/errors.js";
 import {withCurrentSemester} from "../schoolYear/edits.js";
 import {existing, withSubject} from "./edits.js";
@@ -23,17 +24,21 @@ export function namesakesToRename(years, subject, name) {
 }
 
 /** Without a `semesterId`, it goes into the current semester, which is created if there is none. */
-export function saveSubject(
-    book,
-    {id, semesterId, name, coefficient, colour, targetMark, categories, renameOthers},
-    context,
-) {
+export function saveSubject(book, {id, semesterId, categories, renameOthers, ...fields}, context) {
+    const {name} = fields;
     const next = semesterId ? book : withCurrentSemester(book, context);
     const {semester} = existing(findSemester(next.years, semesterId ?? next.settings.currentSemesterId));
     refuseIf(nameProblem("subjects", semester.subjects, name, id));
     const base = id
         ? existing(semester.subjects.find((subject) => subject.id === id))
-        : {id: context.newId(), semesterId: semester.id, categories: [], assessments: []};
+        : {
+              id: context.newId(),
+              semesterId: semester.id,
+              byPoints: null,
+              reported: null,
+              categories: [],
+              assessments: [],
+          };
 
     const ownId = (category) => base.categories.find((stored) => stored.id === category.id)?.id ?? context.newId();
     const own = (categories ?? base.categories).map((category) => ({
@@ -41,7 +46,7 @@ export function saveSubject(
         id: ownId(category),
         subjectId: base.id,
     }));
-    const subject = withCategories({...base, name, coefficient, colour, targetMark}, own);
+    const subject = withCategories({...base, ...fields}, own);
     refuseIf(roomProblem("categories", own, 0) ?? weightsProblem(subject));
 
     const others = id && renameOthers ? namesakesToRename(next.years, base, name) : [];
@@ -57,9 +62,11 @@ export function subjectsToCopy(years, semesterId) {
     return {source, fresh: offered.filter((subject) => !isThere(subject)), skipped: offered.filter(isThere)};
 }
 
+const COPIED = ["name", "coefficient", "colour", "targetMark", "categories", "byPoints"];
+
 export function copySubjects(book, {semesterId}, context) {
     return subjectsToCopy(book.years, semesterId).fresh.reduce(
-        (next, subject) => saveSubject(next, {...subject, id: undefined, semesterId}, context),
+        (next, subject) => saveSubject(next, {...pick(subject, COPIED), semesterId}, context),
         book,
     );
 }

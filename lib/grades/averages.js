@@ -13,7 +13,8 @@ export const markedParts = memoizeOnScale((subject, maxMark) =>
     ),
 );
 
-export const subjectMark = (subject, maxMark) => markedParts(subject, maxMark).mean;
+/** The report card has the last word. */
+export const subjectMark = (subject, maxMark) => subject.reported ?? markedParts(subject, maxMark).mean;
 
 export const meanByCoefficient = (subjects, valueOf) => weightedMean(subjects, valueOf, ({coefficient}) => coefficient);
 

@@ -8,8 +8,9 @@ export const isTyped = (assessment) => assessment.weight !== null;
 export const isInRest = ({weight, categoryId, counts}) => weight === null && categoryId === null && counts > 0;
 export const isPending = ({mark, counts}) => mark === null && counts > 0;
 
-/** An assessment's size among the others of its part. */
-export const sizeOf = (assessment) => assessment.weight ?? assessment.counts;
+/** An assessment's size among the others of its part. By points, a test out of 50 is five times one out of 10. */
+export const sizeOf = ({weight, counts, outOf}, {byPoints}, maxMark) =>
+    weight ?? (byPoints ? counts * (outOf ?? maxMark) : counts);
 
 /** The mark on the student's scale: 17 out of 20 → 85. */
 export const scoreOf = ({mark, outOf}, maxMark) => (mark === null || outOf === null ? mark : (mark * maxMark) / outOf);
@@ -25,10 +26,12 @@ export const restWeight = ({assessments, categories}) =>
  * category and the rest. A part has the `size` of all that it lists, and the weighted mean of what is `graded`.
  */
 export const partsOf = memoizeOnScale((subject, maxMark) => {
+    const size = (assessment) => sizeOf(assessment, subject, maxMark);
+
     function part(shared, weight, belongs, category = null) {
         const assessments = subject.assessments.filter(belongs);
-        const graded = weightedMean(assessments, (assessment) => scoreOf(assessment, maxMark), sizeOf);
-        return {shared, category, weight, assessments, size: snap(sumBy(assessments, sizeOf)), graded};
+        const graded = weightedMean(assessments, (assessment) => scoreOf(assessment, maxMark), size);
+        return {shared, category, weight, assessments, size: snap(sumBy(assessments, size)), graded};
     }
 
     return [
@@ -57,7 +60,7 @@ export const finalMarkWith = ({earned, pending}, mark) => (earned + mark * pendi
 /** The percentage of the subject's mark that an assessment has, among those listed so far. */
 export function shareOf(subject, assessment, maxMark) {
     const part = partsOf(subject, maxMark).find(({assessments}) => assessments.includes(assessment));
-    return part ? (part.weight * sizeOf(assessment)) / part.size : 0;
+    return part ? (part.weight * sizeOf(assessment, subject, maxMark)) / part.size : 0;
 }
 
 export const hasSharedMarks = (subject, maxMark) =>

@@ -48,6 +48,7 @@ export function planDay(day, {subjectIds, minutes, sessionMin, kept}) {
             start: `${day}T${clockTime(from)}`,
             durationMin: sessionMin,
             status: "planned",
+            moved: 0,
             reminderMin: sessions.length === 0 && !followsDone(from) ? REMINDER_MIN : null,
         });
         from += sessionMin;

@@ -27,7 +27,7 @@ export function timeSpanText({start, durationMin}) {
 
 /** The session that a form's `values` make of the `stored` one, if any. Moving a skipped session plans it again. */
 export function withValues(stored, values) {
-    const session = {status: "planned", planId: null, ...stored, ...values};
+    const session = {status: "planned", planId: null, moved: 0, ...stored, ...values};
     return stored?.status === "skipped" && session.start !== stored.start ? {...session, status: "planned"} : session;
 }
 

@@ -29,7 +29,7 @@ export function progressOf(subject, maxMark, elapsed) {
             .filter(({mark}) => mark !== null)
             .map((one) => ({
                 score: scoreOf(one, maxMark),
-                weight: (part.weight * gradedShare(part) * sizeOf(one)) / part.graded.weight,
+                weight: (part.weight * gradedShare(part) * sizeOf(one, subject, maxMark)) / part.graded.weight,
             })),
     );
     const mayGrow = hasSharedMarks(subject, maxMark);

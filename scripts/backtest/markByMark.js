@@ -48,6 +48,7 @@ function semesterAfter(marks, count, weighting = AS_TYPED) {
         name,
         coefficient: 1,
         targetMark: null,
+        reported: null,
         categories: [],
         assessments: marks
             .slice(0, count)

@@ -25,7 +25,7 @@ function subjectSchema(maxMark) {
             message: "cannot be given together with counts or category",
         });
 
-    function toSubject({name, target, categories: listed, assessments, coefficient}, context) {
+    function toSubject({name, target, categories: listed, assessments, ...fields}, context) {
         const categories = listed.map((category, index) => ({...category, id: index}));
         const complain = (message, ...path) => context.addIssue({code: "custom", message, path});
         categories
@@ -43,7 +43,7 @@ function subjectSchema(maxMark) {
         // A subject without a name has no history in other semesters.
         return {
             name: name ?? `unnamed ${++unnamed}`,
-            coefficient,
+            ...fields,
             targetMark: target,
             categories,
             assessments: assessments.map(toAssessment),
@@ -55,6 +55,8 @@ function subjectSchema(maxMark) {
             name: orNull(z.string()),
             coefficient: within(RANGES.coefficient),
             target: orNull(within({min: 0, max: maxMark})),
+            byPoints: z.boolean().nullable().default(false),
+            reported: orNull(within({min: 0, max: maxMark})),
             categories: z.array(z.strictObject({name: z.string(), weight: within(RANGES.weight)})).default([]),
             assessments: z.array(assessment),
         })

@@ -37,6 +37,7 @@ test("a format-1 database opens whole", async () => {
         adConsent: true,
         currentSemesterId: "s2",
         semesterCount: 2,
+        lastByPoints: true,
     });
     expect(years).toMatchObject([...before.years].reverse());
     expect(semesters).toMatchObject([...before.semesters].reverse());

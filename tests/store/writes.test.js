@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import {COLUMNS} from "@/database/tables";
 import {RuleError} from "@/lib/common/errors";
 import {timeline} from "@/lib/gradebook/lookup";
 import {deleteRecord, eraseAll} from "@/store/gradebook";
@@ -69,6 +70,14 @@ test("two saves at once cannot pass the weight limit together", async () => {
     expect(stored().assessments).toHaveLength(3);
 });
 
+test("saving a subject stores every one of its columns", async () => {
+    const {stored} = await startSchool();
+    const values = {...SUBJECT, id: "y2s1j2", semesterId: "y2s1", coefficient: 2, byPoints: true, reported: 15};
+    await grades.saveSubject(values);
+    expect(Object.keys(values).sort()).toEqual([...COLUMNS.subjects].sort());
+    expect(stored().subjects.at(-1)).toEqual({...values, byPoints: 1});
+});
+
 /** Store actions on whatever exists. `n` picks the records and the values. */
 function randomActions(n) {
     const {years, settings} = bookInMemory();
@@ -85,17 +94,17 @@ function randomActions(n) {
         shareWeights: n % 5 === 0,
         newCategory: n % 7 === 0 ? {name: `Part ${n % 4}`, weight: 1 + (n % 40)} : undefined,
         mark,
-        targetMark: mark,
         makeCurrent: n % 2 === 0,
     };
+    const subjectValues = {name: values.name, targetMark: mark, reported: n % 11 === 0 ? mark : null};
     return [
         () => grades.saveYear(values),
         () => grades.saveYear({...values, id: year.id}),
         () => grades.saveSemester({...values, ...DATES, yearId: year.id}),
         () => grades.saveSemester({...semester, order: values.order}),
-        () => grades.saveSubject({...SUBJECT, ...values, semesterId: semester.id}),
-        () => grades.saveSubject({...SUBJECT, ...values}),
-        () => grades.saveSubject({...pick(subjects), ...values}),
+        () => grades.saveSubject({...SUBJECT, ...subjectValues, semesterId: semester.id}),
+        () => grades.saveSubject({...SUBJECT, ...subjectValues}),
+        () => grades.saveSubject({...pick(subjects), ...subjectValues}),
         () => grades.copySubjects({semesterId: semester.id}),
         () => grades.saveAssessment({...values, subjectId: pick(subjects).id, date: "2027-01-06"}),
         () => grades.saveAssessment({...pick(assessments), ...values}),
@@ -108,7 +117,7 @@ function randomActions(n) {
             grades.saveSubject({
                 ...pick(subjects),
                 categories: pick(subjects).categories?.slice(1),
-                ...values,
+                ...subjectValues,
                 renameOthers: true,
             }),
         () => grades.startNextSemester({fromId: settings.currentSemesterId}),

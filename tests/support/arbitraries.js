@@ -68,12 +68,14 @@ export function mapSubjects(years, change, reorder = (list) => list) {
     }));
 }
 
-function toFiguresSubject({name, coefficient, targetMark, categories, assessments}) {
+function toFiguresSubject({name, coefficient, targetMark, byPoints, reported, categories, assessments}) {
     const categoryOf = (categoryId) => categories.find(({id}) => id === categoryId)?.name;
     return {
         name,
         coefficient,
         target: targetMark,
+        byPoints,
+        reported,
         categories: categories.map((category) => ({name: category.name, weight: category.weight})),
         assessments: assessments.map(({mark, weight, outOf, counts, categoryId}) => ({
             mark,

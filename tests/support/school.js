@@ -10,7 +10,15 @@ import {createConnection} from "./sqlite.js";
  * `marks` are [mark, weight, more], with null for a pending mark and for a shared weight. `more` can hold a `name`,
  * `outOf`, `counts` and the name of a `category`, one of the subject's `categories` ({name, weight}).
  */
-export const subject = (name, marks = [], more = {}) => ({name, marks, coefficient: 1, targetMark: null, ...more});
+export const subject = (name, marks = [], more = {}) => ({
+    name,
+    marks,
+    coefficient: 1,
+    targetMark: null,
+    byPoints: null,
+    reported: null,
+    ...more,
+});
 
 function toSubject({marks, categories = [], ...rest}, {path, toId}, semester, position) {
     const id = toId(path);
@@ -86,6 +94,7 @@ export const session = (id, subjectId, start, more = {}) => ({
     status: "planned",
     reminderMin: null,
     planId: null,
+    moved: 0,
     ...more,
 });
 
