@@ -6,8 +6,7 @@ import AppText from "@/components/ui/AppText";
 import {formatPlain} from "@/lib/common/numbers";
 import {isBlank} from "@/lib/common/typed";
 import {roomProblem} from "@/lib/gradebook/rules";
-import {restWeight} from "@/lib/grades/parts";
-import {isWeighable} from "@/lib/grades/targets";
+import {restWeight, isWeighable} from "@/lib/grades/parts";
 import {NEW_CATEGORY} from "@/lib/schemas/assessment";
 
 /** Where categories have all the weight, none is picked at first: a wrong guess would be a wrong average. */

@@ -1,6 +1,5 @@
 import {minBy} from "es-toolkit/array";
-import {isTyped, restWeight} from "../grades/parts.js";
-import {isWeighable} from "../grades/targets.js";
+import {isTyped, restWeight, isWeighable} from "../grades/parts.js";
 import {roomProblem} from "./rules.js";
 
 export const DEFAULT_SETTINGS = {

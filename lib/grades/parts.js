@@ -1,5 +1,5 @@
 import {sumBy} from "es-toolkit/math";
-import {FULL_WEIGHT} from "../common/limits.js";
+import {FULL_WEIGHT, RANGES} from "../common/limits.js";
 import {snap} from "../common/numbers.js";
 import {weightedMean} from "./mean.js";
 import {memoizeOnScale} from "./scales.js";
@@ -14,6 +14,9 @@ export const sizeOf = ({weight, counts, outOf}, {byPoints}, maxMark) =>
 
 /** The mark on the student's scale: 17 out of 20 → 85. */
 export const scoreOf = ({mark, outOf}, maxMark) => (mark === null || outOf === null ? mark : (mark * maxMark) / outOf);
+
+/** No assessment could weigh less than 1%, so less than that is no weight at all. */
+export const isWeighable = (weight) => snap(weight) >= RANGES.weight.min;
 
 const totalWeight = (records) => snap(sumBy(records, ({weight}) => weight ?? 0));
 

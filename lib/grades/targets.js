@@ -1,8 +1,8 @@
 import {maxBy} from "es-toolkit/array";
-import {FULL_WEIGHT, RANGES} from "../common/limits.js";
+import {FULL_WEIGHT} from "../common/limits.js";
 import {snap} from "../common/numbers.js";
 import {gradeBand, markedParts, subjectMark} from "./averages.js";
-import {finalMarkWith, isPending, listedShare, partsOf, tally} from "./parts.js";
+import {finalMarkWith, isPending, isWeighable, listedShare, partsOf, tally} from "./parts.js";
 
 const FIRST_BAND_THAT_IS_NOT_GREEN = 2;
 
@@ -16,9 +16,6 @@ export function subjectBand(subject, maxMark) {
     const band = gradeBand(subjectMark(subject, maxMark), maxMark);
     return Math.max(band, isOffTarget(subject, maxMark) ? FIRST_BAND_THAT_IS_NOT_GREEN : 0);
 }
-
-/** No assessment could weigh less than 1%, so less than that is no weight at all. */
-export const isWeighable = (weight) => snap(weight) >= RANGES.weight.min;
 
 /** R = (target·100 − earned) / pending weight: target 85 after 70 (40) → 95. */
 function requirement(target, work, maxMark) {

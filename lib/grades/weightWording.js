@@ -2,8 +2,7 @@ import {formatFigure, formatPlain} from "../common/numbers.js";
 import {listOf} from "../common/text.js";
 import {subjectMark} from "./averages.js";
 import {percentText} from "./display.js";
-import {isTyped, partsOf, shareOf} from "./parts.js";
-import {isWeighable} from "./targets.js";
+import {isTyped, partsOf, shareOf, isWeighable} from "./parts.js";
 
 const categoryOf = (subject, {categoryId}) => subject.categories.find(({id}) => id === categoryId);
 

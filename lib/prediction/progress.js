@@ -1,7 +1,15 @@
 import {FULL_WEIGHT} from "../common/limits.js";
 import {meanByCoefficient, subjectMark} from "../grades/averages.js";
-import {finalMarkWith, hasSharedMarks, listedShare, partsOf, scoreOf, sizeOf, tally} from "../grades/parts.js";
-import {isWeighable} from "../grades/targets.js";
+import {
+    finalMarkWith,
+    hasSharedMarks,
+    listedShare,
+    partsOf,
+    scoreOf,
+    sizeOf,
+    tally,
+    isWeighable,
+} from "../grades/parts.js";
 
 // A part with a mark is never wholly ungraded, whatever the date.
 const LEAST_SHARE = 0.02;
