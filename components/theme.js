@@ -13,6 +13,7 @@ export const colours = {
     grid: "#DDDDDD",
     error: "#B3261E",
     whatIf: "#1F4E9E",
+    bar: "#5F6B76",
     toast: "#262626",
     backdrop: "rgba(0, 0, 0, 0.5)",
     bands: ["#1B8A2F", "#90D977", "#F7DC2B", "#FF8C00", "#D92B1F"],
@@ -25,12 +26,14 @@ export const columnWidth = 640;
 
 export const type = {
     hero: {fontSize: 40, fontWeight: "bold"},
+    figure: {fontSize: 22, fontWeight: "bold"},
     title: {fontSize: 24},
     question: {fontSize: 20},
     heading: {fontSize: 18, fontWeight: "bold"},
     body: {fontSize: 16},
     strong: {fontSize: 16, fontWeight: "bold"},
     detail: {fontSize: 14, color: colours.quiet},
+    note: {fontSize: 12, color: colours.quiet},
     error: {fontSize: 14, color: colours.error},
     axis: {fontSize: 11, color: colours.quiet},
 };

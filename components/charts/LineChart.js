@@ -5,65 +5,63 @@ import {StyleSheet, View} from "react-native";
 import Svg, {G} from "react-native-svg";
 import Pager from "@/components/inputs/Pager";
 import AppText from "@/components/ui/AppText";
+import {fitLabels} from "@/lib/charts/labels";
 import {columnScale, linearScale, markTicks} from "@/lib/charts/layout";
+import AxisLabels, {LABEL_LINE} from "./AxisLabels";
+import {CHART_STYLES as STYLES} from "./chartStyles";
 import ChartText from "./ChartText";
-import ColumnLabels from "./ColumnLabels";
-import {LINE_STYLES as STYLES} from "./lineStyles";
 import {Curve, LineSegment, Point} from "./marks";
 import {useChartWidth} from "./useChartWidth";
 
-const MARGIN = 18;
+const MARGIN = 20;
 const AXIS_WIDTH = 28;
-// Room outside the first and last columns, for their labels and for the predicted figure.
-const EDGE = 58;
-const CROWDED = 14;
+// Room outside the first and last columns, for labels and for the predicted figure.
+const EDGE = 60;
+const DOTS = {large: 14, small: 40};
 
 /**
- * A solid line through the `columns` ({label, sublabel, value, caption, unfinished}) that have a value. The axis also
- * takes in `alsoShown`. `renderBehind` and `renderInFront` get the scales, and draw under and over the line.
+ * A solid line over `count` even columns, through those `stops` ({at, value, caption, look}) that have a value. A stop
+ * with the `look` "apart" stays off the line. `labels` ({at, texts}) go under it, and its axis also takes in `alsoShown`.
+ * `renderBehind` and `renderInFront` get the scales, and draw under and over the line.
  */
-export default function LineChart({
-    name,
-    columns,
-    maxMark,
-    height = 190,
-    alsoShown = [],
-    leastLastStep,
-    renderBehind,
-    renderInFront,
-}) {
+export default function LineChart({testID = "line-chart", description, count, stops, labels, maxMark, ...rest}) {
+    const {height = 180, alsoShown = [], leastLastStep, renderBehind, renderInFront} = rest;
     const [width, onLayout] = useChartWidth();
     const [picked, setPicked] = useState(null);
-    const last = columns.length - 1;
-    const selected = picked !== null && picked <= last ? picked : null;
+    const last = stops.length - 1;
+    const selected = stops[picked];
 
-    const points = columns.map(({value}, column) => ({_x: column, _y: value})).filter(({_y}) => _y !== null);
-    const ticks = markTicks([...points.map(({_y}) => _y), ...alsoShown], maxMark);
-    const x = columnScale(columns.length, [EDGE, width - EDGE], leastLastStep);
+    const points = stops.filter(({value}) => value !== null);
+    const line = points.filter(({look}) => look !== "apart").map(({at, value}) => ({_x: at, _y: value}));
+    const ticks = markTicks([...points.map(({value}) => value), ...alsoShown], maxMark);
+    const x = columnScale(count, [EDGE, width - EDGE], leastLastStep);
     const y = linearScale([ticks[0], ticks.at(-1)], [height - MARGIN, MARGIN]);
+    const shownLabels = fitLabels(labels, x);
+    const labelHeight = LABEL_LINE * Math.max(...shownLabels.map(({lines}) => lines.length));
     // Whatever is drawn in front has the right edge to itself.
-    const gridEnd = renderInFront ? x(last) : width;
-    const dotSize = columns.length > CROWDED ? 2.5 : 4.5;
+    const gridEnd = renderInFront ? x(count - 1) : width;
+    // Among many, only the picked point is marked.
+    const dots = points.length > DOTS.small ? points.filter((point) => point === selected) : points;
 
     function handleTap({nativeEvent}) {
-        setPicked(minBy(range(columns.length), (column) => Math.abs(x(column) - nativeEvent.locationX)));
+        setPicked(minBy(range(stops.length), (index) => Math.abs(x(stops[index].at) - nativeEvent.locationX)));
     }
 
     function handleStep(step) {
-        setPicked(selected === null ? (step > 0 ? 0 : last) : clamp(selected + step, 0, last));
+        setPicked(selected ? clamp(picked + step, 0, last) : step > 0 ? 0 : last);
     }
 
     return (
-        <View testID="line-chart" onLayout={onLayout}>
+        <View testID={testID} onLayout={onLayout}>
             <View
                 accessible
                 role="img"
-                aria-label={`${name}. ${columns.map(({caption}) => caption).join(". ")}.`}
+                aria-label={description}
                 onStartShouldSetResponder={() => true}
                 onResponderRelease={handleTap}
             >
                 <View aria-hidden style={styles.drawing}>
-                    <Svg width={width} height={height}>
+                    <Svg width={width} height={height + labelHeight}>
                         <G testID="ticks">
                             {ticks.map((tick) => (
                                 <Fragment key={tick}>
@@ -80,38 +78,38 @@ export default function LineChart({
                                 </Fragment>
                             ))}
                         </G>
-                        {selected === null ? null : (
+                        {renderBehind?.({x, y})}
+                        {selected ? (
                             <LineSegment
-                                x1={x(selected)}
-                                x2={x(selected)}
+                                x1={x(selected.at)}
+                                x2={x(selected.at)}
                                 y1={MARGIN}
                                 y2={height}
                                 style={STYLES.cursor}
                             />
-                        )}
-                        {renderBehind?.({x, y})}
+                        ) : null}
                         <G testID="solid-line">
-                            <Curve data={points} scale={{x, y}} interpolation="linear" style={STYLES.line} />
+                            <Curve data={line} scale={{x, y}} interpolation="linear" style={STYLES.line} />
                         </G>
                         <G testID="points">
-                            {points.map(({_x, _y}) => (
+                            {dots.map(({at, value, look = "dot"}) => (
                                 <Point
-                                    key={_x}
-                                    x={x(_x)}
-                                    y={y(_y)}
-                                    size={dotSize}
-                                    style={columns[_x].unfinished ? STYLES.unfinished : STYLES.dot}
+                                    key={at}
+                                    x={x(at)}
+                                    y={y(value)}
+                                    size={dots.length > DOTS.large && look === "dot" ? 2.5 : 4.5}
+                                    style={STYLES[look]}
                                 />
                             ))}
                         </G>
                         {renderInFront?.({x, y})}
+                        <AxisLabels labels={shownLabels} x={x} top={height} />
                     </Svg>
                 </View>
             </View>
-            <ColumnLabels columns={columns} x={x} edge={EDGE} />
             <Pager unit="point" onStep={handleStep}>
                 <AppText testID="caption" variant="detail" style={styles.caption}>
-                    {selected === null ? "Tap a point to read it" : columns[selected].caption}
+                    {selected?.caption ?? "Tap a point to read it"}
                 </AppText>
             </Pager>
         </View>

@@ -1,30 +1,64 @@
 import {StyleSheet, View} from "react-native";
-import SubjectOutlook from "@/components/prediction/SubjectOutlook";
+import {useToday} from "@/components/hooks/useToday";
+import LinkButton from "@/components/inputs/LinkButton";
+import {goTo} from "@/components/navigation/go";
 import {colours, radius, space} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
-import {isFinished} from "@/lib/gradebook/lookup";
 import {targetReport} from "@/lib/grades/targetWording";
-import {unassignedText} from "@/lib/grades/weightWording";
+import {subjectOutlookText} from "@/lib/prediction/adviceWording";
+import {forecastOf, termIn} from "@/lib/prediction/forecast";
+import {marksToTry} from "@/lib/prediction/whatIf";
 import {useBook} from "@/store/state";
 
+/** A subject's one verdict, where it is heading, and the way to try a mark while one is still to come. */
 export default function TargetPanel({subject}) {
     const book = useBook();
+    const day = useToday();
     const {maxMark} = book.settings;
-    const {heading, detail, aside} = targetReport(subject, maxMark, isFinished(book, subject.semesterId));
+    const term = termIn(forecastOf(book, day), subject.semesterId);
+    const report = targetReport(subject, term, maxMark);
+    const outlook = subjectOutlookText(subject, term, maxMark);
+    const canTry = marksToTry(subject, term, day, maxMark).length > 0;
 
-    return (
+    return report || canTry ? (
         <View style={styles.panel}>
-            <View testID="target">
-                <AppText variant="heading">{heading}</AppText>
-                <AppText variant="detail">
-                    {[detail, aside, unassignedText(subject, maxMark)].filter(Boolean).join(" ")}
+            {report ? (
+                <View testID="target" style={styles.words}>
+                    <AppText variant="heading">{report.heading}</AppText>
+                    <AppText variant="detail">{[report.detail, report.aside].filter(Boolean).join(" ")}</AppText>
+                </View>
+            ) : null}
+            {outlook ? (
+                <AppText testID="subject-outlook" style={styles.words}>
+                    {outlook}
                 </AppText>
+            ) : null}
+            <View>
+                {report ? null : (
+                    <LinkButton
+                        icon="flag-outline"
+                        label="Set a target"
+                        onPress={goTo(`/subject/${subject.id}/edit`)}
+                    />
+                )}
+                {canTry ? (
+                    <LinkButton
+                        icon="chevron-forward"
+                        label="What if I get…"
+                        onPress={goTo(`/subject/${subject.id}/try`)}
+                    />
+                ) : null}
             </View>
-            <SubjectOutlook subject={subject} />
         </View>
-    );
+    ) : null;
 }
 
 const styles = StyleSheet.create({
-    panel: {padding: space.medium, gap: space.small, borderRadius: radius, backgroundColor: colours.surface},
+    panel: {
+        paddingHorizontal: space.medium,
+        paddingVertical: space.tiny,
+        borderRadius: radius,
+        backgroundColor: colours.surface,
+    },
+    words: {paddingVertical: space.tiny},
 });

@@ -3,18 +3,11 @@ import Touchable from "@/components/inputs/Touchable";
 import {goTo} from "@/components/navigation/go";
 import {colours, space} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
-import {gradeBand} from "@/lib/grades/averages";
-import {averageDisplay, nearMissNote} from "@/lib/grades/display";
-import {useSettings} from "@/store/state";
 
-export default function AverageCell({title, average, href}) {
-    const settings = useSettings();
-    const {main, unit, beside} = averageDisplay(average, settings);
-    const band = average === null ? colours.grid : colours.bands[gradeBand(average, settings.maxMark)];
-    const aside = [beside, nearMissNote(average, settings.maxMark)].filter(Boolean).join(" · ");
-
+/** A figure under its `title`, with the colour of its grade's `band` if it has one. */
+export default function AverageCell({title, main, unit, aside, band, href}) {
     return (
-        <Touchable style={[styles.cell, {borderColor: band}]} onPress={goTo(href)}>
+        <Touchable style={[styles.cell, {borderColor: colours.bands[band] ?? colours.surface}]} onPress={goTo(href)}>
             <AppText variant="detail">{title}</AppText>
             <AppText>
                 <AppText variant="strong">{main}</AppText>

@@ -1,19 +1,39 @@
 import {StyleSheet, View} from "react-native";
-import {annualAverage, semesterAverage} from "@/lib/grades/averages";
+import {formatFigure} from "@/lib/common/numbers";
+import {annualAverage, gradeBand, semesterAverage} from "@/lib/grades/averages";
+import {averageDisplay, nearMissNote} from "@/lib/grades/display";
+import {transcriptGpa} from "@/lib/grades/fourPoint";
 import {useSettings} from "@/store/state";
 import AverageCell from "./AverageCell";
 
+/** The annual average, and on the 4.0 display the semester's transcript-style GPA. */
 export default function HomeAverages({year, semester}) {
-    const {maxMark} = useSettings();
+    const settings = useSettings();
+    const {maxMark} = settings;
+    const annual = annualAverage(year, maxMark);
+    const graded = year.semesters.filter((one) => semesterAverage(one, maxMark) !== null);
+    // The card above has that very figure already.
+    const isOnlySemester = graded.length === 1 && graded[0] === semester;
+    const gpa = settings.gpaDisplay === "four" ? transcriptGpa([semester], maxMark) : null;
+    const {beside, ...figure} = averageDisplay(annual, settings);
+    const aside = [beside, nearMissNote(annual, maxMark)].filter(Boolean).join(" · ");
 
     return (
         <View style={styles.row}>
+            {gpa === null ? null : (
+                <AverageCell
+                    title="Transcript-style GPA"
+                    main={formatFigure(gpa)}
+                    aside="this semester"
+                    href={`/semester/${semester.id}`}
+                />
+            )}
             <AverageCell
-                title="Semester average"
-                average={semesterAverage(semester, maxMark)}
-                href={`/semester/${semester.id}`}
+                title="Annual average"
+                {...(isOnlySemester ? {main: "Same as now"} : {...figure, aside})}
+                band={annual === null ? null : gradeBand(annual, maxMark)}
+                href={`/year/${year.id}`}
             />
-            <AverageCell title="Annual average" average={annualAverage(year, maxMark)} href={`/year/${year.id}`} />
         </View>
     );
 }

@@ -1,13 +1,13 @@
 import {StyleSheet} from "react-native";
-import Select from "@/components/inputs/Select";
+import SemesterPicker from "@/components/grades/SemesterPicker";
 import {tryWrite} from "@/components/overlays/tryWrite";
 import NextSession from "@/components/plan/NextSession";
-import PredictionCard from "@/components/prediction/PredictionCard";
 import {space} from "@/components/theme";
 import Section from "@/components/ui/Section";
-import {semesterChoices, timeline} from "@/lib/gradebook/lookup";
+import {hasSubjects, timeline} from "@/lib/gradebook/lookup";
 import {changeSettings} from "@/store/gradebook";
 import {useBook} from "@/store/state";
+import ForecastCard from "./ForecastCard";
 import MovingOn from "./MovingOn";
 
 const handleSemester = (currentSemesterId) => tryWrite(() => changeSettings({currentSemesterId}));
@@ -18,14 +18,14 @@ export default function HomeHeader() {
     return (
         <>
             <Section style={styles.top}>
-                <Select
+                <SemesterPicker
                     label="Current semester"
-                    options={semesterChoices(timeline(years))}
+                    places={timeline(years)}
                     value={settings.currentSemesterId}
                     onChange={handleSemester}
                 />
                 <MovingOn />
-                <PredictionCard />
+                {hasSubjects(years) ? <ForecastCard /> : null}
             </Section>
             <NextSession />
         </>
@@ -33,5 +33,5 @@ export default function HomeHeader() {
 }
 
 const styles = StyleSheet.create({
-    top: {paddingVertical: space.small},
+    top: {paddingTop: 0, paddingBottom: space.small, gap: space.tiny},
 });

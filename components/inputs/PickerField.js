@@ -9,8 +9,8 @@ import Button from "./Button";
 import Outline from "./Outline";
 import Touchable from "./Touchable";
 
-/** A field that opens a dialog. `children(pick)` draws what to pick from. */
-export default function PickerField({label, text, icon, error, hint, onChange, children}) {
+/** A field that opens a dialog. `children(pick)` draws what to pick from. A `quiet` one is a line without a frame. */
+export default function PickerField({label, text, icon, error, hint, quiet, onChange, children}) {
     const [open, setOpen] = useState(false);
     const close = () => setOpen(false);
 
@@ -24,10 +24,14 @@ export default function PickerField({label, text, icon, error, hint, onChange, c
         onChange(value);
     }
 
-    return (
-        <Outline label={label} error={error} hint={hint}>
-            <Touchable aria-label={`${label}: ${text}`} style={styles.field} onPress={handleOpen}>
-                <AppText style={styles.text}>{text}</AppText>
+    const content = (
+        <>
+            <Touchable
+                aria-label={`${label}: ${text}`}
+                style={[styles.field, quiet && styles.line]}
+                onPress={handleOpen}
+            >
+                <AppText style={quiet ? styles.lineText : styles.text}>{text}</AppText>
                 <Icon name={icon} size={20} />
             </Touchable>
             {open ? (
@@ -38,6 +42,14 @@ export default function PickerField({label, text, icon, error, hint, onChange, c
                     </Section>
                 </Dialog>
             ) : null}
+        </>
+    );
+
+    return quiet ? (
+        content
+    ) : (
+        <Outline label={label} error={error} hint={hint}>
+            {content}
         </Outline>
     );
 }
@@ -45,4 +57,6 @@ export default function PickerField({label, text, icon, error, hint, onChange, c
 const styles = StyleSheet.create({
     field: {flexDirection: "row", alignItems: "center", gap: space.small, padding: space.medium},
     text: {flex: 1},
+    line: {alignSelf: "flex-start", maxWidth: "100%", gap: space.tiny, padding: 0},
+    lineText: {flexShrink: 1},
 });

@@ -1,28 +1,30 @@
-import {StyleSheet} from "react-native";
+import {useToday} from "@/components/hooks/useToday";
 import LinkButton from "@/components/inputs/LinkButton";
 import {goTo} from "@/components/navigation/go";
-import {space} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
 import Section from "@/components/ui/Section";
-import {today} from "@/lib/common/dates";
-import {goalText, whereToWorkText, yearText} from "@/lib/prediction/adviceWording";
-import {yearOutlook} from "@/lib/prediction/goal";
+import {goalText, whereToWorkText} from "@/lib/prediction/adviceWording";
+import {goalsAround} from "@/lib/prediction/goal";
 import {whereToWork} from "@/lib/prediction/whereToWork";
 import {useBook} from "@/store/state";
+import {panelStyles} from "./panelStyles";
 
-/** What the student can do: the subject to work on, and the year's goal. */
-export default function Advice({forecast}) {
+/** What the student can do in the `current` term: the subject to work on, and the year's goal. */
+export default function Advice({current}) {
     const book = useBook();
     const {settings} = book;
-    const work = whereToWork(forecast, settings.maxMark);
-    const outlook = yearOutlook(book, today());
-    const {year} = outlook;
-    const lines = [yearText(outlook, settings), goalText(outlook, settings)].filter(Boolean);
+    const {year} = current;
+    const work = whereToWork(current, settings.maxMark);
+    const goals = goalsAround(book, year, useToday());
 
     return (
         <>
             {work ? (
-                <Section testID="where-to-work" heading={`Where to work: ${work.subject.name}`} style={styles.section}>
+                <Section
+                    testID="where-to-work"
+                    heading={`Where to work: ${work.subject.name}`}
+                    style={panelStyles.panel}
+                >
                     <AppText>{whereToWorkText(work, settings)}</AppText>
                     <LinkButton
                         icon="chevron-forward"
@@ -31,9 +33,9 @@ export default function Advice({forecast}) {
                     />
                 </Section>
             ) : null}
-            <Section testID="year" heading={`Your year, ${year.name}`} style={styles.section}>
-                {lines.map((line) => (
-                    <AppText key={line}>{line}.</AppText>
+            <Section testID="year" heading={goals.length > 0 ? "Your goal" : null} style={panelStyles.panel}>
+                {goals.map((goal) => (
+                    <AppText key={goal.year.id}>{goalText(goal, settings)}.</AppText>
                 ))}
                 <LinkButton
                     icon="flag-outline"
@@ -44,7 +46,3 @@ export default function Advice({forecast}) {
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    section: {paddingBottom: 0, gap: space.tiny},
-});

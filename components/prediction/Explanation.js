@@ -1,9 +1,10 @@
 import {upperFirst} from "es-toolkit/string";
+import {Fragment} from "react";
 import {StyleSheet, View} from "react-native";
 import {colours, space} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
 import {formatFigure} from "@/lib/common/numbers";
-import * as wording from "@/lib/prediction/explanation";
+import {explanationOf} from "@/lib/prediction/explanation";
 import {placeName} from "@/lib/prediction/wording";
 import {useSettings} from "@/store/state";
 
@@ -25,38 +26,28 @@ function tableRow(key, [name, average, line], variant = "body") {
 
 export default function Explanation({forecast}) {
     const settings = useSettings();
-    const lastTime = wording.lastTimeText(forecast, settings);
+    const {points, index: next, lineAt} = forecast.prediction;
 
     function pointRow({index, average}) {
         const name = upperFirst(placeName(forecast, index));
-        const cells = [name, formatFigure(average), formatFigure(forecast.lineAt(index))];
+        const cells = [name, formatFigure(average), formatFigure(lineAt(index))];
         return tableRow(index, cells, average === null ? "strong" : "body");
     }
 
     return (
         <View testID="explanation" style={styles.steps}>
-            {forecast.outlook ? (
-                <>
-                    <AppText variant="strong">Where this semester is heading</AppText>
-                    <AppText>{wording.outlookExplanation(forecast)}</AppText>
-                </>
-            ) : null}
-            <AppText variant="strong">A line through your averages</AppText>
-            <AppText>{wording.lineExplanation(forecast, settings)}</AppText>
-            <View>
-                {tableRow("heading", ["Semester", "Average", "Line"], "detail")}
-                {[...forecast.points, {index: forecast.index, average: null}].map(pointRow)}
-            </View>
-            <AppText variant="strong">One semester further</AppText>
-            <AppText>{wording.nextStepExplanation(forecast, settings)}</AppText>
-            <AppText variant="strong">The likely range</AppText>
-            <AppText>{wording.rangeExplanation(forecast, settings)}</AppText>
-            {lastTime ? (
-                <>
-                    <AppText variant="strong">How it did last time</AppText>
-                    <AppText>{lastTime}</AppText>
-                </>
-            ) : null}
+            {explanationOf(forecast, settings).map(({heading, text, hasTable}) => (
+                <Fragment key={heading}>
+                    <AppText variant="strong">{heading}</AppText>
+                    <AppText>{text}</AppText>
+                    {hasTable ? (
+                        <View>
+                            {tableRow("heading", ["Semester", "Average", "Line"], "detail")}
+                            {[...points, {index: next, average: null}].map(pointRow)}
+                        </View>
+                    ) : null}
+                </Fragment>
+            ))}
         </View>
     );
 }

@@ -1,83 +1,51 @@
 import {range} from "es-toolkit/math";
-import {upperFirst} from "es-toolkit/string";
 import {G} from "react-native-svg";
-import ChartText from "@/components/charts/ChartText";
+import {CHART_STYLES as STYLES} from "@/components/charts/chartStyles";
 import LineChart from "@/components/charts/LineChart";
 import {LineSegment, Point} from "@/components/charts/marks";
-import {colours} from "@/components/theme";
-import {formatFigure} from "@/lib/common/numbers";
-import {averageDisplay, averageText} from "@/lib/grades/display";
-import {toPercent} from "@/lib/grades/scales";
-import {roughly} from "@/lib/prediction/range";
 import {trendSegment} from "@/lib/prediction/trend";
-import {placeLabel, placeName, predictionText, rangeText} from "@/lib/prediction/wording";
+import {columnCaption, placeLabel} from "@/lib/prediction/wording";
 import {useSettings} from "@/store/state";
-import {PREDICTION_STYLES as STYLES} from "./predictionStyles";
+import PredictionLabels from "./PredictionLabels";
 
-const LABEL_OFFSET = 12;
 const LEAST_DASHED_STEP = 32;
 
-function columnsOf(forecast, settings) {
-    const {points, terms, outlook} = forecast;
-    const averages = new Map(points.map(({index, average}) => [index, average]));
-    const spansYears = terms
-        .slice(points[0].index, forecast.index + 1)
-        .some(({year}) => year !== terms[points[0].index].year);
-
-    return range(points[0].index, forecast.index + 1).map((index) => {
-        const value = averages.get(index) ?? null;
-        const column = {
-            label: placeLabel(forecast, index),
-            sublabel: spansYears ? terms[index]?.year.name : undefined,
-            value,
-        };
-        if (index === forecast.index) {
-            return {
-                ...column,
-                caption: `${predictionText(forecast, settings)}, likely ${rangeText(forecast, settings)}`,
-            };
-        }
-        const caption = `${upperFirst(placeName(forecast, index))}: ${value === null ? "no marks" : averageText(value, settings)}`;
-        return outlook && index === points.at(-1).index
-            ? {
-                  ...column,
-                  unfinished: true,
-                  caption: `${caption} so far, likely to end on ${rangeText(outlook, settings)}`,
-              }
-            : {...column, caption};
-    });
-}
+const lookOf = ({isInTrend, outlook} = {}) => (!isInTrend ? "apart" : outlook ? "unfinished" : "dot");
 
 /** `supposed` are the what-if's points ({index, value}). They are drawn over the real chart, which keeps its layout. */
 export default function PredictionChart({forecast, supposed}) {
     const settings = useSettings();
-    const {maxMark} = settings;
-    const {points, index, value} = forecast;
+    const {terms, prediction} = forecast;
+    const {points, index, value, likely} = prediction;
     const first = points[0].index;
-    const latest = points.at(-1);
-    const likely = roughly(forecast, maxMark);
-    const outlook = forecast.outlook && roughly(forecast.outlook, maxMark);
+    const lastFitted = points.at(-1);
     const tried = supposed.filter((point) => point.index <= index);
-    const trend = trendSegment(forecast, maxMark);
-    const {main} = averageDisplay(value, settings);
+    const trend = trendSegment(prediction, settings.maxMark);
+    const spansYears = terms.slice(first, index + 1).some(({year}) => year !== terms[first].year);
+    const stops = range(first, index + 1).map((column) => ({
+        at: column - first,
+        value: terms[column]?.average ?? null,
+        look: lookOf(terms[column]),
+        caption: columnCaption(forecast, column, settings),
+        texts: [placeLabel(forecast, column), spansYears && terms[column]?.year.name],
+    }));
 
-    const segment = ({x, y}, from, to) => ({
-        x1: x(from.index - first),
-        y1: y(from.value),
-        x2: x(to.index - first),
-        y2: y(to.value),
-    });
+    const spot = ({x, y}, point) => ({x: x(point.index - first), y: y(point.value)});
 
-    const bar = (scale, at, {low, high}) => segment(scale, {index: at, value: low}, {index: at, value: high});
-    const dashedStep = (scale) => segment(scale, {index: latest.index, value: latest.average}, {index, value});
+    function segment(scale, ...ends) {
+        const [from, to] = ends.map((end) => spot(scale, end));
+        return {x1: from.x, y1: from.y, x2: to.x, y2: to.y};
+    }
+
+    const dashedStep = (scale) => segment(scale, {index: lastFitted.index, value: lastFitted.average}, prediction);
 
     function renderBehind(scale) {
         // In two parts, because the last step can be wider than the others.
-        const bendAt = Math.min(latest.index, trend[1].index);
-        const bend = bendAt > trend[0].index ? {index: bendAt, value: forecast.lineAt(bendAt)} : trend[0];
+        const bendAt = Math.min(index - 1, trend[1].index);
+        const bend = bendAt > trend[0].index ? {index: bendAt, value: prediction.lineAt(bendAt)} : trend[0];
         return (
             <>
-                {forecast.basis === "trend" ? (
+                {forecast.hasTrend ? (
                     <G testID="trend-line">
                         <LineSegment {...segment(scale, trend[0], bend)} style={STYLES.trend} />
                         <LineSegment {...segment(scale, bend, trend[1])} style={STYLES.trend} />
@@ -85,70 +53,49 @@ export default function PredictionChart({forecast, supposed}) {
                 ) : null}
                 <LineSegment {...dashedStep(scale)} style={STYLES.gaps} />
                 <G testID="likely-range">
-                    <LineSegment {...bar(scale, index, likely)} style={STYLES.range} />
+                    <LineSegment
+                        {...segment(scale, {index, value: likely.low}, {index, value: likely.high})}
+                        style={STYLES.range}
+                    />
                 </G>
-                {outlook ? (
-                    <G testID="outlook-range">
-                        <LineSegment {...bar(scale, latest.index, outlook)} style={STYLES.outlook} />
-                    </G>
-                ) : null}
             </>
         );
     }
 
     function renderInFront(scale) {
-        const ends = dashedStep(scale);
-        const labelX = ends.x2 + LABEL_OFFSET;
-        const showsMark = settings.gpaDisplay === "four";
         return (
             <>
                 <G testID="predicted-segment">
-                    <LineSegment {...ends} style={STYLES.dashed} />
+                    <LineSegment {...dashedStep(scale)} style={STYLES.dashed} />
                 </G>
                 <G testID="predicted-point">
-                    <Point x={ends.x2} y={ends.y2} size={7} style={STYLES.predicted} />
+                    <Point {...spot(scale, prediction)} size={7} style={STYLES.predicted} />
                 </G>
                 <G testID="what-if-points">
                     {tried.map((point) => (
                         <Point
                             key={point.index}
-                            x={scale.x(point.index - first)}
-                            y={scale.y(point.value)}
+                            {...spot(scale, point)}
                             size={4}
                             symbol="diamond"
                             style={STYLES.supposed}
                         />
                     ))}
                 </G>
-                <ChartText
-                    x={labelX}
-                    y={ends.y2 - (showsMark ? 8 : 0)}
-                    fontSize={12}
-                    fontWeight="bold"
-                    fill={colours.text}
-                >
-                    {main}
-                </ChartText>
-                {showsMark ? (
-                    <ChartText x={labelX} y={ends.y2 + 8}>
-                        {`${formatFigure(toPercent(value, maxMark))}%`}
-                    </ChartText>
-                ) : null}
+                <PredictionLabels forecast={forecast} trendStart={trend[0]} spot={(point) => spot(scale, point)} />
             </>
         );
     }
 
+    const captions = stops.map(({caption}) => caption).join(". ");
     return (
         <LineChart
-            name="Your semester averages, and the prediction as a dashed point"
-            columns={columnsOf(forecast, settings)}
-            maxMark={maxMark}
-            alsoShown={[likely, outlook ?? likely]
-                .flatMap(({low, high}) => [low, high])
-                .concat(
-                    value,
-                    [...trend, ...tried].map((point) => point.value),
-                )}
+            description={`Your semester averages, and the prediction as a dashed point. ${captions}.`}
+            count={stops.length}
+            stops={stops}
+            labels={stops}
+            maxMark={settings.maxMark}
+            alsoShown={[likely.low, likely.high, value, ...[...trend, ...tried].map((point) => point.value)]}
             leastLastStep={LEAST_DASHED_STEP}
             renderBehind={renderBehind}
             renderInFront={renderInFront}

@@ -1,47 +1,47 @@
 import {useState} from "react";
-import {View} from "react-native";
+import LargeFigure from "@/components/grades/LargeFigure";
+import AppText from "@/components/ui/AppText";
 import Section from "@/components/ui/Section";
-import {whatIfScope, whatIfTrend} from "@/lib/prediction/whatIf";
-import {clampText, directionText, outlookText, predictionText} from "@/lib/prediction/wording";
+import {averageDisplay, nearMissNote} from "@/lib/grades/display";
+import {readSupposed, whatIfScope, whatIfTrend} from "@/lib/prediction/whatIf";
+import {isForThePast, predictionLabel, predictionRemarks, rangeText} from "@/lib/prediction/wording";
 import {useSettings} from "@/store/state";
-import Headline from "./Headline";
+import {panelStyles} from "./panelStyles";
 import PredictionChart from "./PredictionChart";
-import PredictionLegend from "./PredictionLegend";
 import Remarks from "./Remarks";
-import {readSupposed} from "./supposed";
 import WhatIf from "./WhatIf";
 
 /** Nothing above the what-if's slider changes size with it, so the slider stays under the finger. */
 export default function PredictionPanel({forecast}) {
     const settings = useSettings();
+    const {maxMark} = settings;
+    const {value, likely} = forecast.prediction;
     const [text, setText] = useState("");
-    const scope = whatIfScope(forecast, settings.maxMark);
-    const {value: average, error} = readSupposed("The average", text, scope);
-    const trend = average === null ? null : whatIfTrend(forecast, scope.index, average, settings.maxMark);
-    const second = forecast.early
-        ? predictionText(forecast, settings)
-        : forecast.outlook && outlookText(forecast, settings);
+    const scope = whatIfScope(forecast, maxMark);
+    const entry = scope && readSupposed(forecast, scope, text, maxMark);
+    const trend = scope && entry.value !== null ? whatIfTrend(forecast, scope.index, entry.value, maxMark) : null;
+    const nearMiss = settings.gpaDisplay === "four" && nearMissNote(value, maxMark);
 
     return (
-        <Section>
-            <View>
-                <Headline forecast={forecast} />
-                <Remarks lines={[directionText(forecast, settings), second, clampText(forecast)]} />
-            </View>
-            <View>
-                <PredictionLegend inProgress={forecast.outlook !== null} />
-                <PredictionChart
-                    forecast={forecast}
-                    supposed={trend ? [{index: scope.index, value: average}, trend] : []}
-                />
-            </View>
-            <WhatIf
+        <Section testID="prediction" style={panelStyles.panel}>
+            <LargeFigure
+                testID="headline"
+                figureID="predicted"
+                variant={forecast.hasTrend ? "hero" : "figure"}
+                label={predictionLabel(forecast)}
+                figure={averageDisplay(value, settings)}
+            >
+                {nearMiss ? <AppText variant="detail">{nearMiss}</AppText> : null}
+                {isForThePast(forecast) ? null : (
+                    <AppText variant="strong">likely {rangeText(likely, settings)}</AppText>
+                )}
+            </LargeFigure>
+            <Remarks lines={predictionRemarks(forecast, settings)} />
+            <PredictionChart
                 forecast={forecast}
-                scope={scope}
-                trend={trend}
-                entry={{text, value: average, error}}
-                onChange={setText}
+                supposed={trend ? [{index: scope.index, value: entry.value}, trend] : []}
             />
+            {scope ? <WhatIf forecast={forecast} scope={scope} trend={trend} entry={entry} onChange={setText} /> : null}
         </Section>
     );
 }

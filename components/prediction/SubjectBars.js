@@ -1,5 +1,6 @@
 import {StyleSheet, View} from "react-native";
 import Svg from "react-native-svg";
+import {CHART_STYLES} from "@/components/charts/chartStyles";
 import {Bar} from "@/components/charts/marks";
 import {useChartWidth} from "@/components/charts/useChartWidth";
 import {colours, space} from "@/components/theme";
@@ -25,7 +26,7 @@ export default function SubjectBars({ranking, maxMark}) {
                     </View>
                     <View style={styles.track}>
                         <Svg width={width} height={THICKNESS}>
-                            <Bar {...SHAPE} x={x(mark)} style={{fill: subject.colour, stroke: "none"}} />
+                            <Bar {...SHAPE} x={x(mark)} style={CHART_STYLES.bar} />
                         </Svg>
                     </View>
                 </View>
@@ -42,7 +43,7 @@ export default function SubjectBars({ranking, maxMark}) {
 }
 
 const styles = StyleSheet.create({
-    chart: {gap: space.small},
+    chart: {paddingTop: space.small, gap: space.small},
     labels: {flexDirection: "row", justifyContent: "space-between", alignItems: "flex-end", gap: space.small},
     name: {flex: 1},
     track: {marginTop: space.tiny, backgroundColor: colours.grid},

@@ -1,38 +1,34 @@
-import {useState} from "react";
-import Select from "@/components/inputs/Select";
+import {StyleSheet} from "react-native";
+import {space} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
 import Section from "@/components/ui/Section";
-import {formatFigure, snap} from "@/lib/common/numbers";
+import {snap} from "@/lib/common/numbers";
 import {listOf} from "@/lib/common/text";
-import {semesterChoices, timeline} from "@/lib/gradebook/lookup";
-import {rankSubjects, semesterAverage} from "@/lib/grades/averages";
-import {useBook} from "@/store/state";
+import {rankSubjects} from "@/lib/grades/averages";
+import {useSettings} from "@/store/state";
 import SubjectBars from "./SubjectBars";
 
-export default function SubjectComparison() {
-    const {years, settings} = useBook();
-    const {maxMark} = settings;
-    const graded = timeline(years).filter(({semester}) => semesterAverage(semester, maxMark) !== null);
-    const [chosenId, setChosenId] = useState(settings.currentSemesterId);
-    const {semester} = graded.find((place) => place.semester.id === chosenId) ?? graded.at(-1);
+export default function SubjectComparison({semester, picker}) {
+    const {maxMark} = useSettings();
     const ranking = rankSubjects(semester, maxMark);
-    const differ = snap(ranking[0].mark) > snap(ranking.at(-1).mark);
-
-    function describe({mark}) {
-        const tied = ranking.filter((other) => snap(other.mark) === snap(mark));
-        return `${listOf(tied.map(({subject}) => subject.name))} (${formatFigure(mark)})`;
-    }
+    const [best, weakest] = [ranking[0], ranking.at(-1)].map(({mark}) => snap(mark));
+    const namesWith = (mark) =>
+        listOf(ranking.filter((one) => snap(one.mark) === mark).map(({subject}) => subject.name));
 
     return (
-        <Section heading="Your subjects">
-            <Select label="Semester" options={semesterChoices(graded)} value={semester.id} onChange={setChosenId} />
-            {differ ? (
+        <Section heading="Your subjects" style={styles.section}>
+            {picker}
+            {best > weakest ? (
                 <>
-                    <AppText>Best subject: {describe(ranking[0])}</AppText>
-                    <AppText>Weakest subject: {describe(ranking.at(-1))}</AppText>
+                    <AppText>Best subject: {namesWith(best)}</AppText>
+                    <AppText>Weakest subject: {namesWith(weakest)}</AppText>
                 </>
             ) : null}
             <SubjectBars ranking={ranking} maxMark={maxMark} />
         </Section>
     );
 }
+
+const styles = StyleSheet.create({
+    section: {paddingBottom: 0, gap: space.tiny},
+});

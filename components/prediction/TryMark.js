@@ -4,21 +4,24 @@ import GradeRow from "@/components/grades/GradeRow";
 import Select from "@/components/inputs/Select";
 import AppText from "@/components/ui/AppText";
 import Section from "@/components/ui/Section";
-import {today} from "@/lib/common/dates";
 import {formatFigure, roundHalfUp} from "@/lib/common/numbers";
-import {averageText} from "@/lib/grades/display";
+import {findSubject} from "@/lib/gradebook/lookup";
+import {subjectMark} from "@/lib/grades/averages";
 import {SCALES} from "@/lib/grades/scales";
-import {figuresAround, withTriedMark} from "@/lib/prediction/whatIf";
-import {predictionLabel} from "@/lib/prediction/wording";
+import {needOnOneText} from "@/lib/prediction/adviceWording";
+import {forecastOf, termIn} from "@/lib/prediction/forecast";
+import {placesOf} from "@/lib/prediction/places";
+import {needOnOne, withTriedMark} from "@/lib/prediction/whatIf";
 import {markSchema} from "@/lib/schemas/mark";
 import {useBook} from "@/store/state";
+import Places from "./Places";
 import SupposedInput from "./SupposedInput";
 
 // Where the slider starts in a subject without a mark.
 const USUAL_SHARE = 0.75;
 
-/** What a mark for one of the `choices` would do. It saves nothing. */
-export default function TryMark({semester, subject, choices}) {
+/** What a mark for one of the `choices` would do on `day`. It saves nothing. */
+export default function TryMark({subject, choices, day}) {
     const book = useBook();
     const {settings} = book;
     const {maxMark} = settings;
@@ -28,13 +31,12 @@ export default function TryMark({semester, subject, choices}) {
     const outOf = values.outOf ?? maxMark;
     const step = SCALES[outOf]?.sliderStep ?? SCALES[20].sliderStep;
 
-    const real = figuresAround(book, subject.id, today());
-    const start = roundHalfUp(outOf * (real.mark === null ? USUAL_SHARE : real.mark / maxMark), step);
+    const mark = subjectMark(subject, maxMark);
+    const start = roundHalfUp(outOf * (mark === null ? USUAL_SHARE : mark / maxMark), step);
     const {data: typed, error} = markSchema(maxMark, values).safeParse({mark: text, outOf: String(outOf)});
     const tried = typed && typed.mark !== null ? typed : {mark: Math.min(start, outOf), outOf: values.outOf};
-    const supposed = error
-        ? real
-        : figuresAround(withTriedMark(book, subject.id, {...values, ...tried}), subject.id, today());
+    const supposed = error ? book : withTriedMark(book, subject.id, {...values, ...tried});
+    const forecast = forecastOf(supposed, day);
     const entry = {text, value: (tried.mark * outOf) / (tried.outOf ?? maxMark), error: error?.issues[0].message};
 
     function handleChoice(index) {
@@ -60,36 +62,22 @@ export default function TryMark({semester, subject, choices}) {
                     entry={entry}
                     onChange={setText}
                 />
+                {subject.targetMark === null ? null : (
+                    <AppText testID="need">{needOnOneText(subject, needOnOne(book, subject, values))}</AppText>
+                )}
             </Section>
             <View testID="tried" aria-live="polite">
                 <GradeRow
                     strong
                     title={subject.name}
-                    detail={`Now ${formatFigure(real.mark)}`}
-                    subject={supposed.subject}
+                    detail={mark === null ? null : `${formatFigure(mark)} without it`}
+                    subject={findSubject(supposed.years, subject.id).subject}
                 />
-                <GradeRow
-                    strong
-                    title={`${semester.name} average`}
-                    detail={`Now ${averageText(real.average, settings)}`}
-                    average={supposed.average}
-                />
-                {supposed.forecast ? (
-                    <GradeRow
-                        strong
-                        title={predictionLabel(supposed.forecast)}
-                        detail={
-                            real.forecast?.index === supposed.forecast.index
-                                ? `Now ${averageText(real.forecast.value, settings)}`
-                                : null
-                        }
-                        average={supposed.forecast.value}
-                    />
-                ) : null}
+                <Section>
+                    <Places places={placesOf(forecast, termIn(forecast, subject.semesterId), settings)} />
+                    <AppText variant="detail">Nothing here is saved.</AppText>
+                </Section>
             </View>
-            <Section>
-                <AppText variant="detail">Nothing here is saved.</AppText>
-            </Section>
         </>
     );
 }

@@ -1,4 +1,5 @@
 import {StyleSheet, View} from "react-native";
+import Disclosure from "@/components/inputs/Disclosure";
 import LinkButton from "@/components/inputs/LinkButton";
 import {colours, space} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
@@ -13,25 +14,26 @@ export default function WhatIf({forecast, scope, trend, entry, onChange}) {
     const {maxMark} = settings;
 
     return (
-        <View testID="what-if" style={styles.controls}>
-            <AppText variant="heading">What if {placeName(forecast, scope.index)} ends on…</AppText>
-            <SupposedInput
-                name="What-if average"
-                outOf={maxMark}
-                step={SCALES[maxMark].sliderStep}
-                scope={scope}
-                entry={entry}
-                onChange={onChange}
-            />
-            <View aria-live="polite">
-                {trend ? (
-                    <AppText style={styles.outcome}>◆ {whatIfText(forecast, trend, settings)}</AppText>
-                ) : (
-                    <AppText variant="detail">Slide to try it. Nothing is saved.</AppText>
-                )}
+        <Disclosure label={`What if ${placeName(forecast, scope.index)} ends on…`}>
+            <View testID="what-if" style={styles.controls}>
+                <SupposedInput
+                    name="What-if average"
+                    outOf={maxMark}
+                    step={SCALES[maxMark].sliderStep}
+                    scope={scope}
+                    entry={entry}
+                    onChange={onChange}
+                />
+                <View aria-live="polite">
+                    {trend ? (
+                        <AppText style={styles.outcome}>◆ {whatIfText(forecast, trend, settings)}</AppText>
+                    ) : (
+                        <AppText variant="detail">Slide to try it. Nothing is saved.</AppText>
+                    )}
+                </View>
+                {entry.text === "" ? null : <LinkButton icon="close" label="Reset" onPress={() => onChange("")} />}
             </View>
-            {entry.text === "" ? null : <LinkButton icon="close" label="Reset" onPress={() => onChange("")} />}
-        </View>
+        </Disclosure>
     );
 }
 

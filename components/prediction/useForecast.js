@@ -1,6 +1,5 @@
-import {useNow} from "@/components/hooks/useNow";
-import {toDay} from "@/lib/common/dates";
+import {useToday} from "@/components/hooks/useToday";
 import {forecastOf} from "@/lib/prediction/forecast";
 import {useBook} from "@/store/state";
 
-export const useForecast = () => forecastOf(useBook(), toDay(useNow()));
+export const useForecast = () => forecastOf(useBook(), useToday());

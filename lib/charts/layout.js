@@ -7,13 +7,19 @@ const MOST_STEPS = 5;
 // A narrower axis would make a small change look like a cliff.
 const LEAST_SPAN = 0.2;
 
-/** Round ticks that take in all `values` and never leave the scale. */
-export function markTicks(values, maxMark) {
+/** The lowest and highest mark of an axis that takes in all `values` and never leaves the scale. */
+export function markSpan(values, maxMark) {
     const [min, max] = [Math.min(...values), Math.max(...values)];
     const span = Math.max(max - min, LEAST_SPAN * maxMark);
     const low = clamp((min + max - span) / 2, 0, maxMark - span);
+    return [low, low + span];
+}
+
+/** Round ticks over that span. */
+export function markTicks(values, maxMark) {
+    const [low, high] = markSpan(values, maxMark);
     return SCALES[maxMark].tickSteps
-        .map((step) => range(roundDown(low, step), roundUp(low + span, step) + step, step))
+        .map((step) => range(roundDown(low, step), roundUp(high, step) + step, step))
         .find((ticks) => ticks.length <= MOST_STEPS + 1);
 }
 
@@ -32,18 +38,4 @@ export function columnScale(count, [left, right], leastLastStep = 0) {
     const crowd = linearScale([0, last - 1], [left, right - leastLastStep]);
     const lastStep = linearScale([last - 1, last], [right - leastLastStep, right]);
     return (column) => (column < last - 1 ? crowd : lastStep)(column);
-}
-
-/** Which columns get a label, counted back from the last, and the `width` that each label has to itself. */
-export function labelSlots(count, x, leastWidth, mostWidth) {
-    const columns = [count - 1];
-    let width = mostWidth;
-    for (let column = count - 2; column >= 0; column--) {
-        const gap = x(columns[0]) - x(column);
-        if (gap >= leastWidth) {
-            columns.unshift(column);
-            width = Math.min(width, gap);
-        }
-    }
-    return {columns, width};
 }

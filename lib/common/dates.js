@@ -13,6 +13,9 @@ export const timeOf = (start) => start.slice(11);
 export const addDays = (day, count) => toDay(dayjs(day).add(count, "day"));
 export const addMonths = (day, count) => toDay(dayjs(day).add(count, "month"));
 
+/** Days are read as UTC here, so no clock change gets in. */
+export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / (MINUTES_PER_DAY * 60000);
+
 export const WEEKDAYS = ["Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday", "Sunday"];
 export const weekdayIndex = (day) => (dayjs(day).day() + 6) % 7;
 export const mondayOf = (day) => addDays(day, -weekdayIndex(day));
@@ -33,7 +36,7 @@ export function clockTime(minutes) {
 
 /** Wall-clock minutes from the start of `day` to `start`; negative if `start` lies before that day. */
 export function minutesSince(day, start) {
-    return (Date.parse(dayOf(start)) - Date.parse(day)) / 60000 + minutesOf(timeOf(start));
+    return daysBetween(day, dayOf(start)) * MINUTES_PER_DAY + minutesOf(timeOf(start));
 }
 
 export const formatDate = (moment) => dayjs(moment).format("D MMM YYYY");

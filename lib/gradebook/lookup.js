@@ -42,10 +42,6 @@ export const semesterChoices = (places) =>
 
 export const currentPlace = ({years, settings}) => findSemester(years, settings.currentSemesterId);
 
-/** A semester before the current one is finished. */
-export const isFinished = ({years, settings}, semesterId) =>
-    semesterIndex(years, semesterId) < semesterIndex(years, settings.currentSemesterId);
-
 /** The nearest earlier semester that has subjects, across years too. */
 export function copySource(years, semesterId) {
     return timeline(years)

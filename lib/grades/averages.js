@@ -5,7 +5,7 @@ import {partsOf} from "./parts.js";
 import {memoizeOnScale, SCALES} from "./scales.js";
 
 /** The mean of the parts that have a mark. A shared part has its whole weight from its first mark on. */
-export const markedParts = memoizeOnScale((subject, maxMark) =>
+const markedParts = memoizeOnScale((subject, maxMark) =>
     weightedMean(
         partsOf(subject, maxMark),
         ({graded}) => graded.mean,

@@ -6,6 +6,7 @@ import {memoizeOnScale} from "./scales.js";
 
 export const isTyped = (assessment) => assessment.weight !== null;
 export const isInRest = ({weight, categoryId, counts}) => weight === null && categoryId === null && counts > 0;
+export const isGraded = ({mark, counts}) => mark !== null && counts > 0;
 export const isPending = ({mark, counts}) => mark === null && counts > 0;
 
 /** An assessment's size among the others of its part. By points, a test out of 50 is five times one out of 10. */
@@ -46,25 +47,8 @@ export const partsOf = memoizeOnScale((subject, maxMark) => {
     ];
 });
 
-/** The share of a part that is graded, going by the assessments that it lists. */
-export const listedShare = ({size, graded}) => (size > 0 ? graded.weight / size : 0);
-
-/** The Σ(mark·weight) that is `earned` and the weight that is `pending`, if `gradedShare(part)` of each is graded. */
-export function tally(parts, gradedShare) {
-    return {
-        earned: sumBy(parts, (part) => part.weight * gradedShare(part) * (part.graded.mean ?? 0)),
-        pending: sumBy(parts, (part) => part.weight * (1 - gradedShare(part))),
-    };
-}
-
-/** The final mark if all pending weight scores `mark`: 70 (40), then 100 → 88. */
-export const finalMarkWith = ({earned, pending}, mark) => (earned + mark * pending) / FULL_WEIGHT;
-
 /** The percentage of the subject's mark that an assessment has, among those listed so far. */
 export function shareOf(subject, assessment, maxMark) {
     const part = partsOf(subject, maxMark).find(({assessments}) => assessments.includes(assessment));
     return part ? (part.weight * sizeOf(assessment, subject, maxMark)) / part.size : 0;
 }
-
-export const hasSharedMarks = (subject, maxMark) =>
-    partsOf(subject, maxMark).some(({shared, size}) => shared && size > 0);

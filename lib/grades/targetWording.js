@@ -1,99 +1,112 @@
-import {formatFigure, formatPlain, roundDown, roundHalfUp, roundUp, snap} from "../common/numbers.js";
+import {formatFigure, formatPlain, formatShort, roundDown, roundUp, snap} from "../common/numbers.js";
 import {subjectMark} from "./averages.js";
 import {BARELY, roundsUpTo} from "./display.js";
-import {hasSharedMarks} from "./parts.js";
-import {isOffTarget, targetStatus} from "./targets.js";
+import {isPending, isWeighable, shareOf} from "./parts.js";
+import {SCALES} from "./scales.js";
+import {targetStatus} from "./targets.js";
 
 const LIST_STATUS = {
     secured: "met",
     met: "met",
     reachable: "reachable",
-    open: "reachable",
     unreachable: "unreachable",
     missed: "unreachable",
 };
 
-/** How far an off-target subject is behind: "by 15.00". */
-function shortfallText(subject, maxMark) {
-    const mark = subjectMark(subject, maxMark);
-    const gap = snap(subject.targetMark - mark);
-    return gap < 0.01 || roundsUpTo(mark, subject.targetMark) ? BARELY : `by ${formatFigure(gap)}`;
+/** How far a `mark` is under its `aim`: "by 15.00". */
+export function shortfallText(mark, aim, unit = "") {
+    const gap = snap(aim - mark);
+    return `${gap < 0.01 || roundsUpTo(mark, aim) ? BARELY : `by ${formatFigure(gap)}`}${unit}`;
 }
 
-/** The coarse status that lists show. */
-export function targetSummary(subject, maxMark, finished) {
-    const status = LIST_STATUS[targetStatus(subject, maxMark, finished).status];
-    const behind = isOffTarget(subject, maxMark) ? ` · Behind ${shortfallText(subject, maxMark)}` : "";
-    return status ? `Target ${formatPlain(subject.targetMark)}: ${status}${behind}` : "No target";
-}
+/** An average over a weight that the dates guess at. */
+const isRough = ({isGuess, isOnListed}) => isGuess && !isOnListed;
 
 // These two round so that neither promises too much.
-const requiredText = ({required}) => formatFigure(required, roundUp);
+const requiredText = (result, maxMark) =>
+    isRough(result)
+        ? formatPlain(roundUp(result.required, SCALES[maxMark].roughStep))
+        : formatFigure(result.required, roundUp);
 const bestText = ({best}) => formatFigure(best, roundDown);
-const remainingText = ({pending}) => `the remaining ${formatPlain(roundHalfUp(pending))}%`;
 
-function openReport(result, target) {
-    const next = `your next mark${result.part.category ? ` in ${result.part.category.name}` : ""}`;
-    if (result.required !== undefined) {
-        return {
-            heading: `Next mark needed: ${requiredText(result)}`,
-            detail: `Get this on ${next} to be at your target of ${target}.`,
-        };
+const remainingText = (result) =>
+    isRough(result) ? "all that is still to come" : `the remaining ${formatShort(result.pending)}%`;
+
+/** The coarse status that lists show. */
+export function targetSummary(subject, term, maxMark) {
+    const result = targetStatus(subject, term, maxMark);
+    if (result.status === "no-target") {
+        return "No target";
     }
-    return result.best === undefined
-        ? {heading: "On target so far", detail: `You stay at ${target} or more, whatever ${next} is.`}
-        : {
-              heading: "It takes more than one mark",
-              detail: `Full marks on ${next} would bring you to ${bestText(result)}. Your target is ${target}.`,
-          };
+    const mark = subjectMark(subject, maxMark);
+    return [
+        `Target ${formatShort(subject.targetMark)}: ${result.isGuess ? "looks " : ""}${LIST_STATUS[result.status]}`,
+        result.status === "reachable" && ` with ${requiredText(result, maxMark)}`,
+        mark !== null && roundsUpTo(mark, subject.targetMark) && ` · Behind ${BARELY}`,
+    ]
+        .filter(Boolean)
+        .join("");
 }
 
-function ifMoreText(result) {
+/** The one assessment that the required mark is for, such as a final, with that mark out of its own total. */
+function lastAssessmentText(subject, {required, pending}, maxMark) {
+    const [last, another] = subject.assessments.filter(isPending);
+    if (!last || another || isWeighable(pending - shareOf(subject, last, maxMark))) {
+        return null;
+    }
+    const outOf = last.outOf ?? maxMark;
+    const points = `${formatPlain(roundUp((required * outOf) / maxMark))}\u00a0/\u00a0${formatPlain(outOf)}`;
+    return outOf === maxMark ? last.name : `${last.name} (${points})`;
+}
+
+function reachableText(subject, result, target, maxMark) {
+    const last = result.isOnListed && lastAssessmentText(subject, result, maxMark);
+    const step = last ? `Get this on ${last}` : `Average this on ${remainingText(result)}`;
+    const proviso = result.isOnListed && result.isGuess ? ", if your other marks stay as they are" : "";
+    return `${step} to reach your target of ${target}${proviso}.`;
+}
+
+function ifMoreText(result, maxMark) {
     const outcomes = {
         secured: () => "your target is safe",
-        reachable: () => `you need ${requiredText(result)} on ${remainingText(result)}`,
+        reachable: () => `you need ${requiredText(result, maxMark)} on ${remainingText(result)}`,
         unreachable: () => `the best possible mark is ${bestText(result)}`,
     };
     return `If more marks come, ${outcomes[result.status]()}.`;
 }
 
-/** The finer words of Subject detail: a `heading`, a `detail` and sometimes a small `aside`. */
-export function targetReport(subject, maxMark, finished) {
-    const result = targetStatus(subject, maxMark, finished);
-    const target = formatPlain(subject.targetMark);
-    const soFar = hasSharedMarks(subject, maxMark) ? "This holds for the assessments listed so far." : null;
-    const over = finished ? "The semester is over" : "Everything is graded";
-    const aside = result.ifMore && ifMoreText(result.ifMore);
+/** The verdict on Subject detail: a `heading`, a `detail` and sometimes a small `aside`. Null with no target. */
+export function targetReport(subject, term, maxMark) {
+    const result = targetStatus(subject, term, maxMark);
+    const target = formatShort(subject.targetMark);
+    const aside = result.ifMore && ifMoreText(result.ifMore, maxMark);
+    const why = result.isOver ? "The semester is over" : "Nothing is left to grade";
 
     switch (result.status) {
-        case "open":
-            return openReport(result, target);
         case "reachable":
             return {
-                heading: `Required mark: ${requiredText(result)}`,
-                detail: `Average this on ${remainingText(result)} to reach your target of ${target}.`,
+                heading: `Required mark: ${isRough(result) ? "about " : ""}${requiredText(result, maxMark)}`,
+                detail: reachableText(subject, result, target, maxMark),
             };
         case "unreachable":
             return {
-                heading: "Unreachable",
+                heading: result.isGuess ? "Looks unreachable" : "Unreachable",
                 detail: `Best possible mark: ${bestText(result)}, with full marks on ${remainingText(result)}. Your target is ${target}.`,
-                aside: soFar,
             };
         case "secured":
             return {
-                heading: "Target already secured",
+                heading: result.isGuess ? "Target looks secured" : "Target already secured",
                 detail: `You reach ${target} whatever you get on ${remainingText(result)}.`,
-                aside: soFar,
             };
         case "met":
-            return {heading: "Target met", detail: `${over}, and you reached ${target}.`, aside};
+            return {heading: "Target met", detail: `${why}, and you reached ${target}.`, aside};
         case "missed":
             return {
                 heading: "Target missed",
-                detail: `${over}. You missed ${target} ${shortfallText(subject, maxMark)}.`,
+                detail: `${why}. You missed ${target} ${shortfallText(subjectMark(subject, maxMark), subject.targetMark)}.`,
                 aside,
             };
         default:
-            return {heading: "No target", detail: "Tap the pencil to set one, and see the mark that you need."};
+            return null;
     }
 }

@@ -1,8 +1,8 @@
-import {maxBy} from "es-toolkit/array";
 import {FULL_WEIGHT} from "../common/limits.js";
 import {snap} from "../common/numbers.js";
-import {gradeBand, markedParts, subjectMark} from "./averages.js";
-import {finalMarkWith, isPending, isWeighable, listedShare, partsOf, tally} from "./parts.js";
+import {gradeBand, subjectMark} from "./averages.js";
+import {isPending, isWeighable} from "./parts.js";
+import {finalMarkWith, tallyOf} from "./tally.js";
 
 const FIRST_BAND_THAT_IS_NOT_GREEN = 2;
 
@@ -19,49 +19,32 @@ export function subjectBand(subject, maxMark) {
 
 /** R = (target·100 − earned) / pending weight: target 85 after 70 (40) → 95. */
 function requirement(target, work, maxMark) {
-    const required = snap((target * FULL_WEIGHT - work.earned) / work.pending);
+    const {earned, pending} = work;
+    const required = snap((target * FULL_WEIGHT - earned) / pending);
     if (required <= 0) {
-        return {status: "secured"};
+        return {status: "secured", pending};
     }
     return required > maxMark
-        ? {status: "unreachable", best: finalMarkWith(work, maxMark)}
-        : {status: "reachable", required};
-}
-
-/** The tally if one more mark, counting 1, came in `part`. */
-function withOneMoreMark(subject, part, maxMark) {
-    const {mean, weight} = markedParts(subject, maxMark);
-    const pending = (FULL_WEIGHT * part.weight) / weight / (part.size + 1);
-    return {earned: FULL_WEIGHT * mean - pending * part.graded.mean, pending};
+        ? {status: "unreachable", best: finalMarkWith(work, maxMark), pending}
+        : {status: "reachable", required, pending};
 }
 
 /**
- * A `status`, with the `required` mark where one reaches the target and the `best` possible one where none does, and
- * the `pending` weight. An "open" subject has those for one more mark in `part`. A finished one that lacks weight has
- * them as `ifMore`.
+ * A `status`, with the `required` mark where one reaches the target and the `best` possible one where none does, on
+ * the `pending` weight. The required mark `isOnListed` where the listed assessments and the missing weight can give it,
+ * which answers "what do I need on the final?". A finished subject that lacks weight has those figures as `ifMore`.
  */
-export function targetStatus(subject, maxMark, finished) {
+export function targetStatus(subject, term, maxMark) {
     const target = subject.targetMark;
     if (target === null) {
         return {status: "no-target"};
     }
-    const parts = partsOf(subject, maxMark);
-    const work = tally(parts, listedShare);
-    const onPending = () => ({...requirement(target, work, maxMark), pending: work.pending});
-    const weightIsMissing = isWeighable(work.pending);
-    if (
-        subject.assessments.some(isPending) ||
-        (weightIsMissing && !(finished && subjectMark(subject, maxMark) !== null))
-    ) {
-        return onPending();
+    const tally = tallyOf(subject, term, maxMark);
+    const listsMore = subject.assessments.some(isPending) || isWeighable(tally.listed.pending);
+    const onListed = listsMore && subject.reported === null ? requirement(target, tally.listed, maxMark) : null;
+    if (tally.settled) {
+        return {status: isOffTarget(subject, maxMark) ? "missed" : "met", isOver: tally.isOver, ifMore: onListed};
     }
-
-    const part = maxBy(
-        parts.filter(({shared, size}) => shared && size > 0),
-        ({weight}) => weight,
-    );
-    if (part && !finished) {
-        return {...requirement(target, withOneMoreMark(subject, part, maxMark), maxMark), status: "open", part};
-    }
-    return {status: isOffTarget(subject, maxMark) ? "missed" : "met", ifMore: weightIsMissing ? onPending() : null};
+    const isOnListed = onListed?.status === "reachable";
+    return {...(isOnListed ? onListed : requirement(target, tally, maxMark)), isOnListed, isGuess: tally.isGuess};
 }

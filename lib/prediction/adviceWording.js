@@ -1,57 +1,86 @@
-import {formatFigure, formatPlain, roundUp} from "../common/numbers.js";
+import {formatFigure, formatPlain, formatShort, roundDown, roundUp} from "../common/numbers.js";
 import {listOf} from "../common/text.js";
-import {averageDisplay} from "../grades/display.js";
+import {subjectMark} from "../grades/averages.js";
+import {toFourPoint} from "../grades/fourPoint.js";
+import {shortfallText} from "../grades/targetWording.js";
 import {roughly} from "./range.js";
-import {markRangeText, outOfText} from "./wording.js";
+import {changeText, changeUnit, rangeText, unitText} from "./wording.js";
 
 const CHANCES = [
-    [0.9, "very likely"],
-    [0.65, "likely"],
+    [0.9, "looks very likely"],
+    [0.65, "looks likely"],
     [0.35, "could go either way"],
-    [0.1, "unlikely"],
-    [0, "very unlikely"],
+    [0.1, "looks unlikely"],
+    [0, "looks very unlikely"],
 ];
 
-/** The chance of a target in words, or null where there is none or nothing is left to chance. */
-export function chanceText(outlook, maxMark) {
-    const {chance, ungraded, subject} = outlook;
-    if (chance === null || ungraded === 0) {
+/**
+ * The chance of a reachable target, in words. It allows for all that is still to come, so it does not stand beside a
+ * required mark that leaves part of that out.
+ */
+export function chanceText({chance, target, subject}, {low, high}) {
+    if (target.status !== "reachable" || (target.isOnListed && target.isGuess)) {
         return null;
     }
     const words = CHANCES.find(([floor]) => chance >= floor)[1];
     // Rounding outwards can bring the target into the range beside these words.
-    const {low, high} = roughly(outlook, maxMark);
-    const isInRange = chance > 0 && chance < 1 && low <= subject.targetMark && subject.targetMark <= high;
-    return isInRange ? words.replace("very ", "") : words;
+    return low <= subject.targetMark && subject.targetMark <= high ? words.replace("very ", "") : words;
 }
 
-export function subjectOutlookText(outlook, maxMark) {
-    return `Heading for about ${formatPlain(roughly(outlook, maxMark).value)}, likely ${markRangeText(outlook, maxMark)}`;
+/** Where a subject of this `term` is heading, once it has a mark and while it has more to come. */
+export function subjectOutlookText(subject, term, maxMark) {
+    const outlook = term.outlook?.subjects.find((one) => one.subject === subject);
+    if (!outlook || outlook.settled || subjectMark(subject, maxMark) === null) {
+        return null;
+    }
+    if (!term.likelyEnd) {
+        return "It is too soon to say where this is heading.";
+    }
+    const shown = roughly(outlook, maxMark);
+    const chance = chanceText(outlook, shown);
+    const heading = `Heading for about ${formatPlain(shown.value)}, likely ${rangeText(shown, {maxMark})}.`;
+    return chance ? `${heading} Reaching ${formatShort(subject.targetMark)} ${chance}.` : heading;
 }
 
-export function goalText({year, needed, status, names}, settings) {
-    const goal = formatPlain(year.goal) + (settings.gpaDisplay === "four" ? outOfText(settings) : "");
+/** What one assessment alone needs, from `needOnOne`. */
+export function needOnOneText({targetMark}, {needs, outOf, best}) {
+    const target = `your target of ${formatShort(targetMark)}`;
+    if (needs <= 0) {
+        return `After this one mark you are at ${target} or above, whatever it is.`;
+    }
+    return needs > outOf
+        ? `Full marks on this one would bring you to ${formatFigure(best, roundDown)}, still under ${target}.`
+        : `To be at ${target} after this one mark, you need ${formatFigure(needs, roundUp)}.`;
+}
+
+/** "14", or "3.70 (87%)" on the 4.0 display. */
+function goalName({goal}, settings) {
+    if (settings.gpaDisplay !== "four") {
+        return formatShort(goal);
+    }
+    const [gpa, mark] = [toFourPoint(goal, settings.maxMark), formatShort(goal) + unitText(settings)];
+    return gpa > 0 ? `${formatFigure(gpa)} (${mark})` : mark;
+}
+
+export function goalText({year, status, needed, names, average, isGuess}, settings) {
+    const goal = goalName(year, settings);
     switch (status) {
-        case "reachable":
-            return `For ${goal} this year you need ${formatFigure(needed, roundUp)} ${names.length > 1 ? "on average " : ""}in ${listOf(names)}`;
-        case "secured":
-            return `Your goal of ${goal} this year is secured`;
-        case "out-of-reach":
-            return `Your goal of ${goal} this year is out of reach`;
+        case "reachable": {
+            const unit = settings.gpaDisplay === "four" ? unitText(settings) : "";
+            return `For ${goal} this year you need ${formatFigure(needed, roundUp)}${unit} ${names.length > 1 ? "on average " : ""}in ${listOf(names)}`;
+        }
+        case "reached":
+            return `You reached your goal of ${goal} for ${year.name}`;
+        case "missed":
+            return `Your goal of ${goal} for ${year.name} was missed ${shortfallText(average, year.goal, changeUnit(settings))}`;
         default:
-            return null;
+            return `Your goal of ${goal} this year ${isGuess ? "looks" : "is"} ${status === "secured" ? "secured" : "out of reach"}`;
     }
 }
 
-export function yearText({heading, names}, settings) {
-    return heading === null
-        ? null
-        : `This year ${names.length > 0 ? "is heading for about" : "ends on"} ${averageDisplay(heading, settings).main}`;
-}
-
-export function whereToWorkText({subject, mark, aim, isTarget, lift}, settings) {
+export function whereToWorkText({subject, gain, isTarget, lift}, settings) {
     const step = isTarget
-        ? `Reaching your target of ${formatPlain(aim)}`
-        : `Going from ${formatFigure(mark)} to ${formatPlain(aim)}`;
-    return `${step} in ${subject.name} would lift your semester average by ${formatFigure(lift)}${outOfText(settings)}.`;
+        ? `Reaching your target of ${formatShort(subject.targetMark)}`
+        : `Going up by ${formatShort(gain)}`;
+    return `${step} in ${subject.name} would add ${changeText(lift, settings)} to your average at the semester’s end.`;
 }

@@ -1,51 +1,100 @@
-import {memoize} from "es-toolkit/function";
-import {clamp} from "es-toolkit/math";
-import {memoizeByIdentity} from "../common/memoize.js";
-import {semesterAverage} from "../grades/averages.js";
+import {sumBy} from "es-toolkit/math";
+import {memoizeOnDay} from "../common/memoize.js";
+import {snap} from "../common/numbers.js";
+import {termsOf} from "../gradebook/terms.js";
+import {semesterAverage, subjectMark} from "../grades/averages.js";
+import {isGraded} from "../grades/parts.js";
+import {memoizeOnScale} from "../grades/scales.js";
+import {isUnderHalfGraded, semesterTally} from "../grades/tally.js";
 import {outlookOf} from "./outlook.js";
-import {likelyRange, stretchedTo} from "./range.js";
-import {termsOf} from "./terms.js";
+import {likelyRange, roughly, stretchedTo} from "./range.js";
 import {predict} from "./trend.js";
 
-const EARLY_BELOW = 0.5;
+// With no earlier semester to go by, an outlook is shown from either of these on.
+const ENOUGH = {marks: 3, gradedShare: 0.25};
 
-/**
- * The prediction from all `terms`, or null with no marks. It adds to `predict`: the `outlook` of the last graded
- * semester while that is in progress, whether it is an `early` estimate, its likely range from `low` to `high`, and
- * the average to expect of the semesters `ahead`.
- */
-export function forecastFrom(terms, maxMark) {
-    const points = terms
-        .map(({semester}, index) => ({index, average: semesterAverage(semester, maxMark)}))
-        .filter(({average}) => average !== null);
-    if (points.length === 0) {
-        return null;
-    }
+const markedCount = memoizeOnScale(
+    ({subjects}, maxMark) => subjects.filter((subject) => subjectMark(subject, maxMark) !== null).length,
+);
 
-    const trend = predict(points, maxMark);
-    const [earlier, latest] = [points.slice(0, -1), points.at(-1)];
-    const outlook = outlookOf(
-        terms[latest.index],
-        earlier.map(({index}) => terms[index].semester),
-        maxMark,
-    );
-    const early = outlook !== null && earlier.length > 0 && outlook.gradedShare < EARLY_BELOW;
-    const range = likelyRange(
-        [...earlier.map(({average}) => average), outlook?.value ?? latest.average],
-        maxMark,
-        outlook?.deviation,
-    );
-    // Marks rarely follow the line, so it is believed only as far as it is likely.
-    const ahead = outlook?.value ?? clamp(trend.value, range.low, range.high);
-    return {...trend, ...(early ? range : stretchedTo(range, trend.value)), terms, outlook, early, ahead};
+/** How many subjects need a mark before a `term` joins the trend after the `previous` one, or null if it does now. */
+function subjectsToJoin(term, previous, maxMark) {
+    const needed = previous ? Math.ceil(markedCount(previous, maxMark) / 2) : 0;
+    return markedCount(term.semester, maxMark) < needed && isUnderHalfGraded(semesterTally(term, maxMark))
+        ? needed
+        : null;
 }
 
-const byDay = memoizeByIdentity((book) => memoize((day) => forecastFrom(termsOf(book, day), book.settings.maxMark)));
+function marksToWait({semester}, outlook, earlier) {
+    if (earlier.length > 0 || outlook?.gradedShare >= ENOUGH.gradedShare) {
+        return outlook ? 0 : 1;
+    }
+    const marks = ({assessments, reported}) => (reported === null ? assessments.filter(isGraded).length : 1);
+    return Math.max(0, ENOUGH.marks - sumBy(semester.subjects, marks));
+}
+
+/** A `term` with its figures, after the `earlier` semesters of the trend. */
+function withFigures(term, index, earlier, maxMark) {
+    const average = semesterAverage(term.semester, maxMark);
+    const joinsAt = average === null ? null : subjectsToJoin(term, earlier.at(-1), maxMark);
+    const outlook = average === null || term.finished ? null : outlookOf(term, earlier, maxMark);
+    const isClosed = term.finished || (average !== null && !outlook);
+    const marksShort = isClosed ? 0 : marksToWait(term, outlook, earlier);
+    const likelyEnd = outlook && marksShort === 0 ? roughly(outlook, maxMark) : null;
+    return {...term, index, average, isInTrend: average !== null && !joinsAt, joinsAt, outlook, marksShort, likelyEnd};
+}
+
+function predictionFrom(graded, maxMark) {
+    const latest = graded.at(-1);
+    const {outlook} = latest;
+    const points = graded.filter(({isInTrend}) => isInTrend);
+    const trend = predict(points, maxMark, latest.index + 1);
+    const expected = graded.filter((term) => term.isInTrend || (term === latest && outlook));
+    const levels = expected.map((term) => (term === latest && outlook ? outlook.value : term.average));
+    const isYoung = outlook !== null && graded.length > 1 && isUnderHalfGraded(outlook);
+    const around = likelyRange(levels, maxMark, outlook?.deviation);
+    const range = isYoung ? around : stretchedTo(around, trend.value);
+    const likely = roughly({...range, value: trend.value}, maxMark);
+    return {
+        ...trend,
+        ...range,
+        likely,
+        early: isYoung && latest.isInTrend,
+        isOutsideRange: snap(trend.value) < likely.low || snap(trend.value) > likely.high,
+        withEverySemester: predict(graded, maxMark).value,
+    };
+}
+
+/**
+ * All that the screens say about the future.
+ * - `terms`: every semester, with its `index` and `average`, and whether it `isInTrend` or `joinsAt` a number of marked
+ *   subjects. One in progress has an `outlook`, which is shown as `likelyEnd` unless it is `marksShort`.
+ * - `current`, the `latest` with a mark, and those that are `waiting` outside the trend.
+ * - `prediction`, or null with no marks: `predict`'s result, with its range (`low` and `high`, shown as `likely`),
+ *   whether it is `early` or `isOutsideRange`, and its value `withEverySemester`.
+ */
+export function forecastFrom(plainTerms, maxMark) {
+    const trend = [];
+    const terms = plainTerms.map((plain, index) => {
+        const term = withFigures(plain, index, trend, maxMark);
+        if (term.isInTrend) {
+            trend.push(term.semester);
+        }
+        return term;
+    });
+    const graded = terms.filter(({average}) => average !== null);
+    return {
+        terms,
+        current: terms.find(({isCurrent}) => isCurrent),
+        latest: graded.at(-1),
+        graded,
+        waiting: graded.filter(({isInTrend}) => !isInTrend),
+        hasTrend: trend.length > 1,
+        prediction: graded.length > 0 ? predictionFrom(graded, maxMark) : null,
+    };
+}
 
 /** The forecast of a gradebook on `day`. Every screen shares one. */
-export const forecastOf = (book, day) => byDay(book)(day);
+export const forecastOf = memoizeOnDay((book, day) => forecastFrom(termsOf(book, day), book.settings.maxMark));
 
-export const needsHistory = (forecast) => forecast?.basis !== "trend";
-
-export const subjectOutlookIn = (forecast, subject) =>
-    forecast?.outlook?.subjects.find((one) => one.subject.id === subject.id);
+export const termIn = ({terms}, semesterId) => terms.find(({semester}) => semester.id === semesterId);

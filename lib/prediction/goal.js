@@ -1,81 +1,91 @@
-import {meanBy, sumBy} from "es-toolkit/math";
+import {meanBy} from "es-toolkit/math";
 import {snap} from "../common/numbers.js";
-import {currentPlace} from "../gradebook/lookup.js";
-import {meanOfSemesters, semesterAverage} from "../grades/averages.js";
+import {termsOf} from "../gradebook/terms.js";
+import {annualAverage, gradedSubjects, meanOfSemesters} from "../grades/averages.js";
+import {isUnderHalfGraded, semesterTally} from "../grades/tally.js";
 import {missingNumbers, suggestSemester, takenNumbers} from "../schoolYear/suggestions.js";
-import {forecastOf} from "./forecast.js";
-import {possibleEnds} from "./progress.js";
 
-/** A year as the annual average will see it: what is `finished`, and the `weight` of each `unfinished` semester. */
-function yearAhead(terms, maxMark) {
-    const semesters = (finished) => terms.filter((term) => term.finished === finished).map(({semester}) => semester);
-    const {subjects = []} = terms.findLast(({semester}) => semester.subjects.length > 0)?.semester ?? {};
-    return {
-        finished: meanOfSemesters(semesters(true), maxMark),
-        unfinished: semesters(false),
-        weight: sumBy(subjects, ({coefficient}) => coefficient) || 1,
-    };
+/** A semester that does not exist yet. */
+export const termToCome = (name) => ({semester: {name, subjects: []}, finished: false, elapsed: 0});
+
+const finishedIn = (terms) => terms.filter(({finished}) => finished).map(({semester}) => semester);
+
+/** What an unfinished semester will weigh in the year. At its start, its subjects may not all be entered yet. */
+function weightAhead(terms, maxMark) {
+    const latest = terms.findLast(({semester}) => semester.subjects.length > 0);
+    if (!latest) {
+        return 1;
+    }
+    const tally = semesterTally(latest, maxMark);
+    const before = finishedIn(terms)
+        .map((semester) => gradedSubjects(semester, maxMark).weight)
+        .findLast((weight) => weight > 0);
+    return !latest.finished && isUnderHalfGraded(tally) ? Math.max(tally.weight, before ?? 0) : tally.weight;
 }
 
 /**
  * (goal × (F + U) − Σ finished average × its weight) / U, over a year's `terms`, those still to come included:
  * 14 after 13.04 and 13.57 → 15.39. Null with no goal, or with nothing unfinished.
  */
-export function neededAverage(goal, terms, maxMark) {
-    const {finished, unfinished, weight} = yearAhead(terms, maxMark);
-    const open = weight * unfinished.length;
-    return goal === null || open === 0
-        ? null
-        : Math.max(0, snap((goal * (finished.weight + open) - finished.total) / open));
+export function neededAverage(goal, terms, maxMark, weight = weightAhead(terms, maxMark)) {
+    const done = meanOfSemesters(finishedIn(terms), maxMark);
+    const open = weight * terms.filter(({finished}) => !finished).length;
+    return goal === null || open === 0 ? null : Math.max(0, snap((goal * (done.weight + open) - done.total) / open));
 }
 
-/** A semester that does not exist yet. */
-export const termToCome = (name) => ({semester: {name, subjects: []}, finished: false});
+/** The `status` of a goal if each unfinished semester has this `weight`. What its subjects leave of that is open. */
+function prospect(goal, terms, weight, maxMark) {
+    const needed = neededAverage(goal, terms, maxMark, weight);
+    const tallies = terms.filter(({finished}) => !finished).map((term) => semesterTally(term, maxMark));
+    const bound = (end, open) =>
+        snap(meanBy(tallies, (tally) => open + (tally[end] - open) * Math.min(1, tally.weight / weight)));
+    const isGuess = needed > 0 && needed <= maxMark && tallies.some((tally) => tally.isGuess);
+    if (needed <= bound("min", 0)) {
+        return {needed, isGuess, status: "secured"};
+    }
+    return {needed, isGuess, status: needed > bound("max", maxMark) ? "out-of-reach" : "reachable"};
+}
 
-function termsOfYear(book, {year, semester: current}, day) {
-    const toCome = missingNumbers(book, year, day).filter((number) => number > takenNumbers(book, year, day).at(-1));
+function goalOf(year, terms, maxMark) {
+    const names = terms.filter(({finished}) => !finished).map(({semester}) => semester.name);
+    if (names.length === 0) {
+        const average = annualAverage(year, maxMark);
+        return average === null ? [] : [{year, average, status: snap(average) >= year.goal ? "reached" : "missed"}];
+    }
+    const usual = prospect(year.goal, terms, weightAhead(terms, maxMark), maxMark);
+    if (usual.status === "reachable") {
+        return [{year, names, ...usual}];
+    }
+    // A short list of subjects settles nothing that the year's longest would leave open.
+    const fullest = Math.max(weightAhead(terms, maxMark), ...terms.map((term) => semesterTally(term, maxMark).weight));
+    return [{year, names, ...prospect(year.goal, terms, fullest, maxMark)}];
+}
+
+/** A year's terms, with those still to come. One with nothing left to grade needs nothing more, so it is finished. */
+function termsOfYear(book, year, day) {
+    const all = termsOf(book, day);
+    const own = all.filter((term) => term.year === year);
+    const lastTaken = takenNumbers(book, year, day).at(-1);
+    const toCome = own.some(({isCurrent}) => isCurrent) ? missingNumbers(book, year, day) : [];
     return [
-        ...year.semesters.map((semester) => ({semester, finished: semester.order < current.order})),
-        ...toCome.map((number) => termToCome(suggestSemester(book, year, day, number).name)),
+        ...own.map((term) => ({
+            ...term,
+            finished: term.finished || semesterTally(term, book.settings.maxMark).settled,
+        })),
+        ...toCome
+            .filter((number) => number > lastTaken)
+            .map((number) => termToCome(suggestSemester(book, year, day, number).name)),
     ];
 }
 
-function goalStatus(needed, unfinished, maxMark) {
-    const bound = (end) => snap(meanBy(unfinished, (semester) => possibleEnds(semester, maxMark)[end]));
-    if (needed <= bound("min")) {
-        return "secured";
-    }
-    return needed > bound("max") ? "out-of-reach" : "reachable";
-}
-
 /**
- * The current `year`: the average that it is `heading` for, if it has a mark, and for its goal the `status` and the
- * average `needed` in the semesters with these `names`. A semester with nothing left to grade counts as finished.
+ * The goals to show: last year's until the current `year` has a mark, then that year's own. Each has a `status`, with
+ * the average `needed` in the semesters of these `names`, or with the `average` that its year ended on.
  */
-export function yearOutlook(book, day) {
-    const place = currentPlace(book);
+export function goalsAround(book, year, day) {
     const {maxMark} = book.settings;
-    const forecast = forecastOf(book, day);
-    const isDone = ({min, max}) => min === max;
-    const terms = termsOfYear(book, place, day).map((term) => ({
-        ...term,
-        finished: term.finished || isDone(possibleEnds(term.semester, maxMark)),
-    }));
-    const {finished, unfinished, weight} = yearAhead(terms, maxMark);
-
-    function expectedEnd(semester) {
-        const isInProgress = forecast.outlook && forecast.terms[forecast.points.at(-1).index].semester === semester;
-
-        return isInProgress ? forecast.outlook.value : (semesterAverage(semester, maxMark) ?? forecast.ahead);
-    }
-
-    const hasMark = meanOfSemesters(place.year.semesters, maxMark).mean !== null;
-    const heading = hasMark
-        ? (finished.total + weight * sumBy(unfinished, expectedEnd)) / (finished.weight + weight * unfinished.length)
-        : null;
-    const {goal} = place.year;
-    const needed = neededAverage(goal, terms, maxMark);
-    const ending = snap(heading) >= goal ? "secured" : "out-of-reach";
-    const status = goal === null ? null : needed === null ? ending : goalStatus(needed, unfinished, maxMark);
-    return {year: place.year, heading, needed, status, names: unfinished.map(({name}) => name)};
+    const lastYear = annualAverage(year, maxMark) === null ? book.years[year.order - 2] : undefined;
+    return [lastYear, year]
+        .filter((one) => one && one.goal !== null)
+        .flatMap((one) => goalOf(one, termsOfYear(book, one, day), maxMark));
 }

@@ -1,14 +1,14 @@
-import {mean, sum, sumBy} from "es-toolkit/math";
+import {sum, sumBy} from "es-toolkit/math";
 import {cumulativeStdNormalProbability} from "simple-statistics";
 import {FULL_WEIGHT} from "../common/limits.js";
 import {snap} from "../common/numbers.js";
-import {recordKey} from "../gradebook/lookup.js";
-import {meanByCoefficient, semesterAverage, subjectMark} from "../grades/averages.js";
+import {meanByCoefficient, subjectMark} from "../grades/averages.js";
 import {weightedMean} from "../grades/mean.js";
-import {finalMarkWith} from "../grades/parts.js";
+import {isGraded, partsOf, scoreOf, sizeOf} from "../grades/parts.js";
+import {finalMarkWith, gradedShareOfPart, semesterTally} from "../grades/tally.js";
 import {targetStatus} from "../grades/targets.js";
-import {progressOf} from "./progress.js";
-import {exponentialSmoothing, fourInFive} from "./range.js";
+import {firstGuesses} from "./firstGuess.js";
+import {fourInFive} from "./range.js";
 
 // Typical standard deviations, as shares of the scale: of a mark around the student's level in a subject, of that
 // level around the first guess, and of its drift during the semester.
@@ -21,100 +21,71 @@ const USUAL_MARK_COUNT = 5;
 // Subjects rise and fall together.
 const CORRELATION = 0.3;
 
-const SETTLED_CHANCE = {secured: 1, met: 1, unreachable: 0, missed: 0};
+const CERTAIN_CHANCE = {"no-target": null, secured: 1, met: 1, unreachable: 0, missed: 0};
 
-/** For a subject, the mean of the smoothed level of the `earlier` semesters and that of its own earlier marks. */
-function firstGuesses(earlier, maxMark) {
-    const levelOf = (marks) => exponentialSmoothing(marks.filter((mark) => mark !== null)).level;
-    const overall = levelOf(earlier.map((semester) => semesterAverage(semester, maxMark)));
-    const namesakes = earlier.map(({subjects}) => new Map(subjects.map((subject) => [recordKey(subject), subject])));
-
-    return function guessFor(subject) {
-        const own = levelOf(
-            namesakes.flatMap((byName) => byName.get(recordKey(subject)) ?? []).map((one) => subjectMark(one, maxMark)),
-        );
-        return overall === undefined ? null : mean([overall, own ?? overall]);
-    };
+/** A subject's marks, with the weight that each has in the end. */
+function weightedMarks(subject, term, maxMark) {
+    return partsOf(subject, maxMark).flatMap((part) => {
+        const unit = (part.weight * gradedShareOfPart(part, term)) / part.graded.weight;
+        return part.assessments
+            .filter(isGraded)
+            .map((one) => ({score: scoreOf(one, maxMark), weight: unit * sizeOf(one, subject, maxMark)}));
+    });
 }
 
-/** The `centre` of the marks to come with its `variance`, and the `noise` of one: the marks so far, pulled to the guess. */
-function levelFrom(marks, guess, maxMark) {
+/** The `centre` of the marks to come with its `variance`, and the `noise` of one: the `current` mark, pulled to the guess. */
+function levelFrom(marks, current, guess, maxMark) {
     const guessVariance = (GUESS_ERROR * maxMark) ** 2;
     const typicalNoise = (MARK_NOISE * maxMark) ** 2;
     if (marks.length === 0) {
-        return {centre: guess, variance: guessVariance, noise: typicalNoise};
+        return {centre: current ?? guess, variance: guessVariance, noise: typicalNoise};
     }
     const meanOf = (valueOf) => weightedMean(marks, valueOf, ({weight}) => weight).mean;
-    const current = meanOf(({score}) => score);
+    const middle = meanOf(({score}) => score);
     // Kish's effective sample size: one heavy mark among light ones is little more than one mark.
     const count = sumBy(marks, ({weight}) => weight) ** 2 / sumBy(marks, ({weight}) => weight ** 2);
     const noise =
-        (TYPICAL_NOISE_COUNT * typicalNoise + count * meanOf(({score}) => (score - current) ** 2)) /
+        (TYPICAL_NOISE_COUNT * typicalNoise + count * meanOf(({score}) => (score - middle) ** 2)) /
         (TYPICAL_NOISE_COUNT + count - 1);
-    const variance = noise / count;
     if (guess === null) {
-        return {centre: current, variance, noise};
+        return {centre: current, variance: noise / count, noise};
     }
-    const trust = guessVariance / (guessVariance + variance);
-    return {centre: guess + trust * (current - guess), variance: trust * variance, noise};
+    // By the typical noise and not these marks' own, so that a higher mark never lowers the centre.
+    const trust = guessVariance / (guessVariance + typicalNoise / count);
+    return {centre: guess + trust * (current - guess), variance: (trust * noise) / count, noise};
 }
 
-/** The chance of the target, which never contradicts its status. */
-function chanceOf(subject, {value, deviation, min, max}, maxMark) {
-    const target = subject.targetMark;
-    if (target === null) {
-        return null;
-    }
-    const settled = SETTLED_CHANCE[targetStatus(subject, maxMark, false).status];
-    if (settled !== undefined || target <= snap(min) || target > snap(max)) {
-        return settled ?? Number(target <= snap(min));
-    }
-    return cumulativeStdNormalProbability(snap((value - target) / deviation));
-}
-
-function subjectOutlook(subject, progress, guess, maxMark) {
-    const {centre, variance, noise} = levelFrom(progress.marks, guess, maxMark);
-    const ungraded = progress.pending / FULL_WEIGHT;
+function subjectOutlook(tally, term, guess, maxMark) {
+    const {subject} = tally;
+    const marks = weightedMarks(subject, term, maxMark);
+    const {centre, variance, noise} = levelFrom(marks, subjectMark(subject, maxMark), guess, maxMark);
+    const ungraded = tally.pending / FULL_WEIGHT;
     const luck = noise / Math.max(1, USUAL_MARK_COUNT * ungraded);
-    const end = {
-        value: finalMarkWith(progress, centre),
-        deviation: ungraded * Math.sqrt(variance + luck + (DRIFT * maxMark) ** 2),
-        min: finalMarkWith(progress, 0),
-        max: finalMarkWith(progress, maxMark),
-    };
-    const chance = chanceOf(subject, end, maxMark);
-    return {
-        subject,
-        coefficient: subject.coefficient,
-        ungraded,
-        ...end,
-        ...fourInFive(end.value, end.deviation, end),
-        chance,
-    };
+    const value = finalMarkWith(tally, centre);
+    const deviation = ungraded * Math.sqrt(variance + luck + (DRIFT * maxMark) ** 2);
+    const target = targetStatus(subject, term, maxMark);
+    const chance =
+        target.status === "reachable"
+            ? cumulativeStdNormalProbability(snap((value - subject.targetMark) / deviation))
+            : CERTAIN_CHANCE[target.status];
+    return {...tally, value, deviation, ...fourInFive(value, deviation, tally), target, chance};
 }
 
 /**
- * Where a semester that has a mark is likely to end, given the `earlier` ones: its `value`, its range from `low` to
- * `high`, what is possible from `min` to `max`, its `gradedShare`, and the same for its `subjects`. Null if it is
- * finished or has nothing left to grade.
+ * Where an unfinished `term` that has a mark is likely to end, given the `earlier` semesters: its tally, with a `value`
+ * and a range from `low` to `high`, and the same for its `subjects`. Null if it has nothing left to grade.
  */
-export function outlookOf({semester, finished, elapsed}, earlier, maxMark) {
-    const progress = semester.subjects.map((subject) => progressOf(subject, maxMark, elapsed));
-    if (finished || progress.every(({pending}) => pending === 0)) {
+export function outlookOf(term, earlier, maxMark) {
+    const tally = semesterTally(term, maxMark);
+    if (tally.settled) {
         return null;
     }
-    const guessFor = firstGuesses(earlier, maxMark);
-    const subjects = semester.subjects.map((subject, index) => {
-        const fallback = progress[index].marks.length === 0 ? semesterAverage(semester, maxMark) : null;
-        return subjectOutlook(subject, progress[index], guessFor(subject) ?? fallback, maxMark);
-    });
-
-    const overall = (key) => meanByCoefficient(subjects, (subject) => subject[key]).mean;
-    const coefficients = sumBy(subjects, ({coefficient}) => coefficient);
-    const shares = subjects.map(({coefficient, deviation}) => (coefficient / coefficients) * deviation);
+    const guesses = firstGuesses(term.semester, earlier, maxMark);
+    const subjects = tally.subjects.map((one, index) => subjectOutlook(one, term, guesses[index], maxMark));
+    const value = meanByCoefficient(subjects, (subject) => subject.value).mean;
+    const shares = subjects.map((subject) => (subject.coefficient / tally.weight) * subject.deviation);
     const deviation = Math.sqrt(
         (1 - CORRELATION) * sumBy(shares, (share) => share ** 2) + CORRELATION * sum(shares) ** 2,
     );
-    const end = {value: overall("value"), deviation, min: overall("min"), max: overall("max")};
-    return {...end, ...fourInFive(end.value, deviation, end), gradedShare: snap(1 - overall("ungraded")), subjects};
+    return {...tally, value, deviation, ...fourInFive(value, deviation, tally), subjects};
 }

@@ -1,32 +1,46 @@
 import {orderBy} from "es-toolkit/array";
-import {roundDown, roundUp} from "../common/numbers.js";
-import {canShareWeights, saveAssessment} from "../gradebook/assessmentEdits.js";
+import {roundDown, roundUp, snap} from "../common/numbers.js";
+import {isBlank, readNumber} from "../common/typed.js";
+import {saveAssessment} from "../gradebook/assessmentEdits.js";
 import {suggestAssessment} from "../gradebook/defaults.js";
 import {draftIds} from "../gradebook/edits.js";
 import {findSubject} from "../gradebook/lookup.js";
 import {roomProblem, weightLeft} from "../gradebook/rules.js";
-import {assessmentsByDate, semesterAverage, subjectMark} from "../grades/averages.js";
-import {isPending, restWeight, isWeighable} from "../grades/parts.js";
-import {forecastOf} from "./forecast.js";
-import {possibleEnds} from "./progress.js";
+import {assessmentsByDate, subjectMark} from "../grades/averages.js";
+import {isPending, isWeighable, restWeight} from "../grades/parts.js";
+import {tallyOf} from "../grades/tally.js";
 import {predict} from "./trend.js";
+import {limitText} from "./wording.js";
 
-/** The semester that a what-if sets, the averages that it can still end on, and where the control starts. */
-export function whatIfScope({terms, points, index, value, outlook}, maxMark) {
+/**
+ * The semester that a what-if sets, the averages that it can still end on, and where the control starts. Null in a
+ * first semester, where the trend would only repeat it.
+ */
+export function whatIfScope({terms, latest, prediction}, maxMark) {
+    const {outlook, index} = latest;
     if (!outlook) {
         // An empty semester that is over is not the future.
-        const firstUnfinished = terms.findIndex(({finished}) => !finished);
-        return {index: Math.max(index, firstUnfinished), min: 0, max: maxMark, start: value};
+        const lastFinished = terms.findLastIndex(({finished}) => finished);
+        return {index: Math.max(index, lastFinished) + 1, min: 0, max: maxMark, start: prediction.value};
     }
-    const latest = points.at(-1).index;
-    const ends = possibleEnds(terms[latest].semester, maxMark);
-    const max = roundDown(ends.max);
-    return {index: latest, min: Math.min(roundUp(ends.min), max), max, start: outlook.value};
+    const max = roundDown(outlook.max);
+    const scope = {index, min: Math.min(roundUp(outlook.min), max), max, start: outlook.value};
+    return prediction.points[0].index < index ? scope : null;
+}
+
+/** A what-if's typed `text`, with its `value`, or with an `error` if it is no average within the `scope`. */
+export function readSupposed(forecast, scope, text, maxMark) {
+    const value = readNumber(text)?.value;
+    if (value >= scope.min && value <= scope.max) {
+        return {text, value: snap(value), error: null};
+    }
+    const error = value >= 0 && value <= maxMark ? limitText(forecast, scope) : `Type a number from 0 to ${maxMark}.`;
+    return {text, value: null, error: isBlank(text) ? null : error};
 }
 
 /** The trend if the semester at `index` ended on `average`. */
-export function whatIfTrend({points}, index, average, maxMark) {
-    return predict([...points.filter((point) => point.index < index), {index, average}], maxMark);
+export function whatIfTrend({prediction}, index, average, maxMark) {
+    return predict([...prediction.points.filter((point) => point.index < index), {index, average}], maxMark);
 }
 
 /** Further assessments as the form would save them: one in each category, heaviest first, and one outside them if there is room. */
@@ -36,34 +50,30 @@ function nextAssessments(subject, day) {
         label: `A next mark in ${name}`,
         values: {...next, categoryId: id},
     }));
-    const fits = isWeighable(restWeight(subject));
-    if (!fits && (!canShareWeights(subject) || subject.assessments.some(isPending))) {
-        return inCategories;
-    }
-    const weighting = fits ? {weight: weight && Math.min(weight, weightLeft(subject))} : {shareWeights: true};
-    return [...inCategories, {label: "A next mark", values: {...next, ...weighting}}];
+    const outside = {label: "A next mark", values: {...next, weight: weight && Math.min(weight, weightLeft(subject))}};
+    return isWeighable(restWeight(subject)) ? [...inCategories, outside] : inCategories;
 }
 
-/** The assessments for which a mark can be tried, as {label, values}: the pending ones, then further ones. */
-export function marksToTry(subject, day) {
+/** The assessments still to come for which a mark can be tried, as {label, values}: pending ones, then further ones. */
+export function marksToTry(subject, term, day, maxMark) {
+    const {settled, isOver} = tallyOf(subject, term, maxMark);
     const pending = assessmentsByDate(subject)
         .filter(isPending)
         .map((values) => ({label: values.name, values}));
-    return [...pending, ...(roomProblem("assessments", subject.assessments) ? [] : nextAssessments(subject, day))];
+    const further = isOver || roomProblem("assessments", subject.assessments) ? [] : nextAssessments(subject, day);
+    return settled ? [] : [...pending, ...further];
 }
 
 /** The gradebook as it would be with the assessment saved. Nothing is written. */
 export const withTriedMark = (book, subjectId, values) =>
     saveAssessment(book, {...values, subjectId}, {newId: draftIds()});
 
-/** The figures that a subject's marks move. */
-export function figuresAround(book, subjectId, day) {
-    const {semester, subject} = findSubject(book.years, subjectId);
+/** The mark, out of its own total, that one assessment `needs` to put a subject at its target, and the `best` it can do. */
+export function needOnOne(book, subject, values) {
     const {maxMark} = book.settings;
-    return {
-        subject,
-        mark: subjectMark(subject, maxMark),
-        average: semesterAverage(semester, maxMark),
-        forecast: forecastOf(book, day),
-    };
+    const outOf = values.outOf ?? maxMark;
+    const [worst, best] = [0, outOf].map((mark) =>
+        subjectMark(findSubject(withTriedMark(book, subject.id, {...values, mark}).years, subject.id).subject, maxMark),
+    );
+    return {needs: snap((outOf * (subject.targetMark - worst)) / (best - worst)), outOf, best};
 }

@@ -1,13 +1,12 @@
 import dayjs from "dayjs";
 import {range} from "es-toolkit/math";
-import {addDays, addMonths} from "../common/dates.js";
+import {addDays, addMonths, daysBetween} from "../common/dates.js";
 
 // A span is {startDate, endDate}, with both days in it.
 
 const SHORTEST_DAYS = 28;
 const FIRST_MONTH_OF_NEW_YEAR = "08";
 
-const daysBetween = (from, to) => dayjs(to).diff(from, "day");
 const earlier = (a, b) => (a < b ? a : b);
 const later = (a, b) => (a > b ? a : b);
 

@@ -5,6 +5,7 @@ import {snap} from "../../lib/common/numbers.js";
 import {nameKey} from "../../lib/common/text.js";
 import {semesterAverage, subjectMark} from "../../lib/grades/averages.js";
 import {toPercent} from "../../lib/grades/scales.js";
+import {isUnderHalfGraded} from "../../lib/grades/tally.js";
 import {forecastFrom} from "../../lib/prediction/forecast.js";
 import {errorOf, judge, meanOf, rangeLine, rangeScores, show} from "./scores.js";
 
@@ -67,10 +68,9 @@ function trialsOf(terms, weighting) {
             const elapsed = snap(weightOf(marks.slice(0, last + 1)) / weightOf(marks));
             const semester = semesterAfter(marks, last + 1, weighting);
             const earlier = ends.slice(0, term).map((end) => ({semester: end, finished: true}));
-            const forecast = forecastFrom([...earlier, {semester, finished: false, elapsed}], SCALE);
-            return forecast.outlook
-                ? {forecast, semester, early: elapsed <= EARLY_UP_TO, end: ends[term], next: ends[term + 1], term}
-                : [];
+            const {prediction, latest} = forecastFrom([...earlier, {semester, finished: false, elapsed}], SCALE);
+            const real = {end: ends[term], next: ends[term + 1], term, early: elapsed <= EARLY_UP_TO};
+            return latest.outlook ? {prediction, outlook: latest.outlook, semester, ...real} : [];
         }),
     );
 }
@@ -81,16 +81,22 @@ export function scoreStudents(students) {
         students.flatMap((terms) => trialsOf(terms, weighting)),
     );
     const early = trials.filter((trial) => trial.early);
-    const termEnd = (list) => rangeScores(list.map(({forecast, end}) => judge(forecast.outlook, real(end), SCALE)));
+    const termEnd = (list) => rangeScores(list.map(({outlook, end}) => judge(outlook, real(end), SCALE)));
     const errors = early
         .filter(({term}) => term > 0)
-        .map(({forecast, semester, end}) => ({
-            outlook: errorOf(forecast.outlook.value, real(end), SCALE),
+        .map(({outlook, semester, end}) => ({
+            outlook: errorOf(outlook.value, real(end), SCALE),
             current: errorOf(real(semester), real(end), SCALE),
         }));
-    const subjectEnds = trials.flatMap(({forecast, end}) =>
-        forecast.outlook.subjects.flatMap((one, index) =>
-            one.ungraded > 0 ? judge(one, subjectMark(end.subjects[index], SCALE), SCALE) : [],
+    const predictionErrors = trials
+        .filter(({outlook, term, next}) => next && term > 0 && isUnderHalfGraded(outlook))
+        .map(({prediction, next}) => ({
+            waiting: errorOf(prediction.value, real(next), SCALE),
+            counting: errorOf(prediction.withEverySemester, real(next), SCALE),
+        }));
+    const subjectEnds = trials.flatMap(({outlook, end}) =>
+        outlook.subjects.flatMap((one, index) =>
+            !one.settled ? judge(one, subjectMark(end.subjects[index], SCALE), SCALE) : [],
         ),
     );
     return {
@@ -99,9 +105,11 @@ export function scoreStudents(students) {
         termEndAsCounts: termEnd(countTrials),
         outlookError: meanOf(errors, "outlook"),
         currentError: meanOf(errors, "current"),
+        predictionError: meanOf(predictionErrors, "waiting"),
+        errorWithEverySemester: meanOf(predictionErrors, "counting"),
         subjectEnd: rangeScores(subjectEnds),
         nextTermEarly: rangeScores(
-            early.filter(({next}) => next).map(({forecast, next}) => judge(forecast, real(next), SCALE)),
+            early.filter(({next}) => next).map(({prediction, next}) => judge(prediction, real(next), SCALE)),
         ),
     };
 }
@@ -114,6 +122,7 @@ export function reportStudents(students) {
         `the term's end, from counts and dates: ${rangeLine(scores.termEndAsCounts)}`,
         `mean error, early and with a history: outlook ${show(scores.outlookError)}, current average ${show(scores.currentError)}`,
         `a subject's end: ${rangeLine(scores.subjectEnd)}`,
+        `the prediction's mean error, under half graded and with a history: ${show(scores.predictionError)}, or ${show(scores.errorWithEverySemester)} if no term waited`,
         `the next term, early: ${rangeLine(scores.nextTermEarly)}`,
     ];
 }

@@ -17,8 +17,8 @@ export function figuresOf(input) {
     const gpa = (average) => (average === null ? null : figure(toFourPoint(average, maxMark)));
     const averages = (average) => ({average: figure(average), gpa: gpa(average)});
 
-    function subjectFigures(subject, finished) {
-        const {status, required, best} = targetStatus(subject, maxMark, finished);
+    function subjectFigures(subject, term) {
+        const {status, required, best} = targetStatus(subject, term, maxMark);
         return {
             mark: figure(subjectMark(subject, maxMark)),
             status,
@@ -35,23 +35,23 @@ export function figuresOf(input) {
             semesters: year.semesters.map((semester) => ({
                 ...averages(semesterAverage(semester, maxMark)),
                 transcript: figure(transcriptGpa([semester], maxMark)),
-                subjects: semester.subjects.map((subject) => subjectFigures(subject, semester.finished)),
+                subjects: semester.subjects.map((subject) => subjectFigures(subject, toTerm(semester))),
             })),
         };
     }
 
     const semesters = years.flatMap((year) => year.semesters);
-    const forecast = forecastFrom(semesters.map(toTerm), maxMark);
-    const outlook = forecast?.outlook ?? null;
+    const {prediction, latest} = forecastFrom(semesters.map(toTerm), maxMark);
+    const outlook = latest?.outlook ?? null;
     return {
         years: years.map(yearFigures),
         transcript: figure(transcriptGpa(semesters, maxMark)),
-        prediction: forecast && {
-            ...estimate(forecast),
-            gpa: gpa(forecast.value),
-            basis: forecast.basis,
-            clamped: forecast.clamped,
-            early: forecast.early,
+        prediction: prediction && {
+            ...estimate(prediction),
+            gpa: gpa(prediction.value),
+            basis: prediction.basis,
+            clamped: prediction.clamped,
+            early: prediction.early,
         },
         outlook: outlook && {
             ...estimate(outlook),

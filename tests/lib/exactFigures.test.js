@@ -1,15 +1,25 @@
 import fc from "fast-check";
 import {readFileSync} from "node:fs";
-import {isFinished} from "@/lib/gradebook/lookup";
 import {figuresOf} from "@/scripts/figures/figuresOf";
-import {anyGradebook, mapSubjects, toFiguresInput} from "../support/arbitraries";
+import {anyGradebook, isFinished, mapSubjects, toFiguresInput} from "../support/arbitraries";
 
-const CASES = ["grade-cases", "real-mark-cases"].flatMap((name) =>
+const CASES = ["grade-cases", "real-mark-cases", "school-year-cases"].flatMap((name) =>
     readFileSync(`tests/fixtures/${name}.jsonl`, "utf8").trim().split("\n").map(JSON.parse),
 );
 
 test.each(CASES)("$name", ({gradebook, expected}) => {
     expect(figuresOf(gradebook)).toMatchObject(expected);
+});
+
+test("Pronote’s manual: 18/20, 2/10 and 1/5 give 12.00 by points, and 8.67 with equal marks", () => {
+    const assessments = [
+        {mark: 18, outOf: 20},
+        {mark: 2, outOf: 10},
+        {mark: 1, outOf: 5},
+    ];
+    const subjects = [true, false].map((byPoints) => ({coefficient: 1, byPoints, assessments}));
+    const [semester] = figuresOf({maxMark: 20, years: [{semesters: [{subjects}]}]}).years[0].semesters;
+    expect(semester.subjects.map(({mark}) => mark)).toEqual(["12.00", "8.67"]);
 });
 
 // An independent working of the rules in exact fractions, as [numerator, denominator].
@@ -35,11 +45,11 @@ const HUNDRED = exact(100);
 const roundedUp = (x) => cents((100n * x[0] + x[1] - 1n) / x[1]);
 const roundedDown = (x) => cents((100n * x[0]) / x[1]);
 
-/** Each typed assessment, each category and the rest, as {weight, shared, marks: [[mark, counts]]}. */
-function exactParts({assessments, categories}, maxMark) {
+/** Each typed assessment, each category and the rest, as {weight, shared, marks: [[mark, size]]}. */
+function exactParts({assessments, categories, byPoints}, maxMark) {
     const entry = ({mark, outOf, counts}) => [
         mark === null ? null : over(times(exact(mark), exact(maxMark)), exact(outOf ?? maxMark)),
-        exact(counts),
+        times(exact(counts), exact(byPoints ? (outOf ?? maxMark) : 1)),
     ];
     const sharing = (id) =>
         assessments.filter((one) => one.weight === null && one.counts > 0 && one.categoryId === id).map(entry);
@@ -56,7 +66,8 @@ function exactParts({assessments, categories}, maxMark) {
 }
 
 const markOfParts = (parts) => exactMean(parts.map(({marks, weight}) => [exactMean(marks).mean, weight])).mean;
-const exactMark = (subject, maxMark) => markOfParts(exactParts(subject, maxMark));
+const exactMark = (subject, maxMark) =>
+    subject.reported === null ? markOfParts(exactParts(subject, maxMark)) : exact(subject.reported);
 const exactSemester = ({subjects}, maxMark) =>
     exactMean(subjects.map((one) => [exactMark(one, maxMark), exact(one.coefficient)]));
 
@@ -75,30 +86,60 @@ function exactNeed(target, endWith, maxMark) {
           };
 }
 
-function exactTarget(subject, maxMark, finished) {
+const least = (list) => list.reduce((a, b) => (below(b, a) ? b : a));
+const HALF = exact(0.5);
+
+function listedShare({marks}) {
+    return marks.length === 0 ? exact(0) : over(exactMean(marks).weight, total(marks.map(([, size]) => size)));
+}
+
+/** What is still to come in a subject: whether it is `settled`, and else each part's graded `share`. */
+function exactTally(subject, maxMark, {finished, elapsed}) {
+    const parts = exactParts(subject, maxMark);
+    const unassigned = total(parts.filter(({marks}) => marks.length === 0).map(({weight}) => weight));
+    const listsPending = parts.some(({marks}) => marks.some(([value]) => value === null));
+    const isAllTyped = parts.every(({shared, marks}) => !shared || marks.length === 0);
+    const isComplete = finished || (isAllTyped && below(unassigned, ONE));
+    const settled = subject.reported !== null || (markOfParts(parts) !== null && !listsPending && isComplete);
+
+    function share(part) {
+        const n = exact(part.marks.filter(([value]) => value !== null).length);
+        const byDate = [exact(Math.max(elapsed, 0.02)), over(n, minus(plus(n, exact(2)), exact(elapsed)))];
+        return least([listedShare(part), ...(part.shared && !finished ? byDate : [])]);
+    }
+    return {parts, settled, share, listsMore: listsPending || !below(unassigned, ONE)};
+}
+
+function exactTarget(subject, maxMark, term) {
     if (subject.targetMark === null) {
         return {status: "no-target"};
     }
     const target = exact(subject.targetMark);
-    const parts = exactParts(subject, maxMark);
-    const mark = markOfParts(parts);
-    const unassigned = total(parts.filter(({marks}) => marks.length === 0).map(({weight}) => weight));
-    const listsPending = parts.some(({marks}) => marks.some(([value]) => value === null));
-    if (mark === null || listsPending || (!finished && !below(unassigned, ONE))) {
-        const filled = (part, value) => ({
-            ...part,
-            marks: part.marks.length === 0 ? [[value, ONE]] : part.marks.map(([own, counts]) => [own ?? value, counts]),
-        });
-        return exactNeed(target, (value) => markOfParts(parts.map((part) => filled(part, value))), maxMark);
+    const {parts, settled, share, listsMore} = exactTally(subject, maxMark, term);
+    if (settled) {
+        return {status: below(exactMark(subject, maxMark), target) ? "missed" : "met", required: null, best: null};
     }
-    const open = parts.filter(({shared, marks}) => shared && marks.length > 0);
-    if (finished || open.length === 0) {
-        return {status: below(mark, target) ? "missed" : "met", required: null, best: null};
+    const endOf = (part, graded, value) =>
+        plus(times(graded, exactMean(part.marks).mean ?? value), times(minus(ONE, graded), value));
+    const [onAll, onListed] = [share, listedShare].map((shareOf) =>
+        exactNeed(
+            target,
+            (value) => exactMean(parts.map((part) => [endOf(part, shareOf(part), value), part.weight])).mean,
+            maxMark,
+        ),
+    );
+    return onAll.status === "reachable" && listsMore && onListed.status === "reachable" ? onListed : onAll;
+}
+
+function isUnderHalf({semester, ...term}, maxMark) {
+    function graded(subject) {
+        const {parts, settled, share} = exactTally(subject, maxMark, term);
+        if (term.finished || settled) {
+            return exact(exactMark(subject, maxMark) === null ? 0 : 1);
+        }
+        return over(total(parts.map((part) => times(part.weight, share(part)))), HUNDRED);
     }
-    const heaviest = open.reduce((most, part) => (below(most.weight, part.weight) ? part : most));
-    const endWith = (value) =>
-        markOfParts(parts.map((part) => (part === heaviest ? {...part, marks: [...part.marks, [value, ONE]]} : part)));
-    return {...exactNeed(target, endWith, maxMark), status: "open"};
+    return below(exactMean(semester.subjects.map((one) => [graded(one), exact(one.coefficient)])).mean, HALF);
 }
 
 function exactTranscript(semesters, maxMark) {
@@ -115,15 +156,14 @@ function exactTranscript(semesters, maxMark) {
     return halfUp(exactMean(marks.map(([mark, weight]) => [mark && points(mark), weight])).mean);
 }
 
-function exactNeeded(book, {goal, semesters}) {
-    const finished = semesters
-        .filter(({id}) => isFinished(book, id))
-        .map((one) => exactSemester(one, book.settings.maxMark));
+function exactNeeded(goal, terms, maxMark) {
+    const finished = terms.filter((term) => term.finished).map(({semester}) => exactSemester(semester, maxMark));
     const {sum, weight} = exactMean(finished.map((one) => [one.mean, one.weight]));
-    const coefficients = semesters
-        .findLast(({subjects}) => subjects.length > 0)
-        ?.subjects.map(({coefficient}) => exact(coefficient)) ?? [ONE];
-    const open = times(total(coefficients), exact(Math.max(2, semesters.length) - finished.length));
+    const latest = terms.findLast(({semester}) => semester.subjects.length > 0);
+    const own = latest ? total(latest.semester.subjects.map(({coefficient}) => exact(coefficient))) : ONE;
+    const before = finished.findLast(({mean}) => mean !== null)?.weight;
+    const mayGrow = before && !latest.finished && isUnderHalf(latest, maxMark) && below(own, before);
+    const open = times(mayGrow ? before : own, exact(Math.max(2, terms.length) - finished.length));
     if (open[0] === 0n) {
         return null;
     }
@@ -131,17 +171,23 @@ function exactNeeded(book, {goal, semesters}) {
     return needed[0] < 0n ? "0.00" : roundedUp(needed);
 }
 
-function exactPrediction(years, maxMark) {
-    const points = years
-        .flatMap((year) => year.semesters)
-        .map((semester, index) => [exact(index), exactSemester(semester, maxMark).mean])
-        .filter(([, average]) => average);
+function exactPrediction(terms, maxMark) {
+    const points = [];
+    let [previous, next] = [0, 0];
+    terms.forEach((term, index) => {
+        const marked = term.semester.subjects.filter((one) => exactMark(one, maxMark) !== null).length;
+        next = marked > 0 ? index + 1 : next;
+        if (marked > 0 && !(2 * marked < previous && isUnderHalf(term, maxMark))) {
+            points.push([exact(index), exactSemester(term.semester, maxMark).mean]);
+            previous = marked;
+        }
+    });
     if (points.length < 2) {
         return points.length === 0 ? null : {value: halfUp(points[0][1])};
     }
     const [meanX, meanY] = [0, 1].map((axis) => over(total(points.map((point) => point[axis])), exact(points.length)));
     const moment = (axis) => total(points.map((point) => times(minus(point[0], meanX), point[axis])));
-    const raw = plus(meanY, times(over(moment(1), moment(0)), minus(plus(points.at(-1)[0], exact(1)), meanX)));
+    const raw = plus(meanY, times(over(moment(1), moment(0)), minus(exact(next), meanX)));
     if (below(exact(maxMark), raw)) {
         return {value: maxMark.toFixed(2), clamped: "max"};
     }
@@ -150,19 +196,21 @@ function exactPrediction(years, maxMark) {
 
 test("every figure equals the one from exact fractions", () => {
     fc.assert(
-        fc.property(anyGradebook, fc.nat(12), fc.nat(2000), (generated, current, share) => {
+        fc.property(anyGradebook, fc.nat(12), fc.nat(2000), fc.nat(100), (generated, current, share, percent) => {
             const {maxMark} = generated.settings;
             const all = generated.years.flatMap((year) => year.semesters);
             const book = {
                 settings: {maxMark, currentSemesterId: all[current % all.length]?.id},
                 years: generated.years.map((year) => ({...year, goal: Math.round((share * maxMark) / 20) / 100})),
             };
+            const elapsed = percent / 100;
+            const termOf = (semester) => ({semester, finished: isFinished(book, semester.id), elapsed});
             const semesterFigures = (semester) => ({
                 average: halfUp(exactSemester(semester, maxMark).mean),
                 transcript: exactTranscript([semester], maxMark),
                 subjects: semester.subjects.map((one) => ({
                     mark: halfUp(exactMark(one, maxMark)),
-                    ...exactTarget(one, maxMark, isFinished(book, semester.id)),
+                    ...exactTarget(one, maxMark, termOf(semester)),
                 })),
             });
             const yearFigures = (year) => ({
@@ -173,11 +221,11 @@ test("every figure equals the one from exact fractions", () => {
                             .map(({mean, weight}) => [mean, weight]),
                     ).mean,
                 ),
-                needed: exactNeeded(book, year),
+                needed: exactNeeded(year.goal, year.semesters.map(termOf), maxMark),
                 semesters: year.semesters.map(semesterFigures),
             });
-            expect(figuresOf(toFiguresInput(book))).toMatchObject({
-                prediction: exactPrediction(book.years, maxMark),
+            expect(figuresOf(toFiguresInput(book, elapsed))).toMatchObject({
+                prediction: exactPrediction(all.map(termOf), maxMark),
                 transcript: exactTranscript(all, maxMark),
                 years: book.years.map(yearFigures),
             });

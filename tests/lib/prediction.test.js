@@ -1,9 +1,10 @@
 import fc from "fast-check";
-import {columnScale, labelSlots, markTicks} from "@/lib/charts/layout";
+import {fitLabels, labelLines} from "@/lib/charts/labels";
+import {columnScale, markTicks} from "@/lib/charts/layout";
 import {snap} from "@/lib/common/numbers";
 import {forecastOf} from "@/lib/prediction/forecast";
-import {roughly} from "@/lib/prediction/range";
 import {predict, trendSegment} from "@/lib/prediction/trend";
+import {cautionText} from "@/lib/prediction/wording";
 import {anyGradebook} from "../support/arbitraries";
 
 function forEveryForecast(check) {
@@ -11,8 +12,8 @@ function forEveryForecast(check) {
         fc.property(anyGradebook, (book) => {
             const {maxMark} = book.settings;
             const forecast = forecastOf(book, "2027-01-06");
-            fc.pre(forecast !== null);
-            check(forecast, maxMark);
+            fc.pre(forecast.prediction !== null);
+            check(forecast.prediction, maxMark, forecast);
         }),
     );
 }
@@ -38,21 +39,16 @@ test("a perfect line is continued exactly, whichever semesters are empty", () =>
     );
 });
 
-test("the prediction lies in its range unless it is early, and the range and the axis in the scale", () => {
-    forEveryForecast((forecast, maxMark) => {
-        const shown = roughly(forecast, maxMark);
-        const ticks = markTicks([shown.low, shown.high], maxMark);
-        expectAscending([
-            0,
-            ticks[0],
-            shown.low,
-            forecast.low,
-            forecast.early ? forecast.low : forecast.value,
-            forecast.high,
-            shown.high,
-            ticks.at(-1),
-            maxMark,
-        ]);
+test("the prediction lies in its range or says why not, and the range and the axis in the scale", () => {
+    forEveryForecast(({low, value, high, likely}, maxMark, forecast) => {
+        const ticks = markTicks([likely.low, likely.high], maxMark);
+        expectAscending([0, ticks[0], likely.low, low, high, likely.high, ticks.at(-1), maxMark]);
+        if (!/likely range/.test(cautionText(forecast))) {
+            expectAscending([likely.low, value, likely.high]);
+        }
+        if (!(forecast.latest.outlook?.gradedShare < 0.5)) {
+            expectAscending([low, value, high]);
+        }
     });
 });
 
@@ -66,14 +62,22 @@ test("the drawn trend is the fitted line, cut where it leaves the scale", () => 
     });
 });
 
-test("labels under a chart have room, and stay inside it", () => {
+test("labels under a chart have room, and the last is always there", () => {
     fc.assert(
         fc.property(fc.integer({min: 2, max: 38}), fc.integer({min: 172, max: 500}), (count, plotWidth) => {
             const x = columnScale(count, [58, 58 + plotWidth], 32);
-            const {columns, width} = labelSlots(count, x, 56, 116);
-            const gaps = columns.slice(1).map((column, place) => x(column) - x(columns[place]));
-            expect(columns.at(-1)).toBe(count - 1);
-            expectAscending([56, width, Math.min(116, ...gaps)]);
+            const shown = fitLabels(
+                Array.from({length: count}, (_, at) => ({at, texts: ["Semester 1"]})),
+                x,
+            );
+            expect(shown.at(-1).at).toBe(count - 1);
+            shown.slice(1).forEach(({at}, place) => expect(x(at) - x(shown[place].at)).toBeGreaterThan(56));
         }),
     );
 });
+
+test.each([
+    ["Semester 1", ["Semester 1"]],
+    ["Next semester", ["Next", "semester"]],
+    ["International Baccalaureate preparations", ["Internatio…", "Baccalaure…"]],
+])("the label %s never runs on in mid-word", (text, lines) => expect(labelLines(text)).toEqual(lines));

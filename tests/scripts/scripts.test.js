@@ -73,6 +73,21 @@ describe("the backtest", () => {
         expect(termEnd.width).toBeCloseTo(15.987, 3);
     });
 
+    test("scores the prediction while a term is under half graded", () => {
+        const marks = [
+            [70, 70, 70],
+            [40, 70, 70],
+            [72, 72, 72],
+        ];
+        const rows = marks.flatMap((term, at) => term.map((mark, row) => `1,${at + 1},S${row},100,${mark},100`));
+        const scores = scoreStudents(
+            readStudents(readTable(["student,term,subject,weight,mark,maxMark", ...rows].join("\n"))),
+        );
+
+        // One 40 waits outside the trend, which stays at 70. Counting it would predict 10.
+        expect(scores).toMatchObject({predictionError: expect.closeTo(2), errorWithEverySemester: expect.closeTo(62)});
+    });
+
     test("ignores a column of remarks", () => {
         expect(readHistories("maxMark,term1,term2,term3,Remarks\n20,14,15,13.5,good\n")).toEqual(readHistories(CLEAN));
     });

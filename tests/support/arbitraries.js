@@ -1,6 +1,6 @@
 import {sum} from "es-toolkit/math";
 import fc from "fast-check";
-import {isFinished} from "@/lib/gradebook/lookup";
+import {semesterIndex} from "@/lib/gradebook/lookup";
 import {gradebook, subject} from "./school";
 
 const hundredths = (min, max) => fc.integer({min: min * 100, max: max * 100}).map((units) => units / 100);
@@ -45,9 +45,20 @@ export function typedMarksOn(maxMark) {
 
 function subjectOn(maxMark) {
     const contents = fc.oneof(fc.record({marks: typedMarksOn(maxMark)}), mixedSubjectOn(maxMark));
+    const own = fc.record({
+        targetMark: fc.option(markOn(maxMark)),
+        coefficient: hundredths(0.5, 10),
+        byPoints: fc.constantFrom(null, false, true),
+        reported: fc.oneof({arbitrary: fc.constant(null), weight: 5}, {arbitrary: markOn(maxMark), weight: 1}),
+    });
+    const withTotals = (marks) => marks.map(([mark, weight, more]) => [mark, weight, {outOf: maxMark, ...more}]);
     return fc
-        .tuple(contents, fc.option(markOn(maxMark)), hundredths(0.5, 10))
-        .map(([rest, targetMark, coefficient]) => ({...rest, targetMark, coefficient}));
+        .tuple(contents, own)
+        .map(([{marks, ...rest}, fields]) => ({
+            ...rest,
+            ...fields,
+            marks: fields.byPoints ? withTotals(marks) : marks,
+        }));
 }
 
 export const subjectsOn = (maxMark, size = {maxLength: 4}) =>
@@ -86,6 +97,9 @@ function toFiguresSubject({name, coefficient, targetMark, byPoints, reported, ca
         })),
     };
 }
+
+export const isFinished = ({years, settings}, id) =>
+    semesterIndex(years, id) < semesterIndex(years, settings.currentSemesterId);
 
 /** The input of the figures script. */
 export const toFiguresInput = (book, elapsed = 1) => ({

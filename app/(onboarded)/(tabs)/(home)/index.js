@@ -10,10 +10,9 @@ import ListScreen from "@/components/lists/ListScreen";
 import {useForecast} from "@/components/prediction/useForecast";
 import ReportCardButton from "@/components/reportCard/ReportCardButton";
 import Section from "@/components/ui/Section";
-import {currentPlace, hasSubjects} from "@/lib/gradebook/lookup";
+import {hasSubjects} from "@/lib/gradebook/lookup";
 import {isOffTarget} from "@/lib/grades/targets";
 import {targetSummary} from "@/lib/grades/targetWording";
-import {needsHistory} from "@/lib/prediction/forecast";
 import {useBook} from "@/store/state";
 
 const under = (heading, subjects) => (subjects.length > 0 ? [{id: heading, heading}, ...subjects] : []);
@@ -22,7 +21,7 @@ export default function Home() {
     const book = useBook();
     const {maxMark} = book.settings;
     const forecast = useForecast();
-    const place = currentPlace(book);
+    const place = forecast.current;
     const hasBegun = hasSubjects(book.years);
     const [offTarget, others] = partition(place?.semester.subjects ?? [], (subject) => isOffTarget(subject, maxMark));
 
@@ -32,14 +31,14 @@ export default function Home() {
         ) : (
             <SubjectRow
                 subject={record}
-                detail={record.targetMark === null ? null : targetSummary(record, maxMark, false)}
+                detail={record.targetMark === null ? null : targetSummary(record, place, maxMark)}
             />
         );
 
     const footer = hasBegun ? (
         <Section>
             <SubjectButtons semester={place.semester} />
-            {needsHistory(forecast) ? <ReportCardButton /> : null}
+            {forecast.hasTrend ? null : <ReportCardButton />}
         </Section>
     ) : (
         <FirstSteps />

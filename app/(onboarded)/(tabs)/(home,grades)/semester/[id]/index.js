@@ -4,11 +4,12 @@ import ListCaption from "@/components/grades/ListCaption";
 import SubjectButtons from "@/components/grades/SubjectButtons";
 import SubjectRow from "@/components/grades/SubjectRow";
 import TranscriptGpa from "@/components/grades/TranscriptGpa";
+import {useToday} from "@/components/hooks/useToday";
 import ListScreen from "@/components/lists/ListScreen";
 import Missing from "@/components/ui/Missing";
 import Section from "@/components/ui/Section";
 import {formatPlain} from "@/lib/common/numbers";
-import {findSemester, isFinished} from "@/lib/gradebook/lookup";
+import {termOf} from "@/lib/gradebook/terms";
 import {semesterAverage} from "@/lib/grades/averages";
 import {targetSummary} from "@/lib/grades/targetWording";
 import {useBook} from "@/store/state";
@@ -16,16 +17,16 @@ import {useBook} from "@/store/state";
 export default function SemesterDetail() {
     const book = useBook();
     const {maxMark} = book.settings;
-    const {year, semester} = findSemester(book.years, useLocalSearchParams().id) ?? {};
-    if (!semester) {
+    const term = termOf(book, useToday(), useLocalSearchParams().id);
+    if (!term) {
         return <Missing what="semester" />;
     }
-    const finished = isFinished(book, semester.id);
+    const {year, semester} = term;
 
     const renderSubject = (subject) => (
         <SubjectRow
             subject={subject}
-            detail={`Coefficient ${formatPlain(subject.coefficient)} · ${targetSummary(subject, maxMark, finished)}`}
+            detail={`Coefficient ${formatPlain(subject.coefficient)} · ${targetSummary(subject, term, maxMark)}`}
         />
     );
 

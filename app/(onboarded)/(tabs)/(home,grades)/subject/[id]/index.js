@@ -1,12 +1,13 @@
 import {useLocalSearchParams} from "expo-router";
-import {StyleSheet, View} from "react-native";
+import {StyleSheet} from "react-native";
 import AssessmentRow from "@/components/assessment/AssessmentRow";
 import {goToCreate} from "@/components/grades/goToCreate";
-import GradeRow from "@/components/grades/GradeRow";
+import ListCaption from "@/components/grades/ListCaption";
 import SubjectChart from "@/components/grades/SubjectChart";
+import SubjectSummary from "@/components/grades/SubjectSummary";
+import Subtotals from "@/components/grades/Subtotals";
 import TargetPanel from "@/components/grades/TargetPanel";
 import Button from "@/components/inputs/Button";
-import IconButton from "@/components/inputs/IconButton";
 import ListScreen from "@/components/lists/ListScreen";
 import {goTo} from "@/components/navigation/go";
 import {space} from "@/components/theme";
@@ -15,11 +16,11 @@ import Missing from "@/components/ui/Missing";
 import Section from "@/components/ui/Section";
 import {findSubject, semesterTitle} from "@/lib/gradebook/lookup";
 import {assessmentsByDate} from "@/lib/grades/averages";
-import {weightSummary} from "@/lib/grades/weightWording";
+import {unassignedText, weightSummary} from "@/lib/grades/weightWording";
 import {useBook} from "@/store/state";
 
 export default function SubjectDetail() {
-    const {years} = useBook();
+    const {years, settings} = useBook();
     const place = findSubject(years, useLocalSearchParams().id);
     if (!place) {
         return <Missing what="subject" />;
@@ -27,23 +28,25 @@ export default function SubjectDetail() {
     const {subject} = place;
     const handleAdd = goToCreate(`/assessment/create?subjectId=${subject.id}`, "assessments", subject.assessments);
 
+    const unassigned = subject.reported === null && unassignedText(subject, settings.maxMark);
+
     const header = (
-        <Section style={styles.header}>
-            <View style={styles.top}>
-                <AppText variant="detail" style={styles.place}>
-                    {semesterTitle(place)}
-                </AppText>
-                <IconButton icon="add-circle" label="Add a mark" onPress={handleAdd} />
-            </View>
-            <TargetPanel subject={subject} />
-            <SubjectChart subject={subject} />
-        </Section>
+        <>
+            <ListCaption variant="detail">{semesterTitle(place)}</ListCaption>
+            <SubjectSummary subject={subject} onAdd={handleAdd} />
+            <Section style={styles.verdict}>
+                <TargetPanel subject={subject} />
+            </Section>
+            <Subtotals subject={subject} />
+            <ListCaption>Marks</ListCaption>
+        </>
     );
 
     const footer = (
         <Section>
+            {unassigned ? <AppText variant="detail">{unassigned}</AppText> : null}
             <Button label="Add an assessment" onPress={handleAdd} />
-            <Button secondary label="What if I get…" onPress={goTo(`/subject/${subject.id}/try`)} />
+            <SubjectChart subject={subject} />
             <Button secondary label={`Notes for ${subject.name}`} onPress={goTo(`/subject/${subject.id}/notes`)} />
         </Section>
     );
@@ -57,13 +60,10 @@ export default function SubjectDetail() {
             )}
             emptyText="No assessments yet. Add a test, a quiz or a piece of homework."
             footer={footer}
-            pinned={<GradeRow strong title="Current mark" subject={subject} />}
         />
     );
 }
 
 const styles = StyleSheet.create({
-    header: {paddingVertical: 0, gap: 0},
-    top: {flexDirection: "row", alignItems: "center", marginRight: -space.small},
-    place: {flex: 1},
+    verdict: {paddingTop: space.small, paddingBottom: 0, gap: space.small},
 });

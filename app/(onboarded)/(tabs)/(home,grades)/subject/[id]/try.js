@@ -1,29 +1,32 @@
 import {useLocalSearchParams} from "expo-router";
+import {useToday} from "@/components/hooks/useToday";
 import TryMark from "@/components/prediction/TryMark";
 import EmptyState from "@/components/ui/EmptyState";
 import KeyboardScroll from "@/components/ui/KeyboardScroll";
 import Missing from "@/components/ui/Missing";
-import {today} from "@/lib/common/dates";
 import {findSubject} from "@/lib/gradebook/lookup";
+import {termOf} from "@/lib/gradebook/terms";
 import {marksToTry} from "@/lib/prediction/whatIf";
 import {useBook} from "@/store/state";
 
 export default function TryAMark() {
-    const place = findSubject(useBook().years, useLocalSearchParams().id);
-    if (!place) {
+    const book = useBook();
+    const day = useToday();
+    const subject = findSubject(book.years, useLocalSearchParams().id)?.subject;
+    if (!subject) {
         return <Missing what="subject" />;
     }
-    const choices = marksToTry(place.subject, today());
+    const choices = marksToTry(subject, termOf(book, day, subject.semesterId), day, book.settings.maxMark);
 
     return (
         <KeyboardScroll>
             {choices.length > 0 ? (
-                <TryMark {...place} choices={choices} />
+                <TryMark subject={subject} choices={choices} day={day} />
             ) : (
                 <EmptyState
                     icon="checkmark-done"
                     title="No mark is left to try"
-                    text="This subject has no pending assessment, and no room for another."
+                    text="Nothing is still to come in this subject."
                 />
             )}
         </KeyboardScroll>

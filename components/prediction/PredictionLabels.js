@@ -1,0 +1,46 @@
+import ChartText from "@/components/charts/ChartText";
+import {colours} from "@/components/theme";
+import {formatFigure} from "@/lib/common/numbers";
+import {unitText} from "@/lib/prediction/wording";
+import {useSettings} from "@/store/state";
+
+const GAP = 12;
+
+/** Names the parts of the prediction's chart where they are. `spot` gives the place of an {index, value}. */
+export default function PredictionLabels({forecast, trendStart, spot}) {
+    const settings = useSettings();
+    const {prediction, latest, hasTrend} = forecast;
+    const {index, value, likely} = prediction;
+    const predicted = spot(prediction);
+    const start = spot(trendStart);
+    const last = spot({index: latest.index, value: latest.average});
+    // Each label goes on the side that the dashed point is not on.
+    const isHigh = value > (likely.low + likely.high) / 2;
+    const rangeEnd = spot({index, value: isHigh ? likely.low : likely.high});
+    const lastLabel = latest.isInTrend ? latest.outlook && "so far" : "too few marks";
+    const isPercent = settings.gpaDisplay === "four" && settings.maxMark === 100;
+
+    return (
+        <>
+            <ChartText x={predicted.x + GAP} y={predicted.y - 7} fontSize={12} fontWeight="bold" fill={colours.text}>
+                {formatFigure(value) + (isPercent ? unitText(settings) : "")}
+            </ChartText>
+            <ChartText x={predicted.x + GAP} y={predicted.y + 8} fontSize={10}>
+                predicted
+            </ChartText>
+            <ChartText x={rangeEnd.x + 6} y={rangeEnd.y + (isHigh ? 8 : -9)} textAnchor="middle">
+                likely
+            </ChartText>
+            {hasTrend ? (
+                <ChartText x={start.x - 7} y={start.y} fontSize={10} textAnchor="end">
+                    trend
+                </ChartText>
+            ) : null}
+            {lastLabel ? (
+                <ChartText x={last.x + GAP} y={last.y + (value > latest.average ? GAP : -GAP - 1)} textAnchor="end">
+                    {lastLabel}
+                </ChartText>
+            ) : null}
+        </>
+    );
+}

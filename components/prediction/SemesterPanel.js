@@ -1,0 +1,26 @@
+import {useToday} from "@/components/hooks/useToday";
+import Section from "@/components/ui/Section";
+import {semesterPlaces} from "@/lib/prediction/places";
+import {runningAverages} from "@/lib/prediction/runningAverage";
+import {semesterRemarks} from "@/lib/prediction/semesterWording";
+import {useSettings} from "@/store/state";
+import {panelStyles} from "./panelStyles";
+import Places from "./Places";
+import Remarks from "./Remarks";
+import SemesterChart from "./SemesterChart";
+
+/** One semester, mark by mark, under its `picker`. */
+export default function SemesterPanel({term, picker}) {
+    const settings = useSettings();
+    const day = useToday();
+    const points = runningAverages(term.semester, day, settings.maxMark);
+
+    return (
+        <Section testID="semester" style={panelStyles.panel}>
+            {picker}
+            <Places places={semesterPlaces(term, settings)} />
+            <Remarks lines={semesterRemarks(term, points, day, settings)} />
+            <SemesterChart key={term.index} term={term} points={points} day={day} />
+        </Section>
+    );
+}
