@@ -94,3 +94,80 @@ test("a date's error goes when the other date is corrected", async ({student}) =
 
     await expect(student.text("The end cannot be before the start.")).toBeHidden();
 });
+
+test("looking back leads back to the semester as it was", async ({student}) => {
+    await student.open("/", gradebook([[[subject("Math", [[70]]), subject("Art")], 80]], {currentSemesterId: "y1s1"}));
+    await student.tap("Back to Semester 2");
+    await expect(student.button("Back to Semester 2")).toBeHidden();
+
+    expect(await student.stored()).toMatchObject({subjects: {length: 3}, settings: [{currentSemesterId: "y1s2"}]});
+});
+
+test("Home still offers to copy the others after one subject is added", async ({student}) => {
+    await student.open("/", gradebook([[[subject("Math"), subject("Art")], null]]));
+    await student.tap("Add a subject");
+    await student.save({Name: "Math"});
+    await student.tap("Copy the previous subjects");
+
+    await expect(student.button(/^Art/)).toBeVisible();
+    await expect(student.button("Copy the previous subjects")).toBeHidden();
+});
+
+test("a semester that is still going gets a later end, and the next makes way", async ({student}) => {
+    await student.open("/", gradebook([[70, null]], {currentSemesterId: "y1s1"}));
+    await student.tap("It is still going");
+    await expect(student.text("2026–27 · Semester 2 will start on 21 Jan 2027.")).toBeVisible();
+    await student.tap("End date: 20 Jan 2027");
+    await student.inDialog("Friday 29 Jan 2027");
+    await student.save();
+    await expect(student.button("It is still going")).toBeHidden();
+
+    expect((await student.stored()).semesters).toMatchObject([{endDate: "2027-01-29"}, {startDate: "2027-01-30"}]);
+});
+
+test("at the limit of years, a semester can still go on", async ({student, page}) => {
+    await student.open("/", gradebook(Array(12).fill([70, 75])));
+    await page.clock.setSystemTime(new Date(2027, 4, 10, 12));
+    await page.reload();
+    await expect(student.text(/at most 12 years/)).toBeVisible();
+    await student.tap("It is still going");
+    await student.save();
+
+    await expect(student.text(/at most 12 years/)).toBeHidden();
+});
+
+test("another number of semesters says which years it affects", async ({student, page}) => {
+    await student.open("/settings", gradebook([[70]]));
+    await student.choose("3 semesters");
+    await expect(page.getByRole("dialog")).toContainText("This applies to 2026–27 and the years that you add.");
+    await student.inDialog("Change");
+
+    await expect(page.getByRole("radio", {name: "3 semesters"})).toBeChecked();
+});
+
+test("erasing looks destructive", async ({student}) => {
+    await student.open("/settings", gradebook([[70]]));
+    await expect(student.button("Erase all data")).toHaveCSS("border-top-color", "rgb(179, 38, 30)");
+});
+
+test("on the 4.0 display, each year shows the total's kind of GPA, and its annual average", async ({student}) => {
+    await student.open("/grades", gradebook([[88], [91]], {gpaDisplay: "four"}));
+
+    await expect(student.button(/^202/)).toHaveText([
+        /Annual average 3.80 \(88.00%\)3.30transcript/,
+        /Annual average 4.00 \(91.00%\)3.70transcript/,
+    ]);
+    await expect(student.part("transcript")).toContainText("3.50");
+});
+
+test("a goal of 3.7 is stored as 87, and shown again as 3.7", async ({student, page}) => {
+    const label = "Goal, as a GPA or out of 100";
+    await student.open("/year/y1/goal", gradebook([[88]], {gpaDisplay: "four"}));
+    await student.fill({[label]: 3.7});
+    await expect(student.text(/Your goal is 3.70 \(87.00%\)/)).toBeVisible();
+    await student.save();
+    expect((await student.stored()).years).toMatchObject([{goal: 87}]);
+    await page.goto("/year/y1/goal");
+
+    await expect(student.field(label)).toHaveValue("3.7");
+});

@@ -11,7 +11,10 @@ test("8 new subjects take two taps from Home", async ({student, page}) => {
     await page.screenshot({path: test.info().outputPath("filled.png")});
     await student.tap("Save");
     await expect(student.part("predicted")).toHaveText("73.00");
-    expect((await student.stored()).assessments.map(({weight}) => weight)).toEqual(Array(8).fill(100));
+    expect(await student.stored()).toMatchObject({
+        assessments: [],
+        subjects: [80, ...Array(7).fill(70)].map((reported) => ({reported})),
+    });
 });
 
 test("8 prefilled subjects take two taps from Home, and a row with no mark is skipped", async ({student}) => {
@@ -38,21 +41,80 @@ test("an earlier year entered second gives the right trend, and keeps what was t
     await expect(student.button("Semester: 2025–26 · Semester 2")).toBeVisible();
 });
 
-test("a subject with assessments is locked, and says why", async ({student, page}) => {
+test("a card overrides a subject's assessments, and can be corrected, removed and brought back", async ({student}) => {
+    async function openCard() {
+        await student.tap("Add a past report card");
+        await student.select("Semester", "2026–27 · Semester 1");
+    }
+    const semester = student.button(/^Semester 1/);
+
     await student.open("/year/y1", gradebook([[[subject("Math", [[80, 40]]), subject("Art")], 90]]));
-    await student.tap("Add a past report card");
-    await student.select("Semester", "2026–27 · Semester 1");
-    await expect(student.text("Already has assessments. Change them under Grades.")).toBeVisible();
-    await expect(student.field("Subject 1")).toHaveValue("Art");
-    await student.fill({"Final mark 1": "B+", "Subject 2": "math", "Final mark 2": 50});
+    await openCard();
+    await expect(student.text("Its assessments give 80.00. A mark here counts instead.")).toBeVisible();
+    await student.fill({"Final mark 1": "B+", "Final mark 2": "12/20"});
     await student.tap("Save");
     await expect(student.text("Type one number from 0 to 100, like 72.5.")).toBeVisible();
-    await expect(student.text("Math already has assessments in this semester.")).toBeVisible();
-    await page.screenshot({path: test.info().outputPath("errors.png")});
-    await student.fill({"Final mark 2": ""});
-    await expect(student.text("Math already has assessments in this semester.")).toBeHidden();
-    await student.save({"Final mark 1": "12/20"});
-    await expect(student.button(/^Semester 1/)).toContainText("70.00");
+    await student.save({"Final mark 1": 70});
+    await expect(semester).toContainText("65.00");
+
+    await openCard();
+    await expect(student.field("Final mark 2")).toHaveValue("60");
+    await student.save({"Final mark 1": "", "Final mark 2": 64});
+    await expect(student.part("toast")).toHaveText("Saved the card, and removed 1 final mark in 2026–27 · Semester 1.");
+    await expect(semester).toContainText("72.00");
+    await student.tap("Undo");
+    await expect(semester).toContainText("65.00");
+    expect(await student.stored()).toMatchObject({
+        subjects: [{reported: 70}, {reported: 60}, {}],
+        assessments: {length: 2},
+    });
+});
+
+test("a card's mark is shown as the card's, and is removed on its subject", async ({student}) => {
+    await student.open("/semester/y1s1", gradebook([[[subject("Math", [[80, 40]], {reported: 70})], 90]]));
+    await expect(student.button(/^Math/)).toContainText("Report card70.00");
+    await student.tap(/^Math/);
+    await expect(student.part("reported")).toContainText("The assessments alone give 80.00.");
+    await student.tap("Remove the card’s mark");
+    await expect(student.part("reported")).toBeHidden();
+    await student.tap("Undo");
+    await expect(student.part("reported")).toBeVisible();
+    await student.tap("Remove the card’s mark");
+    await student.tap("Back");
+
+    await expect(student.part("pinned")).toHaveText("Semester average80.00");
+});
+
+test("on the 4.0 display a card takes letters, two taps each, and numbers beside them", async ({student}) => {
+    await student.open(
+        "/year/y1",
+        gradebook([[null, NAMES.slice(0, 3).map((name) => subject(name))]], {gpaDisplay: "four"}),
+    );
+    await student.tap("Add a past report card");
+    await expect(student.text(/It is stored as a percentage/)).toBeVisible();
+    await student.select("Letter 1", "A−");
+    await student.select("Letter 2", "B+");
+    await student.choose("Numbers");
+    await expect(student.field("Final mark 1")).toHaveValue("91");
+    await student.save({"Final mark 3": 93});
+    await student.tap(/^Semester 1/);
+
+    await expect(student.button(/^(Math|English|History)/)).toContainText(["91.00A−", "88.00B+", "93.00A"]);
+    await expect(student.part("transcript")).toContainText("3.67");
+});
+
+test("moving on offers the card of the semester that ended, until it is entered", async ({student, page}) => {
+    const offer = "Enter the report card for Semester 1";
+    await student.open("/", gradebook([[70]]));
+    await student.tap("Start Semester 2");
+    await expect(student.button(offer)).toBeVisible();
+    await page.reload();
+    await student.tap(offer);
+    await expect(student.button("Semester: 2026–27 · Semester 1")).toBeVisible();
+    await student.save({"Final mark 1": 74});
+
+    await expect(student.button(offer)).toBeHidden();
+    expect((await student.stored()).subjects).toMatchObject([{id: "y1s1j1", reported: 74}, {reported: null}]);
 });
 
 test("an edited coefficient survives a change of semester", async ({student}) => {

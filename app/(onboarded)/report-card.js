@@ -2,5 +2,6 @@ import {useLocalSearchParams} from "expo-router";
 import ReportCardForm from "@/components/reportCard/ReportCardForm";
 
 export default function ReportCard() {
-    return <ReportCardForm yearId={useLocalSearchParams().yearId} />;
+    const {yearId, semesterId} = useLocalSearchParams();
+    return <ReportCardForm yearId={yearId} semesterId={semesterId} />;
 }

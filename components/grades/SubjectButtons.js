@@ -1,12 +1,14 @@
 import Button from "@/components/inputs/Button";
 import CopySubjectsButton from "@/components/schoolYear/CopySubjectsButton";
-import {copySource} from "@/lib/gradebook/lookup";
+import {subjectsLeftBehind} from "@/lib/schoolYear/movingOn";
 import {useBook} from "@/store/state";
 import {goToCreate} from "./goToCreate";
 
-/** The ways to give a semester subjects. Copying comes first for an empty one, and afterwards only if it `alwaysCopies`. */
-export default function SubjectButtons({semester: {id, subjects}, alwaysCopies}) {
-    const canCopy = copySource(useBook().years, id) !== undefined;
+/** The ways to give a semester subjects. Subjects that were dropped on purpose are offered only if it `alwaysCopies`. */
+export default function SubjectButtons({semester, alwaysCopies}) {
+    const {id, subjects} = semester;
+    const {lacks, unmeant} = subjectsLeftBehind(useBook(), semester);
+    const canCopy = alwaysCopies ? lacks : unmeant;
     const copiesFirst = canCopy && subjects.length === 0;
 
     return (
@@ -17,7 +19,7 @@ export default function SubjectButtons({semester: {id, subjects}, alwaysCopies})
                 label="Add a subject"
                 onPress={goToCreate(`/subject/create?semesterId=${id}`, "subjects", subjects)}
             />
-            {canCopy && !copiesFirst && alwaysCopies ? <CopySubjectsButton semesterId={id} secondary /> : null}
+            {canCopy && !copiesFirst ? <CopySubjectsButton semesterId={id} secondary /> : null}
         </>
     );
 }

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from "react-native";
 import SubjectOutlook from "@/components/prediction/SubjectOutlook";
+import ReportedMark from "@/components/reportCard/ReportedMark";
 import {colours, radius, space} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
 import {isFinished} from "@/lib/gradebook/lookup";
@@ -20,6 +21,7 @@ export default function TargetPanel({subject}) {
                     {[detail, aside, unassignedText(subject, maxMark)].filter(Boolean).join(" ")}
                 </AppText>
             </View>
+            <ReportedMark subject={subject} />
             <SubjectOutlook subject={subject} />
         </View>
     );

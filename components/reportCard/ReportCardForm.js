@@ -3,32 +3,39 @@ import {useFieldArray, useWatch} from "react-hook-form";
 import FormField from "@/components/forms/FormField";
 import FormScreen from "@/components/forms/FormScreen";
 import {useSchemaForm} from "@/components/forms/useSchemaForm";
+import Choice from "@/components/inputs/Choice";
 import Select from "@/components/inputs/Select";
 import {showToast} from "@/components/overlays/overlays";
 import AppText from "@/components/ui/AppText";
 import {countOf} from "@/lib/common/text";
 import {semesterTitle} from "@/lib/gradebook/lookup";
-import {isLocked, suggestedPlace} from "@/lib/gradebook/reportCard";
-import {BLANK_ROW, reportCardRows} from "@/lib/gradebook/reportCardRows";
+import {suggestedPlace} from "@/lib/gradebook/reportCard";
+import {BLANK_ROW, opensInLetters, reportCardRows} from "@/lib/gradebook/reportCardRows";
 import {reportCardSchema} from "@/lib/schemas/reportCard";
 import {pastPlaces} from "@/lib/schoolYear/past";
 import {saveReportCard} from "@/store/gradebook";
 import {useBook} from "@/store/state";
-import LockedRow from "./LockedRow";
 import ReportCardRow from "./ReportCardRow";
+import {showRemoval} from "./showRemoval";
 
-const entryField = (row) => (row.prefilled.name ? "mark" : "name");
+const FORMS_OF_MARK = [
+    {value: true, label: "Letters"},
+    {value: false, label: "Numbers"},
+];
 
-function opening(book, yearId) {
+function opening(book, yearId, semesterId) {
     const places = pastPlaces(book, new Date());
-    const place = suggestedPlace(places, book.settings.maxMark, yearId);
+    const place =
+        places.find(({semester}) => semester.id === semesterId) ??
+        suggestedPlace(places, book.settings.maxMark, yearId);
     return {places, values: {key: place.key, rows: reportCardRows(places, places.indexOf(place))}};
 }
 
-export default function ReportCardForm({yearId}) {
+export default function ReportCardForm({yearId, semesterId}) {
     const book = useBook();
-    const {maxMark} = book.settings;
-    const [{places, values}] = useState(() => opening(book, yearId));
+    const {maxMark, gpaDisplay} = book.settings;
+    const [{places, values}] = useState(() => opening(book, yearId, semesterId));
+    const [inLetters, setInLetters] = useState(() => opensInLetters(values.rows, book.settings));
     const form = useSchemaForm(reportCardSchema(places, book.settings), values);
     const {control, getValues} = form;
     const {fields, append, replace} = useFieldArray({control, name: "rows"});
@@ -40,9 +47,16 @@ export default function ReportCardForm({yearId}) {
     }));
 
     async function handleSave(card) {
-        await saveReportCard(card);
-        showToast(`Saved ${countOf(card.rows.length, "final mark")} in ${semesterTitle(place)}.`);
+        const books = await saveReportCard(card);
+        const marks = (list) => `${countOf(list.length, "final mark")} in ${semesterTitle(place)}.`;
+        return card.removed.length > 0
+            ? showRemoval(`Saved the card, and removed ${marks(card.removed)}`, books)
+            : showToast(`Saved ${marks(card.rows)}`);
     }
+
+    const entryField = (row) => (row.prefilled.name && !inLetters ? "mark" : "name");
+    const firstField = inLetters && fields[0].prefilled.name ? null : entryField(fields[0]);
+    const hasCard = place.semester.subjects.some(({reported}) => reported !== null);
 
     // There is always one empty row, so the next key never runs out and no tap is needed to add one.
     const addRow = useCallback(() => append(BLANK_ROW, {shouldFocus: false}), [append]);
@@ -56,17 +70,22 @@ export default function ReportCardForm({yearId}) {
                 options={options}
                 onPicked={(key) => replace(reportCardRows(places, indexOf(key), getValues("rows")))}
             />
+            {gpaDisplay === "four" ? (
+                <Choice label="The card is in" options={FORMS_OF_MARK} value={inLetters} onChange={setInLetters} />
+            ) : null}
             <AppText variant="detail">
-                Type each subject’s final mark, out of {maxMark}. Rows without a mark are skipped.
+                {inLetters
+                    ? "Pick each subject’s final letter. It is stored as a percentage, such as 95% for A and 88% for B+."
+                    : `Type each subject’s final mark, out of ${maxMark}.`}
+                {hasCard ? " Clear a mark to remove it." : " Rows without a mark are skipped."}
             </AppText>
-            {place.semester.subjects.filter(isLocked).map((subject) => (
-                <LockedRow key={subject.id} subject={subject} />
-            ))}
             {fields.map((row, index) => (
                 <ReportCardRow
                     key={row.id}
                     index={index}
-                    focus={index === 0 ? entryField(row) : null}
+                    subjects={place.semester.subjects}
+                    inLetters={inLetters}
+                    focus={index === 0 ? firstField : null}
                     next={fields[index + 1] && `rows.${index + 1}.${entryField(fields[index + 1])}`}
                     onTyped={index === fields.length - 1 ? addRow : undefined}
                 />

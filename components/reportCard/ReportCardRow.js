@@ -1,19 +1,29 @@
 import {memo} from "react";
-import {useFormState} from "react-hook-form";
+import {useFormState, useWatch} from "react-hook-form";
 import {StyleSheet, View} from "react-native";
+import FormField from "@/components/forms/FormField";
 import FormText from "@/components/forms/FormText";
 import {useScaledWidth} from "@/components/hooks/useScaledWidth";
 import {space} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
 import Wrap from "@/components/ui/Wrap";
+import {formatFigure} from "@/lib/common/numbers";
+import {findNamed} from "@/lib/gradebook/rules";
+import {markedParts} from "@/lib/grades/averages";
+import {useSettings} from "@/store/state";
+import LetterField from "./LetterField";
 
-/** Its errors go underneath, where they have the row's whole width. */
-export default memo(function ReportCardRow({index, next, focus, onTyped}) {
+/** `subjects` are those that the semester has. Its errors go underneath, where they have the row's whole width. */
+export default memo(function ReportCardRow({index, subjects, inLetters, next, focus, onTyped}) {
     const path = `rows.${index}`;
     const {errors} = useFormState({
         name: ["name", "coefficient", "mark"].map((field) => `${path}.${field}`),
         exact: true,
     });
+    const {maxMark} = useSettings();
+    const name = useWatch({name: `${path}.name`, exact: true}) ?? "";
+    const subject = findNamed(subjects, name);
+    const assessed = subject ? markedParts(subject, maxMark).mean : null;
     const number = index + 1;
     const width = useScaledWidth(72);
     return (
@@ -26,7 +36,7 @@ export default memo(function ReportCardRow({index, next, focus, onTyped}) {
                     errorElsewhere
                     autoFocus={focus === "name"}
                     next={`${path}.coefficient`}
-                    style={{flexGrow: 1, flexBasis: 1.7 * width}}
+                    style={{flexGrow: 1, flexBasis: 1.4 * width}}
                     onTyped={onTyped}
                 />
                 <FormText
@@ -35,20 +45,36 @@ export default memo(function ReportCardRow({index, next, focus, onTyped}) {
                     aria-label={`Coefficient ${number}`}
                     errorElsewhere
                     numeric
-                    next={`${path}.mark`}
+                    next={inLetters ? next : `${path}.mark`}
                     style={{width}}
                 />
-                <FormText
-                    name={`${path}.mark`}
-                    label="Mark"
-                    aria-label={`Final mark ${number}`}
-                    errorElsewhere
-                    numeric
-                    autoFocus={focus === "mark"}
-                    next={next}
-                    style={{width}}
-                />
+                {inLetters ? (
+                    <View style={{width: 1.3 * width}}>
+                        <FormField
+                            as={LetterField}
+                            name={`${path}.mark`}
+                            label={`Letter ${number}`}
+                            subjectName={name}
+                        />
+                    </View>
+                ) : (
+                    <FormText
+                        name={`${path}.mark`}
+                        label="Mark"
+                        aria-label={`Final mark ${number}`}
+                        errorElsewhere
+                        numeric
+                        autoFocus={focus === "mark"}
+                        next={next}
+                        style={{width}}
+                    />
+                )}
             </Wrap>
+            {assessed === null ? null : (
+                <AppText variant="detail">
+                    Its assessments give {formatFigure(assessed)}. A mark here counts instead.
+                </AppText>
+            )}
             {Object.values(errors.rows?.[index] ?? {}).map(({message}) => (
                 <AppText key={message} role="alert" variant="error">
                     {message}

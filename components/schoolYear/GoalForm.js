@@ -1,14 +1,20 @@
+import {useWatch} from "react-hook-form";
 import FormScreen from "@/components/forms/FormScreen";
 import FormText from "@/components/forms/FormText";
 import {useSchemaForm} from "@/components/forms/useSchemaForm";
 import {formatPlain} from "@/lib/common/numbers";
-import {goalSchema} from "@/lib/schemas/schoolYear";
+import {averageText} from "@/lib/grades/display";
+import {goalInForm, goalSchema} from "@/lib/schemas/schoolYear";
 import {saveGoal} from "@/store/gradebook";
 import {useSettings} from "@/store/state";
 
 export default function GoalForm({year}) {
     const settings = useSettings();
-    const form = useSchemaForm(goalSchema(year, settings), {goal: formatPlain(year.goal)});
+    const schema = goalSchema(year, settings);
+    const form = useSchemaForm(schema, {goal: formatPlain(goalInForm(year, settings))});
+    const takesGpa = settings.gpaDisplay === "four";
+    const typed = schema.safeParse({goal: useWatch({control: form.control, name: "goal"})}).data?.goal ?? null;
+    const reading = takesGpa && typed !== null ? `Your goal is ${averageText(typed, settings)}. ` : "";
 
     return (
         <FormScreen
@@ -18,8 +24,8 @@ export default function GoalForm({year}) {
         >
             <FormText
                 name="goal"
-                label={`Goal, out of ${settings.maxMark}`}
-                hint="Leave it empty for no goal."
+                label={`Goal, ${takesGpa ? "as a GPA or " : ""}out of ${settings.maxMark}`}
+                hint={`${reading}Leave it empty for no goal.`}
                 numeric
                 autoFocus
             />

@@ -5,7 +5,9 @@ import {confirm} from "@/components/overlays/overlays";
 import {tryWrite} from "@/components/overlays/tryWrite";
 import Icon from "@/components/ui/Icon";
 import Section from "@/components/ui/Section";
+import {today} from "@/lib/common/dates";
 import {currentPlace} from "@/lib/gradebook/lookup";
+import {semesterCountText} from "@/lib/schoolYear/semesterCount";
 import {changeScale, changeSettings} from "@/store/gradebook";
 import {useBook} from "@/store/state";
 import {CHOICES} from "./choices";
@@ -27,13 +29,22 @@ export default function SchoolSettings() {
         return confirmed && tryWrite(() => changeScale(maxMark));
     }
 
+    async function handleCount(semesterCount) {
+        const confirmed = await confirm({
+            title: `Change to ${semesterCount} semesters in a year?`,
+            text: semesterCountText(book, semesterCount, today()),
+            confirmLabel: "Change",
+        });
+        return confirmed && setter("semesterCount")(semesterCount);
+    }
+
     return (
         <>
             <Section>
                 <Choice {...CHOICES.maxMark} value={settings.maxMark} onChange={handleScale} />
                 <Choice {...CHOICES.gpaDisplay} value={settings.gpaDisplay} onChange={setter("gpaDisplay")} />
                 <Choice {...CHOICES.level} value={settings.level} onChange={setter("level")} />
-                <Choice {...CHOICES.semesterCount} value={settings.semesterCount} onChange={setter("semesterCount")} />
+                <Choice {...CHOICES.semesterCount} value={settings.semesterCount} onChange={handleCount} />
             </Section>
             {year ? (
                 <Row

@@ -1,18 +1,23 @@
 import {minBy} from "es-toolkit/array";
 import {refuseIf} from "../common/errors.js";
-import {FULL_WEIGHT} from "../common/limits.js";
 import {semesterAverage} from "../grades/averages.js";
 import {withPastSemester} from "../schoolYear/past.js";
-import {saveAssessment} from "./assessmentEdits.js";
 import {leastUsedColour} from "./defaults.js";
-import {findSemester, semesterIndex, timeline} from "./lookup.js";
+import {existing, withSubject, withYears} from "./edits.js";
+import {findSemester, findSubject, semesterIndex, timeline} from "./lookup.js";
 import {findNamed} from "./rules.js";
 import {saveSubject} from "./subjectEdits.js";
 
-/** The nearest of the past `places` without marks, in the year `yearId` if that has one. Never the current one. */
+/**
+ * One of the past `places` without marks, in the year `yearId` if that has one. Cards are entered forwards or
+ * backwards, so it is the one that follows a semester with marks, else the nearest. Never the current one.
+ */
 export function suggestedPlace(places, maxMark, yearId) {
-    const empty = places.slice(0, -1).filter(({semester}) => semesterAverage(semester, maxMark) === null);
-    return empty.findLast(({year}) => year.id === yearId) ?? empty.at(-1) ?? places.at(-2) ?? places[0];
+    const hasMarks = ({semester}) => semesterAverage(semester, maxMark) !== null;
+    const empty = places.slice(0, -1).filter((place) => !hasMarks(place));
+    const followsMarks = (place) => place !== places[0] && hasMarks(places[places.indexOf(place) - 1]);
+    const nextOf = (some) => some.findLast(followsMarks) ?? some.at(-1);
+    return nextOf(empty.filter(({year}) => year.id === yearId)) ?? nextOf(empty) ?? places.at(-2) ?? places[0];
 }
 
 /** The subjects that a card for `places[index]` starts from: its own, else those of the nearest that has any. */
@@ -23,28 +28,30 @@ export function templateSubjects(places, index) {
     return minBy(filled, ({at}) => Math.abs(at - index))?.subjects ?? [];
 }
 
-export const isLocked = (subject) => subject.assessments.length > 0;
-
-export function lockedProblem(subjects, name) {
-    const subject = findNamed(subjects, name);
-    return subject && isLocked(subject) ? `${subject.name} already has assessments in this semester.` : null;
+export function removeReportedMark(book, {subjectId}) {
+    return withSubject(book, {...existing(findSubject(book.years, subjectId)).subject, reported: null});
 }
 
-/** Saves each row's mark as the subject's only assessment, through the same edits as the ordinary forms. */
-export function saveReportCard(stored, {key, rows}, context) {
+/** Gives each row's subject its `mark`, and takes it from the subjects whose ids are `removed`. Assessments stay. */
+export function saveReportCard(stored, {key, rows, removed = []}, context) {
     const {book, semesterId} = withPastSemester(stored, key, context);
     const template = templateSubjects(timeline(book.years), semesterIndex(book.years, semesterId));
-    const semesterOf = ({years}) => findSemester(years, semesterId).semester;
 
-    return rows.reduce((before, {name, coefficient, mark, outOf}) => {
-        const {subjects, endDate} = semesterOf(before);
-        refuseIf(lockedProblem(subjects, name));
+    function withRow(before, {name, coefficient, mark: reported}) {
+        const {subjects} = findSemester(before.years, semesterId).semester;
+        const subject = findNamed(subjects, name);
+        if (subject) {
+            return withSubject(before, {...subject, coefficient, reported});
+        }
         const colour = findNamed(template, name)?.colour ?? leastUsedColour([...template, ...subjects]);
-        const base = findNamed(subjects, name) ?? {semesterId, name, colour, targetMark: null};
-        const next = saveSubject(before, {...base, coefficient}, context);
-        const {id: subjectId, categories} = findNamed(semesterOf(next).subjects, name);
-        // Categories have taken weight already. A lone mark in one of them is the subject's mark just the same.
-        const weighting = categories.length > 0 ? {categoryId: categories[0].id} : {weight: FULL_WEIGHT};
-        return saveAssessment(next, {subjectId, name: "Final mark", mark, outOf, date: endDate, ...weighting}, context);
-    }, book);
+        return saveSubject(before, {semesterId, name, coefficient, colour, targetMark: null, reported}, context);
+    }
+
+    return removed.reduce((next, subjectId) => removeReportedMark(next, {subjectId}), rows.reduce(withRow, book));
+}
+
+/** Takes the gradebook from `after` a change to a card back to `before` it. */
+export function undoCardChange(book, {before, after}) {
+    refuseIf(book.years !== after.years && "Your marks have changed since, so that cannot be undone.");
+    return withYears(book, before.years);
 }

@@ -1,5 +1,7 @@
 import {formatFigure, formatPlain, NO_FIGURE, roundHalfUp, snap} from "../common/numbers.js";
+import {subjectMark} from "./averages.js";
 import {toFourPoint} from "./fourPoint.js";
+import {letterFloors, letterGrade} from "./letters.js";
 import {scoreOf} from "./parts.js";
 import {SCALES, toPercent} from "./scales.js";
 
@@ -7,6 +9,13 @@ export const BARELY = "by less than 0.01";
 
 /** A subject's mark, which always stays on the student's scale. */
 export const markDisplay = (mark) => ({main: formatFigure(mark)});
+
+/** A subject's mark, with its letter `beside` it on the 4.0 display. */
+export function subjectDisplay(subject, {maxMark, gpaDisplay}) {
+    const mark = subjectMark(subject, maxMark);
+    const hasLetter = gpaDisplay === "four" && mark !== null;
+    return {...markDisplay(mark), ...(hasLetter && {beside: letterGrade(mark, maxMark).letter})};
+}
 
 /** A mark as it was handed back. One with its own total has the student's scale `beside` it. */
 export function assessmentDisplay(assessment, maxMark) {
@@ -45,7 +54,13 @@ export const percentText = (share) => (share < 0.05 ? "under 0.1%" : `${formatPl
 export const roundsUpTo = (mark, threshold) => snap(mark) < threshold && roundHalfUp(mark) >= roundHalfUp(threshold);
 
 /** Explains a figure that reads 60.00 but has the band, and the 4.0 value, of 59.996. */
-export function nearMissNote(mark, maxMark) {
-    const floor = mark !== null && SCALES[maxMark].bandFloors.find((threshold) => roundsUpTo(mark, threshold));
+export function nearMissNote(mark, maxMark, moreFloors = []) {
+    const floors = [...SCALES[maxMark].bandFloors, ...moreFloors];
+    const floor = mark !== null && floors.find((threshold) => roundsUpTo(mark, threshold));
     return floor ? `Under ${floor} ${BARELY}` : null;
+}
+
+/** The same for a subject, whose letter has floors too. */
+export function subjectNearMissNote(subject, {maxMark, gpaDisplay}) {
+    return nearMissNote(subjectMark(subject, maxMark), maxMark, gpaDisplay === "four" ? letterFloors(maxMark) : []);
 }

@@ -3,7 +3,8 @@ import {refuseIf} from "../common/errors.js";
 import {changeSettings, draftIds} from "../gradebook/edits.js";
 import {currentPlace, semesterIndex, timeline} from "../gradebook/lookup.js";
 import {roomProblem} from "../gradebook/rules.js";
-import {copySubjects} from "../gradebook/subjectEdits.js";
+import {copySubjects, subjectsToCopy} from "../gradebook/subjectEdits.js";
+import {semesterAverage} from "../grades/averages.js";
 import {addSuggestedSemester, addSuggestedYear} from "./edits.js";
 import {missingNumbers, takenNumbers} from "./suggestions.js";
 
@@ -28,22 +29,61 @@ function withNextSemester(book, context) {
     return missingNumbers(next, nextYear, day).includes(1) ? addSuggestedSemester(next, nextYear.id, 1, context) : next;
 }
 
-function nextStep(book, context) {
-    const next = currentPlace(book)?.semester.endDate < toDay(context.now) && withNextSemester(book, context);
-    return next
-        ? {book: next, place: timeline(next.years)[semesterIndex(next.years, book.settings.currentSemesterId) + 1]}
-        : null;
+const hasEnded = (place, now) => place?.semester.endDate < toDay(now);
+const placesAfterCurrent = ({years, settings}) =>
+    timeline(years).slice(semesterIndex(years, settings.currentSemesterId) + 1);
+
+/** Where a student who is only looking back at the current semester has got to. Else undefined. */
+function placeReached(book, now) {
+    const later = placesAfterCurrent(book);
+    const latest = later.findLast((_, index) => index === 0 || hasEnded(later[index - 1], now));
+    return latest !== later[0] || latest?.semester.subjects.length > 0 ? latest : undefined;
 }
 
-/** The place that moving on would start, once the current semester's end date has passed. Else null. */
+function nextStep(book, context) {
+    if (!hasEnded(currentPlace(book), context.now)) {
+        return null;
+    }
+    const reached = placeReached(book, context.now);
+    const next = reached ? book : withNextSemester(book, context);
+    return next && {book: next, place: reached ?? placesAfterCurrent(next)[0], isReturn: Boolean(reached)};
+}
+
+/** The place that moving on leads to, once the current semester's end date has passed. Else null. */
 export function nextSemesterOffer(book, now) {
     return nextStep(book, {now, newId: draftIds()})?.place ?? null;
 }
 
-/** Makes the semester after `fromId` current, with the same subjects. */
+/**
+ * What a student can do once the current semester's end date has passed, else null: go to the `next` place, if there
+ * is room for one, which `isReturn` if they were only looking back; or say that it `mayGoOn`.
+ */
+export function endingChoices(book, now) {
+    if (!hasEnded(currentPlace(book), now)) {
+        return null;
+    }
+    const {place = null, isReturn = false} = nextStep(book, {now, newId: draftIds()}) ?? {};
+    const later = placesAfterCurrent(book);
+    const isOver = (one) => hasEnded(one, now) || semesterAverage(one.semester, book.settings.maxMark) !== null;
+    return {next: place, isReturn, mayGoOn: !later.some(isOver)};
+}
+
+/** Moves on from `fromId`. A semester that starts gets the same subjects; one that is returned to stays as it was. */
 export function startNextSemester(book, {fromId}, context) {
     const step = book.settings.currentSemesterId === fromId && nextStep(book, context);
     refuseIf(!step && "The next semester has already started.");
     const semesterId = step.place.semester.id;
-    return copySubjects(changeSettings(step.book, {currentSemesterId: semesterId}), {semesterId}, context);
+    const next = changeSettings(step.book, {currentSemesterId: semesterId});
+    return step.isReturn ? next : copySubjects(next, {semesterId}, context);
+}
+
+/**
+ * Whether the previous semester has subjects that this one `lacks`, and whether that looks `unmeant`: this one has no
+ * mark yet, or at most half as many subjects.
+ */
+export function subjectsLeftBehind({years, settings}, semester) {
+    const {fresh, skipped} = subjectsToCopy(years, semester.id);
+    const isThin = 2 * semester.subjects.length <= fresh.length + skipped.length;
+    const lacks = fresh.length > 0;
+    return {lacks, unmeant: lacks && (isThin || semesterAverage(semester, settings.maxMark) === null)};
 }

@@ -1,9 +1,8 @@
 import {LIMITS} from "../common/limits.js";
 import {findNamed} from "../gradebook/rules.js";
+import {frenchClassIndex, frenchClassName} from "./frenchClasses.js";
 
 const FIRST_CALENDAR_YEAR = 1900;
-// French years count down: 4ème comes before 3ème.
-const COUNTS_DOWN = /^\d ?(e|è|[eè]me)$/i;
 
 const numbersIn = (name) => (name.match(/\d+/g) ?? []).map(Number);
 
@@ -21,12 +20,13 @@ export function yearsMovedByName(from, to) {
 
 /** Where a name says that it stands: a `value` that rises with time, among names of its `kind`. Null if it does not say. */
 function rankOf(name) {
+    const frenchClass = frenchClassIndex(name);
+    if (frenchClass !== null) {
+        return {kind: "french", value: frenchClass};
+    }
     const number = firstYearIn(name) ?? numbersIn(name)[0];
     if (number === undefined) {
         return null;
-    }
-    if (COUNTS_DOWN.test(name)) {
-        return {kind: "countdown", value: -number};
     }
     return {kind: number >= FIRST_CALENDAR_YEAR ? "calendar" : "count", value: number};
 }
@@ -54,26 +54,38 @@ export function orderForName(others, name, stored) {
     return wasPicked ? null : orderByName(others, name);
 }
 
-function ordinalSuffix(number) {
-    const isTeen = Math.floor(number / 10) % 10 === 1;
-    return (!isTeen && ["st", "nd", "rd"][(number % 10) - 1]) || "th";
+/** The `letters` after a number, as they are after this other `number`. Null for an ending that the app does not know. */
+function endingFor(number, letters) {
+    if (/^(st|nd|rd|th)$/i.test(letters)) {
+        const isTeen = Math.floor(number / 10) % 10 === 1;
+        return (!isTeen && ["st", "nd", "rd"][(number % 10) - 1]) || "th";
+    }
+    if (/^(er|[eè]?re|[eè]me)$/i.test(letters)) {
+        // A French "first" has a gender, which the other numbers do not show.
+        return number === 1 ? null : "ème";
+    }
+    // One letter or capitals name a class, as in "9b".
+    return /\p{Ll}{2}/u.test(letters) ? null : letters;
 }
 
 /** A name counted on by `steps`: "2026–27" → "2027–28", "3rd year" → "4th year". Null where that makes no name. */
 export function countOn(name, steps) {
-    const step = COUNTS_DOWN.test(name) ? -steps : steps;
     const [first] = numbersIn(name);
-    if (first === undefined || first + step < 1) {
-        return null;
-    }
-    return name.replace(/(\d+)(st\b|nd\b|rd\b|th\b)?/g, (_, digits, suffix) => {
-        const number = Number(digits) + step;
+    let isName = first + steps >= 1;
+    const counted = name.replace(/(\d+)(\p{L}*)/gu, (_, digits, letters) => {
+        const number = Number(digits) + steps;
+        const ending = endingFor(number, letters);
         const keepsWidth = digits.startsWith("0") || (digits.length === 2 && firstYearIn(name) !== null);
-        return (
-            (keepsWidth ? String((number + 100) % 100).padStart(2, "0") : number) +
-            (suffix ? ordinalSuffix(number) : "")
-        );
+        isName &&= ending !== null;
+        return `${keepsWidth ? String((number + 100) % 100).padStart(2, "0") : number}${ending}`;
     });
+    return isName ? counted : null;
+}
+
+/** The same for a year, which may be a French class: "2nde" → "1ère". */
+export function countYearOn(name, steps) {
+    const frenchClass = frenchClassIndex(name);
+    return frenchClass === null ? countOn(name, steps) : frenchClassName(frenchClass + steps);
 }
 
 /** 2026 → "2026–27" */

@@ -59,6 +59,18 @@ export function stretchTo(spans, index, day) {
     return [...divide(before, index), {startDate, endDate}, ...divide(after, following)];
 }
 
+/**
+ * The spans that are `left` of a year after its `previous` semester. If that ends far from where it was `planned` to,
+ * they share the rest of the year evenly, so that none comes out a few weeks long or leaves a gap.
+ */
+export function spansAfter(previous, [planned, ...left]) {
+    const rest = {startDate: addDays(previous.endDate, 1), endDate: left.at(-1).endDate};
+    const isOffPlan = Math.abs(daysBetween(planned.endDate, previous.endDate)) > SHORTEST_DAYS / 2;
+    const hasRoom = daysBetween(rest.startDate, rest.endDate) >= SHORTEST_DAYS * left.length;
+    const isInYear = previous.endDate >= planned.startDate;
+    return isOffPlan && hasRoom && isInYear ? divide(rest, left.length) : left;
+}
+
 /** The `wish`, cut or moved so that it overlaps none of the spans `before` and `after` it, if they leave any room. */
 export function fitBetween(wish, before, after) {
     const first = before.map(({endDate}) => addDays(endDate, 1)).reduce(later, "0");

@@ -2,8 +2,17 @@ import {minBy} from "es-toolkit/array";
 import {clamp, range} from "es-toolkit/math";
 import {addDays, addMonths} from "../common/dates.js";
 import {timeline} from "../gradebook/lookup.js";
-import {countOn, firstYearIn, freeName, schoolYearName, semesterNumber, stepsBetween} from "./names.js";
-import {divide, firstYearOn, fitBetween, includes, middleOf, movedByYears, septemberToJune} from "./spans.js";
+import {countOn, countYearOn, firstYearIn, freeName, schoolYearName, semesterNumber, stepsBetween} from "./names.js";
+import {
+    divide,
+    firstYearOn,
+    fitBetween,
+    includes,
+    middleOf,
+    movedByYears,
+    septemberToJune,
+    spansAfter,
+} from "./spans.js";
 
 /** The dates that a year's name gives. A bare "2027" is a school year within one calendar year. */
 function spanInName(name) {
@@ -70,21 +79,32 @@ function semesterName({years}, year, number) {
     return freeName(year.semesters, counted ?? `Semester ${number}`, "Extra semester");
 }
 
+/** The dates for the semester with this `number`, before they are fitted in. One beyond the year's `spans` gets the summer. */
+function wishedSpan(year, spans, number) {
+    if (number > spans.length) {
+        const summer = {
+            startDate: addDays(spans.at(-1).endDate, 1),
+            endDate: addDays(addMonths(spans[0].startDate, 12), -1),
+        };
+        return summer.startDate < summer.endDate ? summer : spans.at(-1);
+    }
+    const earlier = semesterNumbers(year, spans).filter((taken) => taken < number);
+    const last = earlier.at(-1);
+    return last
+        ? spansAfter(year.semesters[earlier.length - 1], spans.slice(last - 1))[number - last - 1]
+        : spans[number - 1];
+}
+
 /** The name, order and dates of a year's semester with this `number`. It can be told its `order`. */
 export function suggestSemester(book, year, day, number, order) {
     const spans = semesterSpans(book, year, day);
     const position = order ?? semesterNumbers(year, spans).filter((taken) => taken < number).length + 1;
-    const summer = {
-        startDate: addDays(spans.at(-1).endDate, 1),
-        endDate: addDays(addMonths(spans[0].startDate, 12), -1),
-    };
-    const wish = spans[number - 1] ?? (summer.startDate < summer.endDate ? summer : spans.at(-1));
     const semesters = timeline(book.years).map(({semester}) => semester);
     const index = timeline(book.years).filter((place) => place.year.order < year.order).length + position - 1;
     return {
         name: semesterName(book, year, number),
         order: position,
-        ...fitBetween(wish, semesters.slice(0, index), semesters.slice(index)),
+        ...fitBetween(wishedSpan(year, spans, number), semesters.slice(0, index), semesters.slice(index)),
     };
 }
 
@@ -110,7 +130,7 @@ export function suggestYearName(years, order, day) {
         return schoolYearName(firstYearOn(day));
     }
     const byDate = schoolYearName(firstYearOn(middleOf(spanOfYear(years, neighbour, day))) + step);
-    return freeName(years, countOn(neighbour.name, step), byDate);
+    return freeName(years, countYearOn(neighbour.name, step), byDate);
 }
 
 /** Which of a year's `count` semesters is on, if they divide September to June. */

@@ -25,7 +25,7 @@ export default function Settings() {
                 <AppText variant="detail">
                     Ads are never personalised. Your marks and notes stay on this device.
                 </AppText>
-                <Button secondary label="Erase all data" onPress={goTo("/erase")} />
+                <Button destructive label="Erase all data" onPress={goTo("/erase")} />
             </Section>
         </ScrollView>
     );

@@ -1,6 +1,7 @@
 import {useLocalSearchParams} from "expo-router";
 import {goToCreate} from "@/components/grades/goToCreate";
 import GradeRow from "@/components/grades/GradeRow";
+import TranscriptGpa from "@/components/grades/TranscriptGpa";
 import Button from "@/components/inputs/Button";
 import ListScreen from "@/components/lists/ListScreen";
 import {goTo} from "@/components/navigation/go";
@@ -32,6 +33,7 @@ export default function SemesterList() {
 
     const footer = (
         <Section>
+            <TranscriptGpa title="Transcript-style GPA" semesters={year.semesters} />
             <Button
                 label="Add a semester"
                 onPress={goToCreate(`/semester/create?yearId=${year.id}`, "semesters", year.semesters)}

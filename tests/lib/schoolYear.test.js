@@ -1,16 +1,18 @@
 import fc from "fast-check";
 import {addDays} from "@/lib/common/dates";
 import {DEFAULT_SETTINGS} from "@/lib/gradebook/defaults";
-import {removeRecord} from "@/lib/gradebook/edits";
+import {changeSettings, removeRecord} from "@/lib/gradebook/edits";
 import {currentPlace, semesterTitle, timeline} from "@/lib/gradebook/lookup";
 import {saveReportCard, suggestedPlace} from "@/lib/gradebook/reportCard";
 import {reportCardRows} from "@/lib/gradebook/reportCardRows";
 import {semesterAverage} from "@/lib/grades/averages";
 import {forecastOf} from "@/lib/prediction/forecast";
 import {finishFirstRun, saveSemester, saveYear} from "@/lib/schoolYear/edits";
-import {nextSemesterOffer, startNextSemester} from "@/lib/schoolYear/movingOn";
-import {orderForName} from "@/lib/schoolYear/names";
+import {awaitedCard, extendSemester, suggestLaterEnd} from "@/lib/schoolYear/ending";
+import {endingChoices, nextSemesterOffer, startNextSemester, subjectsLeftBehind} from "@/lib/schoolYear/movingOn";
+import {countOn, orderForName} from "@/lib/schoolYear/names";
 import {pastPlaces} from "@/lib/schoolYear/past";
+import {semesterCountText} from "@/lib/schoolYear/semesterCount";
 import {semesterOn, suggestNamedSemester, suggestNewSemester, suggestYearName} from "@/lib/schoolYear/suggestions";
 import {contextOn} from "../support/context";
 import {gradebook, subject} from "../support/school";
@@ -52,6 +54,10 @@ function addSemester(book, yearOrder, values) {
         context,
     );
 }
+
+const moveOn = (book, day) => startNextSemester(book, {fromId: book.settings.currentSemesterId}, contextOn(day));
+const choicesOn = (book, day) => endingChoices(book, contextOn(day).now);
+const datesOf = (book) => calendarOf(book).map((line) => line.slice(-21));
 
 const anyDay = fc.nat(4 * 365).map((offset) => addDays("2026-01-01", offset));
 
@@ -133,6 +139,18 @@ describe("past report cards", () => {
         expect(forecastOf(book, DAY).value).toBe(80);
     });
 
+    test.each([2, 3])("follow the last one after a card for the oldest semester, with %d a year", (count) => {
+        const first = addCard(install(DAY, count), 70, "2024–25 · Semester 1");
+        const book = [75, 80].reduce((next, mark) => addCard(next, mark), first);
+
+        expect(
+            timeline(book.years)
+                .slice(0, 4)
+                .map(({semester}) => semesterAverage(semester, 100)),
+        ).toEqual([70, 75, 80, null]);
+        expect(forecastOf(book, DAY).value).toBe(85);
+    });
+
     test("offer a year that is missing between two others", () => {
         const book = saveYear(install(), {name: "2024–25", order: 1}, context);
         expect(addCard(book, 70, "2024–25 · Semester 2").years.map(({name}) => name)).toEqual([
@@ -191,11 +209,34 @@ describe("years", () => {
         ["3rd year", "2nd year", "4th year"],
         ["12th grade", "11th grade", "13th grade"],
         ["4ème", "5ème", "3ème"],
+        ["3e B", "4ème", "2nde"],
+        ["2nde", "3ème", "1ère"],
+        ["Seconde 4", "3ème", "1ère"],
+        ["1re STMG", "2nde", "Terminale"],
         ["Freshman", "2025–26", "2027–28"],
     ])("beside %s are %s and %s", (name, ...neighbours) => {
         const {years} = install(DAY, 2, {yearName: name});
         expect([1, 2].map((order) => suggestYearName(years, order, DAY))).toEqual(neighbours);
         expect(neighbours.map((one) => orderForName(years, one))).toEqual(name === "Freshman" ? [null, null] : [1, 2]);
+    });
+
+    test.each([
+        ["Terminale", "2027–28"],
+        ["1ère année", "2ème année"],
+        ["1ro de secundaria", "2027–28"],
+        ["2de klas", "2027–28"],
+        ["9b", "10b"],
+    ])("%s is followed by %s", (name, next) => {
+        expect(suggestYearName(install(DAY, 2, {yearName: name}).years, 2, DAY)).toBe(next);
+    });
+
+    test("seven French years follow each other, and September starts the next", () => {
+        let book = install(DAY, 2, {yearName: "6ème"});
+        while (book.years.length < 8) {
+            book = moveOn(book, addDays(currentPlace(book).semester.endDate, 1));
+        }
+        expect(book.years.map(({name}) => name).join(" ")).toBe("6ème 5ème 4ème 3ème 2nde 1ère Terminale 2033–34");
+        expectInOrder(book);
     });
 
     test("an earlier one is filed before, and the current semester stays", () => {
@@ -268,6 +309,14 @@ describe("semesters", () => {
         expect(calendarOf(addSemester(book, 1))[1]).toBe("2026–27 · Semester 2 2027-06-06 2027-07-04");
     });
 
+    test("count up in French too", () => {
+        expect(["1er trimestre", "1ère", "2e"].map((name) => countOn(name, 1))).toEqual([
+            "2ème trimestre",
+            "2ème",
+            "3e",
+        ]);
+    });
+
     test("a later one becomes current, even after an empty one", () => {
         const book = addSemester(saveYear(gradebook([[70, null]]), {name: "2027–28", order: 2}, context), 2);
         expect(semesterTitle(currentPlace(book))).toBe("2027–28 · Semester 1");
@@ -294,4 +343,118 @@ test("moving on takes the subjects through a year's end, once each semester is o
         subjects: [{name: "Math", assessments: []}],
     });
     expectInOrder(book);
+});
+
+describe("looking back at a semester that has ended", () => {
+    const both = [subject("Math", [[70]]), subject("Art", [[80]])];
+
+    test("leads back to the next one as it was", () => {
+        const book = gradebook([[both, [both[0]]]], {currentSemesterId: "y1s1"});
+
+        expect(choicesOn(book, DAY)).toMatchObject({next: {semester: {id: "y1s2"}}, isReturn: true, mayGoOn: false});
+        expect(moveOn(book, DAY)).toEqual(changeSettings(book, {currentSemesterId: "y1s2"}));
+    });
+
+    test("leads back over the semesters between, and fills none of them", () => {
+        const book = gradebook([[both, null], [null]], {currentSemesterId: "y1s1"});
+
+        expect(choicesOn(book, DAY)).toMatchObject({isReturn: true, mayGoOn: false});
+        expect(moveOn(book, DAY)).toEqual(changeSettings(book, {currentSemesterId: "y2s1"}));
+    });
+
+    test("still starts an empty next one, whatever is planned after it", () => {
+        const book = gradebook([[both, null, [subject("Latin")]]], {currentSemesterId: "y1s1", semesterCount: 3});
+
+        expect(choicesOn(book, DAY)).toMatchObject({isReturn: false, mayGoOn: true});
+        expect(currentPlace(moveOn(book, DAY)).semester).toMatchObject({id: "y1s2", subjects: {length: 2}});
+    });
+});
+
+test.each([
+    ["one subject", ["Math"], [], {lacks: true, unmeant: true}],
+    ["one subject with a mark", ["Math"], [[80]], {lacks: true, unmeant: true}],
+    ["all but one, before any mark", ["Math", "Art"], [], {lacks: true, unmeant: true}],
+    ["all but one, with marks", ["Math", "Art"], [[80]], {lacks: true, unmeant: false}],
+    ["all of them", ["math", "Art", "Latin"], [], {lacks: false, unmeant: false}],
+])("copying the others into a semester that has %s", (_, names, marks, offer) => {
+    const book = gradebook([
+        [["Math", "Art", "Latin"].map((name) => subject(name)), names.map((name) => subject(name, marks))],
+    ]);
+    expect(subjectsLeftBehind(book, currentPlace(book).semester)).toEqual(offer);
+});
+
+describe("a semester that is still going", () => {
+    const goOn = (book, day) =>
+        extendSemester(book, {id: book.settings.currentSemesterId, endDate: suggestLaterEnd(day)});
+
+    test("ends two weeks from today, and the next makes way", () => {
+        const book = goOn(addSemester(install(), 1, {makeCurrent: false}), "2027-02-03");
+
+        expect(datesOf(book)).toEqual(["2026-09-01 2027-02-17", "2027-02-18 2027-06-30"]);
+        expect([choicesOn(book, "2027-02-17"), choicesOn(book, "2027-02-18")?.mayGoOn]).toEqual([null, true]);
+    });
+
+    test("overlaps no other, however late it ends", () => {
+        const start = gradebook(
+            [
+                [70, null, null],
+                [null, null],
+            ],
+            {currentSemesterId: "y1s1"},
+        );
+        fc.assert(
+            fc.property(fc.nat(800), (days) => {
+                const day = addDays("2026-01-01", days);
+                const book = goOn(start, day);
+                expect(choicesOn(book, day)).toBeNull();
+                expectInOrder(book);
+            }),
+        );
+    });
+
+    test("can say so at the limit of years", () => {
+        const book = gradebook(Array(12).fill([70, 75]));
+
+        expect(choicesOn(book, "2027-05-10")).toEqual({next: null, isReturn: false, mayGoOn: true});
+        expect(choicesOn(goOn(book, "2027-05-10"), "2027-05-10")).toBeNull();
+    });
+});
+
+test.each([
+    ["just after it", 70, 80, DAY, "y1s1"],
+    ["four weeks after it", 70, 80, "2027-01-26", "y1s1"],
+    ["later", 70, 80, "2027-01-27", undefined],
+    ["later, while the new one has no mark", 70, null, "2027-01-27", "y1s1"],
+    ["once it is entered", [subject("Math", [], {reported: 0}), subject("Art")], null, DAY, undefined],
+    ["if an earlier release entered it", [subject("Math", [[70, 100, {name: "Final mark"}]])], null, DAY, undefined],
+    ["if it had no subjects", null, null, DAY, undefined],
+])("the offer of an ended semester's card, %s", (_, ended, current, day, id) => {
+    expect(awaitedCard(gradebook([[ended, current]]), day)?.semester.id).toBe(id);
+});
+
+describe("another number of semesters in a year", () => {
+    test("says which years it affects", () => {
+        expect(semesterCountText(addCard(install(), 70, "2025–26 · Semester 1"), 3, DAY)).toBe(
+            "This applies to 2026–27 and the years that you add. 2025–26 keeps its 2 semesters. " +
+                "Semester 2 will run from 1 Feb 2027 to 16 Apr 2027. No mark or date changes.",
+        );
+        expect(semesterCountText(install(DAY, 2, {semesterNow: 2}), 3, DAY)).toBe(
+            "This applies to the years that you add. 2026–27 keeps its 2 semesters. " +
+                "2026–27 ends with Semester 2, on 30 Jun 2027. No mark or date changes.",
+        );
+        expect(semesterCountText(gradebook([]), 3, DAY)).toBe(
+            "This applies to the years that you add. No mark or date changes.",
+        );
+    });
+
+    test.each([
+        [2, 3, ["2026-09-01 2027-01-31", "2027-02-01 2027-04-16", "2027-04-17 2027-06-30"]],
+        [3, 2, ["2026-09-01 2026-12-10", "2026-12-11 2027-06-30"]],
+    ])("from %d to %d shares the rest of the year evenly", (from, semesterCount, dates) => {
+        let book = changeSettings(install("2026-10-01", from), {semesterCount});
+        for (let started = 1; started < semesterCount; started++) {
+            book = moveOn(book, addDays(currentPlace(book).semester.endDate, 1));
+        }
+        expect(datesOf(book)).toEqual(dates);
+    });
 });

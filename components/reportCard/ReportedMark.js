@@ -1,0 +1,33 @@
+import {View} from "react-native";
+import LinkButton from "@/components/inputs/LinkButton";
+import {tryWrite} from "@/components/overlays/tryWrite";
+import AppText from "@/components/ui/AppText";
+import {formatFigure} from "@/lib/common/numbers";
+import {markedParts} from "@/lib/grades/averages";
+import {removeReportedMark} from "@/store/schoolYear";
+import {useSettings} from "@/store/state";
+import {showRemoval} from "./showRemoval";
+
+/** Says that a subject's mark is its report card's, if it is. */
+export default function ReportedMark({subject}) {
+    const {maxMark} = useSettings();
+    if (subject.reported === null) {
+        return null;
+    }
+    const assessed = markedParts(subject, maxMark).mean;
+
+    async function remove() {
+        const books = await removeReportedMark({subjectId: subject.id});
+        showRemoval(`Removed the report card’s ${formatFigure(subject.reported)} from ${subject.name}.`, books);
+    }
+
+    return (
+        <View testID="reported">
+            <AppText variant="detail">
+                This mark is from your report card.
+                {assessed === null ? "" : ` The assessments alone give ${formatFigure(assessed)}.`}
+            </AppText>
+            <LinkButton once icon="trash-outline" label="Remove the card’s mark" onPress={() => tryWrite(remove)} />
+        </View>
+    );
+}

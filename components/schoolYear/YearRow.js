@@ -1,0 +1,32 @@
+import Figure from "@/components/grades/Figure";
+import GradeRow from "@/components/grades/GradeRow";
+import {goTo} from "@/components/navigation/go";
+import {formatFigure} from "@/lib/common/numbers";
+import {countOf} from "@/lib/common/text";
+import {annualAverage} from "@/lib/grades/averages";
+import {averageText} from "@/lib/grades/display";
+import {transcriptGpa} from "@/lib/grades/fourPoint";
+import {useSettings} from "@/store/state";
+import RecordActions from "./RecordActions";
+
+/** On the 4.0 display, its figure is the same kind of GPA as the total under the list. */
+export default function YearRow({year}) {
+    const settings = useSettings();
+    const average = annualAverage(year, settings.maxMark);
+    const gpa = settings.gpaDisplay === "four" ? transcriptGpa(year.semesters, settings.maxMark) : null;
+    const asTranscript = gpa !== null && {
+        detail: `Annual average ${averageText(average, settings)}`,
+        figure: <Figure main={formatFigure(gpa)} beside="transcript" />,
+    };
+
+    return (
+        <GradeRow
+            title={year.name}
+            detail={countOf(year.semesters.length, "semester")}
+            average={average}
+            accessory={<RecordActions what="year" record={year} />}
+            onPress={goTo(`/year/${year.id}`)}
+            {...asTranscript}
+        />
+    );
+}
