@@ -164,7 +164,7 @@ test("a goal of 3.7 is stored as 87, and shown again as 3.7", async ({student, p
     const label = "Goal, as a GPA or out of 100";
     await student.open("/year/y1/goal", gradebook([[88]], {gpaDisplay: "four"}));
     await student.fill({[label]: 3.7});
-    await expect(student.text(/Your goal is 3.70 \(87.00%\)/)).toBeVisible();
+    await expect(student.text(/annual average of 3.70 \(87.00%\)/)).toBeVisible();
     await student.save();
     expect((await student.stored()).years).toMatchObject([{goal: 87}]);
     await page.goto("/year/y1/goal");

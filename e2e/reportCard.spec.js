@@ -50,7 +50,7 @@ test("a card overrides a subject's assessments, and can be corrected, removed an
 
     await student.open("/year/y1", gradebook([[[subject("Math", [[80, 40]]), subject("Art")], 90]]));
     await openCard();
-    await expect(student.text("Its assessments give 80.00. A mark here counts instead.")).toBeVisible();
+    await expect(student.text("Its assessments give 80.00.")).toBeVisible();
     await student.fill({"Final mark 1": "B+", "Final mark 2": "12/20"});
     await student.tap("Save");
     await expect(student.text("Type one number from 0 to 100, like 72.5.")).toBeVisible();

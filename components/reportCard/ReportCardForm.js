@@ -56,6 +56,7 @@ export default function ReportCardForm({yearId, semesterId}) {
 
     const entryField = (row) => (row.prefilled.name && !inLetters ? "mark" : "name");
     const firstField = inLetters && fields[0].prefilled.name ? null : entryField(fields[0]);
+    const hasAssessments = place.semester.subjects.some(({assessments}) => assessments.length > 0);
     const hasCard = place.semester.subjects.some(({reported}) => reported !== null);
 
     // There is always one empty row, so the next key never runs out and no tap is needed to add one.
@@ -77,6 +78,7 @@ export default function ReportCardForm({yearId, semesterId}) {
                 {inLetters
                     ? "Pick each subject’s final letter. It is stored as a percentage, such as 95% for A and 88% for B+."
                     : `Type each subject’s final mark, out of ${maxMark}.`}
+                {hasAssessments ? " It counts instead of the assessments, which stay." : ""}
                 {hasCard ? " Clear a mark to remove it." : " Rows without a mark are skipped."}
             </AppText>
             {fields.map((row, index) => (

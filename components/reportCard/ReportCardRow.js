@@ -71,9 +71,7 @@ export default memo(function ReportCardRow({index, subjects, inLetters, next, fo
                 )}
             </Wrap>
             {assessed === null ? null : (
-                <AppText variant="detail">
-                    Its assessments give {formatFigure(assessed)}. A mark here counts instead.
-                </AppText>
+                <AppText variant="detail">Its assessments give {formatFigure(assessed)}.</AppText>
             )}
             {Object.values(errors.rows?.[index] ?? {}).map(({message}) => (
                 <AppText key={message} role="alert" variant="error">

@@ -14,7 +14,7 @@ export default function GoalForm({year}) {
     const form = useSchemaForm(schema, {goal: formatPlain(goalInForm(year, settings))});
     const takesGpa = settings.gpaDisplay === "four";
     const typed = schema.safeParse({goal: useWatch({control: form.control, name: "goal"})}).data?.goal ?? null;
-    const reading = takesGpa && typed !== null ? `Your goal is ${averageText(typed, settings)}. ` : "";
+    const reading = takesGpa && typed !== null ? `That is an annual average of ${averageText(typed, settings)}. ` : "";
 
     return (
         <FormScreen
