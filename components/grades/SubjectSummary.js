@@ -2,9 +2,8 @@ import {StyleSheet, View} from "react-native";
 import IconButton from "@/components/inputs/IconButton";
 import {colours, space} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
-import {formatFigure} from "@/lib/common/numbers";
 import {subjectMark} from "@/lib/grades/averages";
-import {nearMissNote} from "@/lib/grades/display";
+import {subjectDisplay, subjectNearMissNote} from "@/lib/grades/display";
 import {SCALES} from "@/lib/grades/scales";
 import {subjectBand} from "@/lib/grades/targets";
 import {useSettings} from "@/store/state";
@@ -15,7 +14,7 @@ export default function SubjectSummary({subject, onAdd}) {
     const settings = useSettings();
     const {maxMark} = settings;
     const mark = subjectMark(subject, maxMark);
-    const nearMiss = nearMissNote(mark, maxMark);
+    const nearMiss = subjectNearMissNote(subject, settings);
     const band = mark === null ? undefined : colours.bands[subjectBand(subject, maxMark)];
 
     return (
@@ -23,7 +22,7 @@ export default function SubjectSummary({subject, onAdd}) {
             <LargeFigure
                 testID="current-mark"
                 label="Current mark"
-                figure={{main: formatFigure(mark), unit: mark !== null && SCALES[maxMark].unit}}
+                figure={{...subjectDisplay(subject, settings), unit: mark !== null && SCALES[maxMark].unit}}
                 style={styles.figure}
             >
                 {nearMiss ? <AppText variant="detail">{nearMiss}</AppText> : null}

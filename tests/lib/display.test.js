@@ -1,7 +1,7 @@
 import {formatPlain} from "@/lib/common/numbers";
 import {isolateNames} from "@/lib/common/text";
 import {assessmentsByDate, gradeBand} from "@/lib/grades/averages";
-import {averageDisplay, nearMissNote} from "@/lib/grades/display";
+import {assessmentDisplay, averageDisplay, nearMissNote} from "@/lib/grades/display";
 import {shareText, unassignedText, weightSummary} from "@/lib/grades/weightWording";
 import {gradebook, subject} from "../support/school";
 
@@ -17,6 +17,11 @@ test.each([
     [null, 100, "four", {main: "–"}],
 ])("%s out of %d as %s", (average, maxMark, gpaDisplay, expected) => {
     expect(averageDisplay(average, {maxMark, gpaDisplay})).toEqual(expected);
+});
+
+test("a mark out of the student's own scale is not shown twice", () => {
+    const besides = [20, 100].map((maxMark) => assessmentDisplay({mark: 17, outOf: 20}, maxMark).beside);
+    expect(besides).toEqual([undefined, "85.00 / 100"]);
 });
 
 test("bands change at 90, 80, 70 and 60, or at 16, 14, 12 and 10", () => {

@@ -10,6 +10,7 @@ import TargetPanel from "@/components/grades/TargetPanel";
 import Button from "@/components/inputs/Button";
 import ListScreen from "@/components/lists/ListScreen";
 import {goTo} from "@/components/navigation/go";
+import ReportedMark from "@/components/reportCard/ReportedMark";
 import {space} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
 import Missing from "@/components/ui/Missing";
@@ -35,6 +36,7 @@ export default function SubjectDetail() {
             <ListCaption variant="detail">{semesterTitle(place)}</ListCaption>
             <SubjectSummary subject={subject} onAdd={handleAdd} />
             <Section style={styles.verdict}>
+                <ReportedMark subject={subject} />
                 <TargetPanel subject={subject} />
             </Section>
             <Subtotals subject={subject} />
