@@ -16,7 +16,7 @@ test("acceptance 2: subject mark", async ({student}) => {
         [90, 60],
     ]);
     await student.tap(/^Math/);
-    await expect(student.part("pinned")).toHaveText("Current mark86.00");
+    await expect(student.part("current-mark")).toHaveText("Current mark86.00");
 });
 
 test("acceptance 3: semester average", async ({student}) => {
@@ -70,7 +70,7 @@ test("acceptance 6: prediction", async ({student}) => {
     expect(predicted).toMatchObject({mark: 85, dashed: true, fill: "rgb(255, 255, 255)"});
     expect(predicted.x - points[2].x).toBeCloseTo(points[1].x - points[0].x, 1);
     expect(segment).toEqual({marks: [80, 85], dashed: true});
-    expect(labels).toEqual(expect.arrayContaining(["85.00", "Next semester"]));
+    expect(labels).toEqual(expect.arrayContaining(["85.00", "predicted", "Next", "semester"]));
 });
 
 test("acceptance 7: annual average", async ({student}) => {

@@ -13,9 +13,18 @@ const rename = (book, name) => ({
     })),
 });
 const career = Array.from({length: 12}, (_, year) => [0, 1, 2].map((term) => 55 + 2.1 * year + 0.7 * term));
+const card = (reported) => ["Math", "French", "Art"].map((name) => subject(name, [], {reported}));
+const ONE_QUIZ = [subject("Math", [[20]]), subject("French"), subject("Art")];
+const remarksOf = (student) => student.part("prediction").getByTestId("remarks");
 
 const STATES = {
     "one point": [gradebook([[82]]), 82, "82.00", "based on one semester"],
+    "a semester with too few marks": [
+        gradebook([[card(70), card(75), ONE_QUIZ]]),
+        85,
+        "85.00",
+        "Semester 3 joins the trend once 2 subjects have a mark",
+    ],
     "a flat line": [gradebook([[80, 80, 80]]), 80, "80.00", "Steady"],
     "an empty semester in the middle": [gradebook([[70, null, 80]]), 85, "85.00", "Rising by 5.00 a semester"],
     "clamped at the maximum": [
@@ -39,34 +48,34 @@ const STATES = {
         "Rising",
     ],
     "the 20 scale": [gradebook([[16, 15, 14]], {maxMark: 20}), 13, "13.00", "Falling by 1.00 out of 20"],
-    "the 4.0 display": [gradebook([[90, 98]], {gpaDisplay: "four"}), 100, "4.00", "shown at the maximum"],
+    "the 4.0 display": [gradebook([[90, 98]], {gpaDisplay: "four"}), 100, "100.00%", "shown at the maximum"],
     "the 4.0 display on the 20 scale": [
         gradebook([[14, 15, 16]], {maxMark: 20, gpaDisplay: "four"}),
         17,
-        "3.50",
+        "17.00",
         "Rising",
     ],
     "an early estimate": [
         gradebook([[80, 82, [subject("Math", [[50, 5]])]]]),
         40.67,
         "40.67",
-        "5% of Semester 3 is graded",
+        "even out of the likely range",
     ],
     "36 semesters, the last in progress": [
         gradebook([...career.slice(0, -1), [78.1, 78.8, [subject("Math", [[79.5, 60]])]]]),
         80.2,
         "80.20",
-        "Semester 3 is heading for about 79",
+        "Rising by 0.70",
     ],
 };
 
 for (const [state, [book, mark, figure, remark]] of Object.entries(STATES)) {
     test(`the chart with ${state}`, async ({student, page}, testInfo) => {
         await student.open("/performance", book);
-        await expect(student.part("remarks")).toContainText(remark);
-        const isEarly = state === "an early estimate";
-        await expect(student.part(isEarly ? "remarks" : "predicted")).toContainText(figure);
-        await expect(student.part("line-chart")).toBeInViewport({ratio: 1});
+        await expect(remarksOf(student)).toContainText(remark);
+        const isYoung = ["an early estimate", "a semester with too few marks"].includes(state);
+        await expect(student.part("headline")).toContainText(figure);
+        await expect(student.part(state === "one point" ? "semester-chart" : "line-chart")).toBeInViewport({ratio: 1});
         for (const width of [390, 320]) {
             await page.setViewportSize({width, height: 760});
             await expect(student.part("line-chart").locator("svg")).toHaveAttribute("width", String(width - 32));
@@ -76,7 +85,7 @@ for (const [state, [book, mark, figure, remark]] of Object.entries(STATES)) {
             expect(labels).toContain(figure);
             expect(badLabels).toEqual([]);
             for (const inner of [
-                isEarly ? [mark, ...range] : [range[0], mark, range[1]],
+                ...(isYoung ? [[mark], range] : [[range[0], mark, range[1]]]),
                 ...trend.map((end) => [end]),
             ]) {
                 const nested = [0, axis[0], ...inner, axis[1], book.settings.maxMark];
@@ -90,31 +99,65 @@ for (const [state, [book, mark, figure, remark]] of Object.entries(STATES)) {
 test("a tapped point is named, and a screen reader gets the same facts", async ({student, page}) => {
     await student.open("/performance", gradebook([[70, null, 80], [null]]));
     const chart = page.getByRole("img", {
-        name: /Semester 1 of 2025–26: 70.00. Semester 2 of 2025–26: no marks. Semester 3 of 2025–26: 80.00. Predicted average for Semester 1: 85.00, likely 65 to 87/,
+        name: /Semester 1 of 2025–26: 70.00. Semester 2 of 2025–26: no marks. Semester 3 of 2025–26: 80.00. Where your trend stood in Semester 1: 85.00, likely 65 to 87/,
     });
     await expect(chart).toBeVisible();
     const {points} = await readChart(student);
     await chart.tap({position: {x: points[1].x + 9, y: 80}});
-    await expect(student.part("caption")).toHaveText("Semester 3 of 2025–26: 80.00");
-    await student.tap("Previous point");
-    await expect(student.part("caption")).toHaveText("Semester 2 of 2025–26: no marks");
+    const panel = student.part("prediction");
+    await expect(panel.getByTestId("caption")).toHaveText("Semester 3 of 2025–26: 80.00");
+    await panel.getByRole("button", {name: "Previous point"}).tap();
+    await expect(panel.getByTestId("caption")).toHaveText("Semester 2 of 2025–26: no marks");
 });
 
-test("an early estimate has no direction, on Home or Performance", async ({student}) => {
-    async function expectEarly() {
-        await expect(student.part("headline")).toHaveText("Semester 3 is heading for about66likely 55 to 78");
-        await expect(student.part("remarks")).toContainText("Early estimate for next semester: 40.67");
-        await expect(student.part("remarks")).not.toContainText(/rising|falling/i);
-    }
+test("Home's three places keep their meaning while the prediction is an early estimate", async ({student}) => {
     await student.open("/", STATES["an early estimate"][0]);
-    await expectEarly();
+    await expect(student.part("forecast-card")).toContainText(
+        "Now50.00this semesterHeading forabout 6655 to 78Predicted40.67Next semesterearly estimate",
+    );
+    await expect(student.part("remarks")).toHaveCount(0);
     await student.tap(/See your performance/);
-    await expectEarly();
-    const {points, outlook} = await readChart(student);
-    expect([points.map(({fill}) => fill === "rgb(255, 255, 255)"), outlook]).toEqual([
-        [false, false, true],
-        [55, 78],
-    ]);
+    await expect(student.part("headline")).toHaveText("Early estimate for next semester40.67likely 59 to 86");
+    await expect(remarksOf(student)).not.toContainText(/rising|falling/i);
+    const {points, labels} = await readChart(student);
+    expect(points.map(({fill}) => fill === "rgb(255, 255, 255)")).toEqual([false, false, true]);
+    expect(labels).toEqual(expect.arrayContaining(["trend", "so far", "predicted", "likely"]));
+    expect((await readChart(student, "semester-chart")).outlook).toEqual([50, 78, 55]);
+});
+
+test("a first semester has its own chart first, which says what each day's marks did", async ({student}) => {
+    const on = (mark, date) => [mark, null, {date}];
+    const math = subject("Math", [on(80, "2026-12-30"), on(66, "2027-01-04")]);
+    await student.open("/", gradebook([[null, [math, subject("Art", [on(77, "2027-01-02")])]]]));
+    await expect(student.part("forecast-card")).toContainText("Predicted75.00Next semesterbased on one semester");
+    await expect(student.part("sketch").locator("circle[stroke-dasharray]")).toHaveCount(1);
+    await expect(student.part("pinned")).toHaveText("Annual averageSame as now");
+    await student.tap(/See your performance/);
+
+    const panel = student.part("semester");
+    await expect(panel).toContainText("Down 5.00 since your first mark.");
+    const [own, trend] = [
+        await student.part("semester-chart").boundingBox(),
+        await student.part("line-chart").boundingBox(),
+    ];
+    expect(own.y).toBeLessThan(trend.y);
+    const {points, badLabels} = await readChart(student, "semester-chart");
+    expect([points.map(({mark}) => mark), badLabels]).toEqual([[80, 78.5, 75], []]);
+    await panel.getByRole("img").tap({position: {x: points[2].x + 4, y: 80}});
+    await expect(panel.getByTestId("caption")).toHaveText("4 Jan: Math 66, average 78.50 → 75.00");
+    expect((await readChart(student)).predicted).toMatchObject({mark: 75, dashed: true});
+});
+
+test("a week after the last semester, Home gives the goal's verdict and nothing else", async ({student, page}) => {
+    const book = gradebook([[13.91, 13.91, [subject("Math", [[13.91]])]]], {maxMark: 20, semesterCount: 3});
+    book.years[0].goal = 14;
+    await page.clock.setSystemTime(new Date(2027, 8, 2, 10));
+    await student.open("/", book);
+    await expect(student.part("remarks")).toHaveText("Your goal of 14 for 2026–27 was missed by 0.09 out of 20.");
+    await expect(student.part("place-heading")).toHaveText("Heading for–semester is over");
+    await student.tap("Start 2027–28 · Semester 1");
+    await expect(student.part("place-heading")).toHaveText("Heading for–after 1 mark");
+    await expect(student.part("remarks")).toContainText("missed by 0.09");
 });
 
 test("the explanation shows the averages, the line, the clamp and last time", async ({student}) => {
@@ -136,6 +179,7 @@ test("a what-if follows the field and the slider, resets, and writes nothing", a
     await expect(student.part("predicted")).toHaveText("65.00");
     const before = await readBytes(page);
 
+    await student.tap("What if Semester 2 ends on…");
     await student.fill({[field]: "80,0"});
     await expect(student.part("what-if")).toContainText(
         "If Semester 2 ends on 80.00, the trend for Semester 3 is 85.00.",
@@ -143,7 +187,7 @@ test("a what-if follows the field and the slider, resets, and writes nothing", a
     expect(await readChart(student)).toMatchObject({predicted: {mark: 65}, supposed: [80, 85]});
 
     await student.fill({[field]: "90"});
-    await expect(student.text("The average must be a number from 35 to 85.")).toBeVisible();
+    await expect(student.part("what-if")).toContainText("Semester 2 can only end between 35.00 and 85.00.");
     await page.getByRole("slider").click({position: {x: 2, y: 22}});
     await expect(student.field(field)).toHaveValue("35");
 
@@ -154,6 +198,7 @@ test("a what-if follows the field and the slider, resets, and writes nothing", a
 
 test("the what-if's slider stays under the finger, and its field names its unit", async ({student, page}) => {
     await student.open("/performance", gradebook([[70, 75, 80]], {gpaDisplay: "four"}));
+    await student.tap("What if next semester ends on…");
     await expect(student.part("what-if")).toContainText("Out of 100");
     const box = await page.getByRole("slider").boundingBox();
     await page.mouse.move(box.x + box.width * 0.85, box.y + 22);
@@ -168,15 +213,16 @@ test("the what-if's slider stays under the finger, and its field names its unit"
 test("a subject has its outlook, and trying a mark saves nothing", async ({student, page}) => {
     await student.open("/subject/y2s2j1", ...SAMPLE);
     await expect(student.part("subject-outlook")).toContainText(
-        "Heading for about 75, likely 70 to 80. Reaching 82: very unlikely.",
+        "Heading for about 76, likely 71 to 81. Reaching 82 looks unlikely.",
     );
-    await expect(student.part("line-chart")).toBeInViewport({ratio: 1});
+    await expect(student.button("What if I get…")).toBeInViewport({ratio: 1});
+    await expect(student.part("line-chart")).toBeVisible();
     const before = await readBytes(page);
     await student.tap("What if I get…");
     await student.fill({"Mark to try, out of 100": "19/20"});
 
     await expect(student.part("tried")).toHaveText(
-        /MathNow 75.7982.19Semester 2 averageNow 78.8181.55Predicted.*Now 80.3183.05/,
+        /^Math75.79 without it82.19Now81.55this semesterHeading forabout.*Predicted83.05/,
     );
     expect((await readBytes(page)).equals(before)).toBe(true);
 });
@@ -185,9 +231,7 @@ test("a year's goal says what is needed, and follows a change of scale", async (
     await student.open("/performance", gradebook([[13.04, 13.57, null]], {maxMark: 20, semesterCount: 3}));
     await student.tap("Set a goal for the year");
     await student.save({"Goal, out of 20": 14});
-    await expect(student.part("year")).toContainText(
-        "This year is heading for about 13.57.For 14 this year you need 15.39 in Semester 3.",
-    );
+    await expect(student.part("year")).toContainText("For 14 this year you need 15.39 in Semester 3.");
     await student.tab("Settings");
     await student.choose("Out of 100");
     await student.inDialog("Rescale");
@@ -207,14 +251,24 @@ test("the bars, and the best and weakest subject, follow the chosen semester", a
         "/performance",
         gradebook([[60, [subject("Math", [[40, 50]]), subject("Art", [[80, 50]]), subject("Latin")]]]),
     );
-    await expect(student.text("Best subject: Art (80.00)")).toBeVisible();
-    await expect(student.text("Weakest subject: Math (40.00)")).toBeVisible();
+    await expect(student.text("Best subject: Art")).toBeVisible();
+    await expect(student.text("Weakest subject: Math")).toBeVisible();
     const shares = await student
         .part("bar-chart")
         .locator("path")
         .evaluateAll((bars) => bars.map((bar) => (bar.getBBox().width / bar.ownerSVGElement.clientWidth).toFixed(2)));
     expect(shares).toEqual(["0.80", "0.40"]);
-    await student.select("Semester", "2026–27 · Semester 1");
+    const fills = await student
+        .part("bar-chart")
+        .locator("path")
+        .evaluateAll((bars) => bars.map((bar) => bar.style.fill));
+    expect(new Set(fills).size).toBe(1);
+    await student
+        .button(/^Semester:/)
+        .last()
+        .tap();
+    await student.choose("2026–27 · Semester 1");
+    await expect(student.part("semester")).toContainText("Ended on60.00");
     await expect(student.part("bar-chart")).toContainText("Math60.00");
     await expect(student.page.getByText(/(Best|Weakest) subject/)).toHaveCount(0);
 });

@@ -1,6 +1,6 @@
 /** Reads the line chart as drawn: positions become marks through the axis's own ticks. */
-export function readChart(student) {
-    return student.part("line-chart").evaluate((chart) => {
+export function readChart(student, testId = "line-chart") {
+    return student.part(testId).evaluate((chart) => {
         const all = (selector) => [...chart.querySelectorAll(selector)];
         const part = (testId) => all(`[data-testid="${testId}"] > *`);
         const ticks = all('[data-testid="ticks"] > text').map((tick) => ({
@@ -33,10 +33,11 @@ export function readChart(student) {
         }
 
         const frame = chart.getBoundingClientRect();
-        const labels = all('text, [data-testid="column-label"] > *');
+        const labels = all("text");
         const boxes = labels.map(textBox);
+        // A text's box is a little taller than its letters.
         const overlap = (a, b) =>
-            a !== b && a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+            a !== b && a.left < b.right && b.left < a.right && a.top + 2 < b.bottom && b.top + 2 < a.bottom;
         const isOutside = (box) => box.left < frame.left - 0.5 || box.right > frame.right + 0.5 || box.top < frame.top;
         return {
             axis: [bottom.mark, top.mark],
@@ -46,7 +47,7 @@ export function readChart(student) {
             segment: line(part("predicted-segment")[0]),
             trend: part("trend-line").flatMap((shape) => line(shape).marks),
             range: line(part("likely-range")[0])?.marks,
-            outlook: line(part("outlook-range")[0])?.marks,
+            outlook: part("outlook-range").flatMap(({points}) => [...points].map(({y}) => toMark(y))),
             supposed: part("what-if-points").map((shape) => point(shape).mark),
             labels: labels.map((label) => label.textContent),
             badLabels: labels

@@ -1,10 +1,13 @@
-import {formatFigure, formatPlain, formatShort, roundDown, roundUp} from "../common/numbers.js";
+import {formatFigure, formatPlain, formatShort, roundDown, roundUp, snap} from "../common/numbers.js";
 import {listOf} from "../common/text.js";
 import {subjectMark} from "../grades/averages.js";
 import {toFourPoint} from "../grades/fourPoint.js";
+import {MAX_MARKS, SCALES} from "../grades/scales.js";
 import {shortfallText} from "../grades/targetWording.js";
 import {roughly} from "./range.js";
 import {changeText, changeUnit, rangeText, unitText} from "./wording.js";
+
+const COARSEST_STEP = Math.max(...MAX_MARKS.map((maxMark) => SCALES[maxMark].roughStep / maxMark));
 
 const CHANCES = [
     [0.9, "looks very likely"],
@@ -18,13 +21,14 @@ const CHANCES = [
  * The chance of a reachable target, in words. It allows for all that is still to come, so it does not stand beside a
  * required mark that leaves part of that out.
  */
-export function chanceText({chance, target, subject}, {low, high}) {
+export function chanceText({chance, target, subject, low, high}, maxMark) {
     if (target.status !== "reachable" || (target.isOnListed && target.isGuess)) {
         return null;
     }
     const words = CHANCES.find(([floor]) => chance >= floor)[1];
-    // Rounding outwards can bring the target into the range beside these words.
-    return low <= subject.targetMark && subject.targetMark <= high ? words.replace("very ", "") : words;
+    // Rounding outwards, on either scale, can bring the target into the range beside these words.
+    const distance = snap(Math.max(low - subject.targetMark, subject.targetMark - high) / maxMark);
+    return distance < COARSEST_STEP ? words.replace("very ", "") : words;
 }
 
 /** Where a subject of this `term` is heading, once it has a mark and while it has more to come. */
@@ -37,7 +41,7 @@ export function subjectOutlookText(subject, term, maxMark) {
         return "It is too soon to say where this is heading.";
     }
     const shown = roughly(outlook, maxMark);
-    const chance = chanceText(outlook, shown);
+    const chance = chanceText(outlook, maxMark);
     const heading = `Heading for about ${formatPlain(shown.value)}, likely ${rangeText(shown, {maxMark})}.`;
     return chance ? `${heading} Reaching ${formatShort(subject.targetMark)} ${chance}.` : heading;
 }
@@ -69,6 +73,8 @@ export function goalText({year, status, needed, names, average, isGuess}, settin
             const unit = settings.gpaDisplay === "four" ? unitText(settings) : "";
             return `For ${goal} this year you need ${formatFigure(needed, roundUp)}${unit} ${names.length > 1 ? "on average " : ""}in ${listOf(names)}`;
         }
+        case "too-soon":
+            return `It is too soon to say what your goal of ${goal} this year needs`;
         case "reached":
             return `You reached your goal of ${goal} for ${year.name}`;
         case "missed":

@@ -54,13 +54,12 @@ function predictionFrom(graded, maxMark) {
     const isYoung = outlook !== null && graded.length > 1 && isUnderHalfGraded(outlook);
     const around = likelyRange(levels, maxMark, outlook?.deviation);
     const range = isYoung ? around : stretchedTo(around, trend.value);
-    const likely = roughly({...range, value: trend.value}, maxMark);
     return {
         ...trend,
         ...range,
-        likely,
+        likely: roughly({...range, value: trend.value}, maxMark),
         early: isYoung && latest.isInTrend,
-        isOutsideRange: snap(trend.value) < likely.low || snap(trend.value) > likely.high,
+        isOutsideRange: snap(trend.value) < snap(range.low) || snap(trend.value) > snap(range.high),
         withEverySemester: predict(graded, maxMark).value,
     };
 }

@@ -1,4 +1,4 @@
-import {meanBy} from "es-toolkit/math";
+import {meanBy, sumBy} from "es-toolkit/math";
 import {snap} from "../common/numbers.js";
 import {termsOf} from "../gradebook/terms.js";
 import {annualAverage, gradedSubjects, meanOfSemesters} from "../grades/averages.js";
@@ -10,24 +10,28 @@ export const termToCome = (name) => ({semester: {name, subjects: []}, finished: 
 
 const finishedIn = (terms) => terms.filter(({finished}) => finished).map(({semester}) => semester);
 
-/** What an unfinished semester will weigh in the year. At its start, its subjects may not all be entered yet. */
-function weightAhead(terms, maxMark) {
+/**
+ * The `weight` that an unfinished semester will have in the year. At its start its subjects may not all be entered, so
+ * it can still become as heavy as the year's `fullest`.
+ */
+function weightsAhead(terms, maxMark) {
     const latest = terms.findLast(({semester}) => semester.subjects.length > 0);
-    if (!latest) {
-        return 1;
+    const tally = latest && semesterTally(latest, maxMark);
+    if (!latest || !isUnderHalfGraded(tally)) {
+        return {weight: tally?.weight ?? 1};
     }
-    const tally = semesterTally(latest, maxMark);
-    const before = finishedIn(terms)
-        .map((semester) => gradedSubjects(semester, maxMark).weight)
-        .findLast((weight) => weight > 0);
-    return !latest.finished && isUnderHalfGraded(tally) ? Math.max(tally.weight, before ?? 0) : tally.weight;
+    const before = finishedIn(terms).map((semester) => gradedSubjects(semester, maxMark).weight);
+    return {
+        weight: latest.finished ? tally.weight : Math.max(tally.weight, before.findLast((weight) => weight > 0) ?? 0),
+        fullest: Math.max(...terms.map(({semester}) => sumBy(semester.subjects, ({coefficient}) => coefficient))),
+    };
 }
 
 /**
  * (goal × (F + U) − Σ finished average × its weight) / U, over a year's `terms`, those still to come included:
  * 14 after 13.04 and 13.57 → 15.39. Null with no goal, or with nothing unfinished.
  */
-export function neededAverage(goal, terms, maxMark, weight = weightAhead(terms, maxMark)) {
+export function neededAverage(goal, terms, maxMark, weight = weightsAhead(terms, maxMark).weight) {
     const done = meanOfSemesters(finishedIn(terms), maxMark);
     const open = weight * terms.filter(({finished}) => !finished).length;
     return goal === null || open === 0 ? null : Math.max(0, snap((goal * (done.weight + open) - done.total) / open));
@@ -52,13 +56,11 @@ function goalOf(year, terms, maxMark) {
         const average = annualAverage(year, maxMark);
         return average === null ? [] : [{year, average, status: snap(average) >= year.goal ? "reached" : "missed"}];
     }
-    const usual = prospect(year.goal, terms, weightAhead(terms, maxMark), maxMark);
-    if (usual.status === "reachable") {
-        return [{year, names, ...usual}];
-    }
-    // A short list of subjects settles nothing that the year's longest would leave open.
-    const fullest = Math.max(weightAhead(terms, maxMark), ...terms.map((term) => semesterTally(term, maxMark).weight));
-    return [{year, names, ...prospect(year.goal, terms, fullest, maxMark)}];
+    const {weight, fullest = weight} = weightsAhead(terms, maxMark);
+    const [usual, full] = [weight, fullest].map((each) => prospect(year.goal, terms, each, maxMark));
+    // A short list of subjects settles nothing that a full one would leave open.
+    const isOpen = usual.status !== "reachable" && full.status !== usual.status;
+    return [{year, names, ...(isOpen ? {status: "too-soon"} : usual)}];
 }
 
 /** A year's terms, with those still to come. One with nothing left to grade needs nothing more, so it is finished. */

@@ -99,7 +99,7 @@ export function cautionText(forecast) {
     const {early, isOutsideRange} = forecast.prediction;
     if (early) {
         const outside = isOutsideRange ? ", even out of the likely range" : "";
-        return `Under half of ${placeName(forecast, forecast.latest.index)} is graded, so a few marks swing the prediction${outside}`;
+        return `Under half of ${placeName(forecast, forecast.latest.index)} is graded, so a few marks can swing the prediction${outside}`;
     }
     return isOutsideRange ? "The line runs straight on, but the likely range stays near your latest marks" : null;
 }

@@ -46,9 +46,10 @@ describe("a year's goal", () => {
     test("is not settled by a first subject, after a semester in which few had marks", () => {
         const second = [subject("Math", [[13]]), subject("French"), subject("Art")];
         const lists = [null, [subject("Math")]];
-        expect(lists.map((third) => read([[card(13), second, third]], 15)[0])).toEqual(
-            Array(2).fill("For 15 this year you need 17.67 in Semester 3"),
-        );
+        expect(lists.map((third) => read([[card(13), second, third]], 15)[0])).toEqual([
+            "For 15 this year you need 17.67 in Semester 3",
+            "It is too soon to say what your goal of 15 this year needs",
+        ]);
     });
 
     test("gets its verdict after the last end date, until the next year has a mark", () => {

@@ -128,6 +128,6 @@ test("one mark in each subject is an early estimate, however late in the semeste
 
 test("a target inside the range that is shown is not very unlikely", () => {
     const words = (targetMark) =>
-        chanceText({chance: 0.08, target: {status: "reachable"}, subject: {targetMark}}, {low: 11.5, high: 14});
+        chanceText({chance: 0.08, target: {status: "reachable"}, subject: {targetMark}, low: 11.7, high: 13.9}, 20);
     expect([14, 14.5].map(words)).toEqual(["looks unlikely", "looks very unlikely"]);
 });

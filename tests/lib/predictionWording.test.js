@@ -69,7 +69,7 @@ describe("an early estimate", () => {
             lastTimeText(forecast, settings),
         ]).toEqual([
             "Early estimate for next semester: 40.67",
-            "Under half of Semester 3 is graded, so a few marks swing the prediction, even out of the likely range",
+            "Under half of Semester 3 is graded, so a few marks can swing the prediction, even out of the likely range",
             "For Semester 3, the trend would have said 84.00. So far you have 50.00.",
         ]);
         expect(forecast.latest.likelyEnd).toEqual({value: 66, low: 55, high: 78});
@@ -127,7 +127,7 @@ test("beside a GPA, estimates and changes are in percent, with their unit", () =
 
     expect(placesText(forecast, settings)).toEqual([
         "Now | 0.00 | 30.00% | this semester",
-        "Heading for | about 57% | 45 to 68%",
+        "Heading for | about 57% | 45 to 69%",
         "Predicted | 3.20 | 82.00% | Next semester | without Semester 3",
     ]);
     expect(wording.directionText(forecast, settings)).toBe("Rising by 1.00 percentage points a semester");

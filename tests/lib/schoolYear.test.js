@@ -111,7 +111,7 @@ describe("past report cards", () => {
                     const averages = timeline(books[1].years).map(({semester}) => semesterAverage(semester, 100));
 
                     expect(calendarOf(books[1])).toEqual(calendarOf(books[0]));
-                    expect(forecastOf(books[1], day).value).toBe(forecastOf(books[0], day).value);
+                    expect(forecastOf(books[1], day).prediction.value).toBe(forecastOf(books[0], day).prediction.value);
                     expect(list.map(([back]) => averages.at(-1 - back))).toEqual(list.map(([, mark]) => mark));
                     expect(books[1].settings.currentSemesterId).toBe(start.settings.currentSemesterId);
                     expectInOrder(books[1]);
@@ -124,7 +124,7 @@ describe("past report cards", () => {
     test("70 in an earlier year and then 75 with the defaults is rising", () => {
         const book = addCard(addCard(install(), 70, "2025–26 · Semester 1"), 75);
 
-        expect(forecastOf(book, DAY)).toMatchObject({direction: "rising", value: 80});
+        expect(forecastOf(book, DAY).prediction).toMatchObject({direction: "rising", value: 80});
         expect(calendarOf(book)).toEqual([
             "2025–26 · Semester 1 2025-09-01 2026-01-31",
             "2025–26 · Semester 2 2026-02-01 2026-06-30",
@@ -136,7 +136,7 @@ describe("past report cards", () => {
         const book = [75, 70].reduce((next, mark) => addCard(next, mark), install(DAY, 3));
 
         expect(titlesOf(book)).toEqual(["2025–26 · Semester 3", "2026–27 · Semester 1", "2026–27 · Semester 2"]);
-        expect(forecastOf(book, DAY).value).toBe(80);
+        expect(forecastOf(book, DAY).prediction.value).toBe(80);
     });
 
     test.each([2, 3])("follow the last one after a card for the oldest semester, with %d a year", (count) => {
@@ -148,7 +148,7 @@ describe("past report cards", () => {
                 .slice(0, 4)
                 .map(({semester}) => semesterAverage(semester, 100)),
         ).toEqual([70, 75, 80, null]);
-        expect(forecastOf(book, DAY).value).toBe(85);
+        expect(forecastOf(book, DAY).prediction.value).toBe(85);
     });
 
     test("offer a year that is missing between two others", () => {
@@ -179,7 +179,7 @@ describe("past report cards", () => {
             const book = addCard(gradebook([[[subject("math", [], {targetMark: 75, categories})], 80]]), 70);
 
             expect(book.years[0].semesters[0].subjects).toMatchObject([{id: "y1s1j1", targetMark: 75, categories}]);
-            expect(forecastOf(book, DAY).value).toBe(90);
+            expect(forecastOf(book, DAY).prediction.value).toBe(90);
         },
     );
 
