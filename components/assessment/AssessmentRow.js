@@ -10,7 +10,7 @@ import {tryWrite} from "@/components/overlays/tryWrite";
 import AppText from "@/components/ui/AppText";
 import {formatDate} from "@/lib/common/dates";
 import {assessmentDisplay} from "@/lib/grades/display";
-import {scoreOf} from "@/lib/grades/parts";
+import {isPending, scoreOf} from "@/lib/grades/parts";
 import {useSettings} from "@/store/state";
 import {saveWithUndo} from "./saveWithUndo";
 
@@ -18,7 +18,8 @@ import {saveWithUndo} from "./saveWithUndo";
 export default memo(function AssessmentRow({assessment, weighting}) {
     const {maxMark} = useSettings();
     const {id, name, mark, counts, date} = assessment;
-    const detail = `${weighting} · ${formatDate(date)}`;
+    const detail = [weighting, formatDate(date)].filter(Boolean).join(" · ");
+    const clearLabel = counts > 0 ? "Set back to pending" : "Remove the mark";
     const handleOpen = goTo(`/assessment/${id}/edit`);
     const handleDelete = () => confirmDelete("assessments", assessment);
 
@@ -31,7 +32,7 @@ export default memo(function AssessmentRow({assessment, weighting}) {
                 {icon: "create-outline", label: mark === null ? "Enter mark" : "Change mark", onPress: handleOpen},
                 ...(mark === null
                     ? []
-                    : [{icon: "hourglass-outline", label: "Set back to pending", onPress: clear, inPlace: true}]),
+                    : [{icon: "hourglass-outline", label: clearLabel, onPress: clear, inPlace: true}]),
                 {icon: "trash", label: "Delete", onPress: handleDelete},
             ],
         });
@@ -46,7 +47,7 @@ export default memo(function AssessmentRow({assessment, weighting}) {
                     mark={counts > 0 ? scoreOf(assessment, maxMark) : null}
                     figure={
                         mark === null ? (
-                            <AppText variant="detail">pending</AppText>
+                            isPending(assessment) && <AppText variant="detail">pending</AppText>
                         ) : (
                             <Figure {...assessmentDisplay(assessment, maxMark)} />
                         )

@@ -1,8 +1,7 @@
-import {useFormContext, useFormState, useWatch} from "react-hook-form";
+import {useFormContext, useWatch} from "react-hook-form";
 import FormField from "@/components/forms/FormField";
 import CategoryFields from "@/components/grades/CategoryFields";
 import Choice from "@/components/inputs/Choice";
-import AppText from "@/components/ui/AppText";
 import {formatPlain} from "@/lib/common/numbers";
 import {isBlank} from "@/lib/common/typed";
 import {roomProblem} from "@/lib/gradebook/rules";
@@ -13,7 +12,6 @@ import {NEW_CATEGORY} from "@/lib/schemas/assessment";
 export default function CategoryChoice({subject}) {
     const {setValue} = useFormContext();
     const [categoryId, weight] = useWatch({name: ["categoryId", "weight"]});
-    const error = useFormState({name: "categoryId"}).errors.categoryId?.message;
     const options = [
         ...(isWeighable(restWeight(subject)) ? [{value: null, label: "None"}] : []),
         ...subject.categories.map((category) => ({
@@ -32,11 +30,6 @@ export default function CategoryChoice({subject}) {
                 options={options}
                 onPicked={(picked) => picked !== null && setValue("weight", "")}
             />
-            {error ? (
-                <AppText role="alert" variant="error">
-                    {error}
-                </AppText>
-            ) : null}
             {categoryId === NEW_CATEGORY && isBlank(weight) ? (
                 <CategoryFields path="newCategory" title="Category" autoFocus />
             ) : null}

@@ -25,13 +25,18 @@ export default function CountsFields({offersCategory, children}) {
                 value={counts}
                 onChange={(value) => setValue("counts", value, {shouldDirty: true})}
             />
-            <FormText name="counts" label="Counts" hint="Or type any number: 3 counts like three marks." numeric />
+            <FormText
+                name="counts"
+                label="Counts (coefficient)"
+                hint="Or type any number: 3 counts like three marks."
+                numeric
+            />
             {offersCategory ? children : null}
         </>
     ) : (
         <LinkButton
             icon="chevron-down"
-            label={offersCategory ? "It counts more, less or in a category" : "It counts more or less"}
+            label={`It counts more or less (coefficient)${offersCategory ? ", or in a category" : ""}`}
             onPress={() => setOpen(true)}
         />
     );

@@ -1,21 +1,33 @@
+import {use} from "react";
 import {useFormContext} from "react-hook-form";
+import FormField from "@/components/forms/FormField";
+import {ReturnKeyContext} from "@/components/forms/ReturnKeyContext";
 import Choice from "@/components/inputs/Choice";
 import Select from "@/components/inputs/Select";
+import {isBlank} from "@/lib/common/typed";
 
 const MOST_IN_VIEW = 4;
 
-/** Lets a mark go to one of the `pending` assessments in place of a new one. `onChange` also gets the typed mark. */
-export default function WhichAssessment({pending, value, onChange}) {
+/** Lets a mark go to one of the `pending` assessments in place of a new one. */
+export default function WhichAssessment({pending, onPicked}) {
     const {getValues} = useFormContext();
+    const {inputs} = use(ReturnKeyContext);
     const options = [{value: null, label: "A new one"}, ...pending.map(({id, name}) => ({value: id, label: name}))];
-    const Input = pending.length > MOST_IN_VIEW ? Select : Choice;
+
+    function handlePicked(id) {
+        onPicked(id);
+        if (isBlank(getValues("mark"))) {
+            inputs.get("mark").focus();
+        }
+    }
 
     return (
-        <Input
+        <FormField
+            as={pending.length > MOST_IN_VIEW ? Select : Choice}
+            name="id"
             label="Which assessment?"
             options={options}
-            value={value}
-            onChange={(id) => onChange(id, getValues("mark"))}
+            onPicked={handlePicked}
         />
     );
 }

@@ -1,19 +1,18 @@
 import {showToast} from "@/components/overlays/overlays";
 import {tryWrite} from "@/components/overlays/tryWrite";
-import {findSubject} from "@/lib/gradebook/lookup";
-import {changeText} from "@/lib/grades/weightWording";
+import {saveTexts} from "@/lib/gradebook/saveWording";
 import {saveAssessment, undoSave} from "@/store/gradebook";
 
-/** Saves an assessment, says what that did to its subject, and offers to take it back. */
-export async function saveWithUndo(values) {
-    const books = await saveAssessment(values);
-    const [before, after] = [books.before, books.after].map(({years}) => findSubject(years, values.subjectId).subject);
-    const {maxMark} = books.after.settings;
+/** Says what a save did to its subject, and offers to take it back. `books` are the gradebooks before and after it. */
+export function offerUndo(books, subjectId) {
+    const {done, undone} = saveTexts(books, subjectId);
 
     async function undo() {
-        await undoSave({before, after});
-        showToast(`Undone. ${changeText(after, before, maxMark)}`);
+        await undoSave(books);
+        showToast(undone);
     }
 
-    showToast(changeText(before, after, maxMark), {label: "Undo", onPress: () => tryWrite(undo)});
+    showToast(done, {label: "Undo", onPress: () => tryWrite(undo)});
 }
+
+export const saveWithUndo = async (values) => offerUndo(await saveAssessment(values), values.subjectId);

@@ -1,30 +1,26 @@
 import {useFieldArray} from "react-hook-form";
 import {StyleSheet, View} from "react-native";
+import Button from "@/components/inputs/Button";
 import IconButton from "@/components/inputs/IconButton";
 import LinkButton from "@/components/inputs/LinkButton";
-import {confirm} from "@/components/overlays/overlays";
 import {space} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
-import {countOf} from "@/lib/common/text";
+import Notice from "@/components/ui/Notice";
+import {formatPlain} from "@/lib/common/numbers";
+import {listOf} from "@/lib/common/text";
+import {categorySources} from "@/lib/gradebook/defaults";
 import {roomProblem} from "@/lib/gradebook/rules";
 import CategoryFields from "./CategoryFields";
 
-/** The categories in the subject form. */
-export default function CategoryList({subject}) {
-    const {fields, append, remove} = useFieldArray({name: "categories", keyName: "key"});
+const rowsOf = ({categories}) => categories.map(({name, weight}) => ({id: "", name, weight: formatPlain(weight)}));
 
-    async function handleRemove({id, name}, index) {
-        const held = subject?.assessments.filter(({categoryId}) => categoryId === id).length ?? 0;
-        const question = {
-            title: `Delete ${name}?`,
-            text: `You keep its ${countOf(held, "assessment")}, with no category. Marks without a category share the weight that is left, so your average can change.`,
-            confirmLabel: "Delete",
-            destructive: true,
-        };
-        if (held === 0 || (await confirm(question))) {
-            remove(index);
-        }
-    }
+/** The categories in the subject form. One that has none can take those of one of its `siblings`. */
+export default function CategoryList({subject, siblings}) {
+    const {fields, append, remove, replace} = useFieldArray({name: "categories", keyName: "key"});
+    const sources = fields.length === 0 ? categorySources(siblings, subject?.id) : [];
+    const emptied = (subject?.categories ?? []).filter(
+        ({id}) => !fields.some((field) => field.id === id) && subject.assessments.some((one) => one.categoryId === id),
+    );
 
     return (
         <>
@@ -36,13 +32,24 @@ export default function CategoryList({subject}) {
             {fields.map((field, index) => (
                 <CategoryFields key={field.key} path={`categories.${index}`} title={`Category ${index + 1}`}>
                     <View style={styles.trash}>
-                        <IconButton
-                            icon="trash"
-                            label={`Delete category ${index + 1}`}
-                            onPress={() => handleRemove(field, index)}
-                        />
+                        <IconButton icon="trash" label={`Delete category ${index + 1}`} onPress={() => remove(index)} />
                     </View>
                 </CategoryFields>
+            ))}
+            {emptied.length > 0 ? (
+                <Notice
+                    role="alert"
+                    text={`You keep the marks from ${listOf(emptied.map(({name}) => name))}. When you save, you choose where they go.`}
+                />
+            ) : null}
+            {sources.map((source) => (
+                <Button
+                    key={source.id}
+                    secondary
+                    label={`Use the categories of ${source.name}`}
+                    detail={listOf(rowsOf(source).map(({name, weight}) => `${name} ${weight}%`))}
+                    onPress={() => replace(rowsOf(source))}
+                />
             ))}
             {roomProblem("categories", fields) ? null : (
                 <LinkButton

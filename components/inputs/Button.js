@@ -3,22 +3,36 @@ import {colours, radius, space} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
 import Touchable from "./Touchable";
 
-export default function Button({label, secondary, destructive, style, ...props}) {
+/** A `detail` is a second, smaller line. */
+export default function Button({label, detail, secondary, destructive, style, ...props}) {
     return (
         <Touchable
             once
-            style={[styles.button, secondary && styles.secondary, destructive && styles.destructive, style]}
+            style={[
+                styles.button,
+                detail && styles.twoLines,
+                secondary && styles.secondary,
+                destructive && styles.destructive,
+                style,
+            ]}
             {...props}
         >
             <AppText style={[styles.label, destructive && styles.warning]}>{label}</AppText>
+            {detail ? (
+                <AppText variant="detail" style={styles.detail}>
+                    {detail}
+                </AppText>
+            ) : null}
         </Touchable>
     );
 }
 
 const styles = StyleSheet.create({
     button: {padding: space.normal, borderRadius: radius, backgroundColor: colours.primary},
+    twoLines: {paddingVertical: space.small},
     secondary: {backgroundColor: colours.secondary},
     destructive: {borderWidth: 1, borderColor: colours.error, backgroundColor: colours.surface},
     warning: {color: colours.error},
     label: {color: colours.onPrimary, textAlign: "center", fontWeight: "500"},
+    detail: {color: colours.onPrimary, textAlign: "center"},
 });

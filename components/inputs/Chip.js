@@ -4,12 +4,21 @@ import AppText from "@/components/ui/AppText";
 import Touchable from "./Touchable";
 
 /** A radio or a toggle. Being on shows in its weight and border as well as its colour. */
-export default function Chip({label, checked, ...props}) {
+export default function Chip({label, detail, checked, ...props}) {
     return (
-        <Touchable aria-checked={checked} style={[styles.chip, checked && styles.checked]} {...props}>
+        <Touchable
+            aria-checked={checked}
+            style={[styles.chip, detail && styles.twoLines, checked && styles.checked]}
+            {...props}
+        >
             <AppText variant={checked ? "strong" : "body"} style={styles.label}>
                 {label}
             </AppText>
+            {detail ? (
+                <AppText variant="detail" style={styles.detail}>
+                    {detail}
+                </AppText>
+            ) : null}
         </Touchable>
     );
 }
@@ -23,6 +32,8 @@ const styles = StyleSheet.create({
         borderColor: colours.outline,
         borderRadius: radius,
     },
+    twoLines: {paddingVertical: space.tiny},
     checked: {borderWidth: 2, borderColor: colours.text, backgroundColor: colours.secondary},
     label: {textAlign: "center"},
+    detail: {color: colours.text, textAlign: "center"},
 });

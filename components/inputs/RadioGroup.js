@@ -3,7 +3,7 @@ import {colours, space} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
 import Wrap from "@/components/ui/Wrap";
 
-export default function RadioGroup({label, children}) {
+export default function RadioGroup({label, error, children}) {
     return (
         <View style={styles.group}>
             <AppText variant="detail" style={styles.label}>
@@ -12,6 +12,11 @@ export default function RadioGroup({label, children}) {
             <Wrap role="radiogroup" aria-label={label}>
                 {children}
             </Wrap>
+            {error ? (
+                <AppText role="alert" variant="error">
+                    {error}
+                </AppText>
+            ) : null}
         </View>
     );
 }

@@ -2,9 +2,9 @@ import {StyleSheet, View} from "react-native";
 import {colours, radius, space} from "@/components/theme";
 import AppText from "./AppText";
 
-export default function Notice({text, role, children, ...props}) {
+export default function Notice({text, role, style, children, ...props}) {
     return (
-        <View style={styles.notice} {...props}>
+        <View style={[styles.notice, style]} {...props}>
             <AppText role={role} variant="detail" style={styles.text}>
                 {text}
             </AppText>

@@ -1,5 +1,7 @@
-import {minBy} from "es-toolkit/array";
-import {isTyped, restWeight, isWeighable} from "../grades/parts.js";
+import {minBy, uniqBy} from "es-toolkit/array";
+import {assessmentsByDate} from "../grades/averages.js";
+import {isPending, isTyped, restWeight, isWeighable} from "../grades/parts.js";
+import {recordKey} from "./lookup.js";
 import {roomProblem} from "./rules.js";
 
 export const DEFAULT_SETTINGS = {
@@ -31,10 +33,28 @@ export function leastUsedColour(subjects) {
     return minBy(SUBJECT_COLOURS, ({value}) => subjects.filter(({colour}) => colour === value).length).value;
 }
 
-/** Where all marks have typed weights, an empty weight would silently take all the rest, so the last is repeated. */
-function suggestWeight({assessments}) {
-    const counting = assessments.filter(({counts}) => counts > 0);
-    return counting.every(isTyped) ? (counting.findLast(({mark}) => mark !== null)?.weight ?? null) : null;
+const MOST_CATEGORY_SOURCES = 3;
+
+/** The latest of a semester's `subjects` whose categories another could take, one for each different set. */
+export function categorySources(subjects, ownId) {
+    const others = subjects.filter(({id, categories}) => id !== ownId && categories.length > 0).reverse();
+    const setOf = ({categories}) =>
+        categories.map((category) => `${recordKey(category)} ${category.weight}`).join("\n");
+    return uniqBy(others, setOf).slice(0, MOST_CATEGORY_SOURCES);
+}
+
+/**
+ * Where all marks have typed weights, an empty weight would silently take all the rest. So the last is repeated, cut to
+ * what is left. If nothing is, the form offers to make room for it.
+ */
+function suggestWeight(subject) {
+    const counting = subject.assessments.filter(({counts}) => counts > 0);
+    const last = counting.every(isTyped) ? (counting.findLast(({mark}) => mark !== null)?.weight ?? null) : null;
+    const left = restWeight(subject);
+    if (last === null || isWeighable(left)) {
+        return last && Math.min(last, left);
+    }
+    return subject.categories.length > 0 ? null : last;
 }
 
 export function suggestAssessment(subject, day) {
@@ -44,9 +64,25 @@ export function suggestAssessment(subject, day) {
 }
 
 /** Whether a further assessment fits beside those that a subject lists. */
-export function hasRoomForMore(subject) {
+function hasRoomForMore(subject) {
     return (
         !roomProblem("assessments", subject.assessments) &&
         (subject.categories.length > 0 || isWeighable(restWeight(subject)))
     );
+}
+
+/** In place of an assessment's id: the student has yet to say which one a mark is for. Null is a new one. */
+export const UNCHOSEN = "";
+
+/**
+ * The `pending` assessments that a new mark could be for, and the `firstId` that its form starts at. They are offered if
+ * `wanted`, and always once the date of one has passed. Then nothing is chosen, as either guess could be a wrong average.
+ */
+export function suggestPending(subject, day, wanted) {
+    const pending = assessmentsByDate(subject).filter(isPending);
+    if (pending.some(({date}) => date < day)) {
+        return {pending, firstId: UNCHOSEN};
+    }
+    const offered = wanted ? pending : [];
+    return {pending: offered, firstId: offered.length > 0 && !hasRoomForMore(subject) ? offered[0].id : null};
 }

@@ -2,6 +2,7 @@ import {refuseIf} from "../common/errors.js";
 import {semesterAverage} from "../grades/averages.js";
 import {findAssessment, findSemester, findSubject, timeline} from "./lookup.js";
 import {roomProblem} from "./rules.js";
+import {withOwnTotals} from "./totals.js";
 
 // An edit is (gradebook, values, {newId, now}) → gradebook. It keeps every object that it does not change, which is
 // how the changed rows and the stale averages are found. Values without an id make a new record.
@@ -53,9 +54,11 @@ function withSubjects(book, {year, semester}, subjects) {
     return withSemesters(book, year, put("semesters", year.semesters, {...semester, subjects}));
 }
 
+/** Every edit stores a subject through this, so none can leave one that is counted by points without its totals. */
 export function withSubject(book, subject) {
     const place = existing(findSemester(book.years, subject.semesterId));
-    return withSubjects(book, place, put("subjects", place.semester.subjects, subject));
+    const whole = withOwnTotals(subject, book.settings.maxMark);
+    return withSubjects(book, place, put("subjects", place.semester.subjects, whole));
 }
 
 const REMOVERS = {

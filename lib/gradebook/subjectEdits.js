@@ -1,18 +1,18 @@
-import {pick} from "es-toolkit/object";
+import {mapValues, pick} from "es-toolkit/object";
 import {refuseIf} from "../common/errors.js";
 import {withCurrentSemester} from "../schoolYear/edits.js";
-import {existing, withSubject} from "./edits.js";
+import {changeSettings, existing, withSubject} from "./edits.js";
 import {copySource, findSemester, timeline} from "./lookup.js";
 import {findNamed, nameProblem, roomProblem, weightsProblem} from "./rules.js";
 
-/** The marks of a category that is gone join the rest. */
-export function withCategories(subject, categories) {
-    const keeps = ({categoryId}) => categoryId === null || categories.some(({id}) => id === categoryId);
-    return {
-        ...subject,
-        categories,
-        assessments: subject.assessments.map((one) => (keeps(one) ? one : {...one, categoryId: null})),
-    };
+/** `moves` has a new category's id, or null, by assessment id. Other marks of a category that is gone join the rest. */
+export function withCategories(subject, categories, moves = {}) {
+    function place(assessment) {
+        const wanted = assessment.id in moves ? moves[assessment.id] : assessment.categoryId;
+        const categoryId = categories.some(({id}) => id === wanted) ? wanted : null;
+        return categoryId === assessment.categoryId ? assessment : {...assessment, categoryId};
+    }
+    return {...subject, categories, assessments: subject.assessments.map(place)};
 }
 
 /** The same subject in other semesters, where it could take the new `name` too. */
@@ -24,7 +24,7 @@ export function namesakesToRename(years, subject, name) {
 }
 
 /** Without a `semesterId`, it goes into the current semester, which is created if there is none. */
-export function saveSubject(book, {id, semesterId, categories, renameOthers, ...fields}, context) {
+export function saveSubject(book, {id, semesterId, categories, moves = {}, renameOthers, ...fields}, context) {
     const {name} = fields;
     const next = semesterId ? book : withCurrentSemester(book, context);
     const {semester} = existing(findSemester(next.years, semesterId ?? next.settings.currentSemesterId));
@@ -41,16 +41,20 @@ export function saveSubject(book, {id, semesterId, categories, renameOthers, ...
           };
 
     const ownId = (category) => base.categories.find((stored) => stored.id === category.id)?.id ?? context.newId();
-    const own = (categories ?? base.categories).map((category) => ({
+    const given = categories ?? base.categories;
+    const own = given.map((category) => ({
         ...category,
         id: ownId(category),
         subjectId: base.id,
     }));
-    const subject = withCategories({...base, ...fields}, own);
+    const ownMoves = mapValues(moves, (to) => own[given.findIndex((category) => category.id === to)]?.id ?? null);
+    const subject = withCategories({...base, ...fields}, own, ownMoves);
     refuseIf(roomProblem("categories", own, 0) ?? weightsProblem(subject));
 
     const others = id && renameOthers ? namesakesToRename(next.years, base, name) : [];
-    return [subject, ...others.map((other) => ({...other, name}))].reduce(withSubject, next);
+    const saved = [subject, ...others.map((other) => ({...other, name}))].reduce(withSubject, next);
+    const isAnswer = id && subject.byPoints !== null && subject.byPoints !== base.byPoints;
+    return isAnswer ? changeSettings(saved, {lastByPoints: subject.byPoints}) : saved;
 }
 
 /** What copying into a semester takes (`fresh`) and skips (`skipped`), and from which `source`. */
@@ -64,9 +68,12 @@ export function subjectsToCopy(years, semesterId) {
 
 const COPIED = ["name", "coefficient", "colour", "targetMark", "categories", "byPoints"];
 
+export const copySubject = (book, subject, semesterId, context) =>
+    saveSubject(book, {...pick(subject, COPIED), semesterId}, context);
+
 export function copySubjects(book, {semesterId}, context) {
     return subjectsToCopy(book.years, semesterId).fresh.reduce(
-        (next, subject) => saveSubject(next, {...pick(subject, COPIED), semesterId}, context),
+        (next, subject) => copySubject(next, subject, semesterId, context),
         book,
     );
 }

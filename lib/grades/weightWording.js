@@ -1,17 +1,18 @@
-import {formatFigure, formatPlain} from "../common/numbers.js";
+import {groupBy} from "es-toolkit/array";
+import {formatPlain} from "../common/numbers.js";
 import {listOf} from "../common/text.js";
-import {subjectMark} from "./averages.js";
 import {percentText} from "./display.js";
-import {isTyped, partsOf, shareOf, isWeighable} from "./parts.js";
+import {isInRest, isPending, isTyped, isWeighable, partsOf, restWeight, shareOf} from "./parts.js";
 
 const categoryOf = (subject, {categoryId}) => subject.categories.find(({id}) => id === categoryId);
 
-/** What an assessment counts for, in its row: "20%" or "Homework · Counts ×2". */
+/** What an assessment counts for, in its row: "20%" or "Homework · Counts ×2". Empty for an ordinary one. */
 export function weightSummary(subject, assessment) {
     if (isTyped(assessment)) {
         return `${formatPlain(assessment.weight)}%`;
     }
-    const size = assessment.counts === 0 ? "Does not count" : `Counts ×${formatPlain(assessment.counts)}`;
+    const {counts} = assessment;
+    const size = counts === 0 ? "Does not count" : counts !== 1 && `Counts ×${formatPlain(counts)}`;
     return [categoryOf(subject, assessment)?.name, size].filter(Boolean).join(" · ");
 }
 
@@ -25,7 +26,10 @@ export function shareText(subject, assessment, maxMark) {
         return "It is listed, but does not count.";
     }
     const category = categoryOf(subject, assessment);
-    const how = `${counts === 1 ? "like the others" : `×${formatPlain(counts)}`}${category ? ` in ${category.name}` : ""}`;
+    const times = counts !== 1 && `×${formatPlain(counts)}`;
+    const total = assessment.outOf ?? maxMark;
+    const points = subject.byPoints && `as ${formatPlain(total)} point${total === 1 ? "" : "s"}`;
+    const how = `${[points, times].filter(Boolean).join(" ") || "like the others"}${category ? ` in ${category.name}` : ""}`;
     return `It counts ${how}: for now, ${percentText(shareOf(subject, assessment, maxMark))} of your ${subject.name} mark.`;
 }
 
@@ -39,13 +43,28 @@ export function unassignedText(subject, maxMark) {
     return names.length > 0 && subject.assessments.length > 0 ? `No assessment yet for ${listOf(names)}.` : null;
 }
 
-/** What a save did to a subject: "Math 69.80 → 73.17". */
-export function changeText(before, after, maxMark) {
-    const [from, to] = [before, after].map((subject) => formatFigure(subjectMark(subject, maxMark)));
-    if (from !== to) {
-        return subjectMark(before, maxMark) === null
-            ? `${after.name} starts at ${to}`
-            : `${after.name} ${from} → ${to}`;
-    }
-    return subjectMark(after, maxMark) === null ? `${after.name} has no mark yet` : `${after.name} stays at ${to}`;
+/** Every weight that changes to make room for the assessment `ownId`, like ones on one line: "Quiz and Test: 20% → 16%". */
+export function weightChanges(before, after, ownId, maxMark) {
+    const percent = (weight) => `${formatPlain(weight)}%`;
+    const change = (name, from, to) => ({name, from: percent(from), to});
+    const isOther = ({id}) => id !== ownId;
+    const later = (kind, {id}) => after[kind].find((record) => record.id === id);
+
+    const changes = [
+        ...before.categories.map((one) => change(one.name, one.weight, percent(later("categories", one).weight))),
+        ...before.assessments
+            .filter((one) => isOther(one) && isTyped(one))
+            .map((one) => {
+                const now = later("assessments", one);
+                const to = isTyped(now) ? percent(now.weight) : percentText(shareOf(after, now, maxMark));
+                return change(isPending(one) ? `${one.name} (pending)` : one.name, one.weight, to);
+            }),
+        ...(before.assessments.filter(isOther).some(isInRest)
+            ? [change("Your other marks", restWeight(before), percent(restWeight(after)))]
+            : []),
+    ].filter(({from, to}) => from !== to);
+
+    return Object.entries(groupBy(changes, ({from, to}) => `${from} → ${to}`)).map(
+        ([step, alike]) => `${listOf(alike.map(({name}) => name))}: ${step}`,
+    );
 }

@@ -1,6 +1,8 @@
 import {z} from "zod";
 import {LIMITS, RANGES} from "../common/limits.js";
+import {isBlank} from "../common/typed.js";
 import {placeAssessment} from "../gradebook/assessmentEdits.js";
+import {UNCHOSEN} from "../gradebook/defaults.js";
 import {draftIds} from "../gradebook/edits.js";
 import {roomProblem} from "../gradebook/rules.js";
 import {dayField, numberField, textField} from "./fields.js";
@@ -10,6 +12,8 @@ import {categorySchema} from "./subject.js";
 
 /** The choice of a category that does not exist yet. */
 export const NEW_CATEGORY = "new";
+
+export const WEIGHTING_FIELDS = ["weight", "counts", "categoryId", "newCategory"];
 
 const weightField = numberField("Weight", {...RANGES.weight, example: 25, percent: true, optional: true});
 
@@ -24,20 +28,24 @@ function countsField(stored) {
 }
 
 function sharingSchema(subject, stored) {
-    return dependentFields(({counts, categoryId, newCategory, shareWeights}, {read}) => ({
+    return dependentFields(({counts, categoryId, newCategory}, {read}) => ({
         counts: read(countsField(stored?.counts), counts, "counts"),
-        shareWeights,
         ...(categoryId === NEW_CATEGORY
             ? {newCategory: read(categorySchema(subject.categories), newCategory, "newCategory")}
             : {categoryId}),
     }));
 }
 
-/** The fields that say what an assessment counts for. Nothing that a typed weight hides is read. */
+/**
+ * The fields that say what an assessment counts for. Nothing that a typed weight hides is read. `room` is the offer that
+ * the student took for a weight that does not fit: "share" or "shrink".
+ */
 export function weightingSchema(subject, stored) {
     return dependentFields((typed, {read}) => {
         const weight = read(weightField, typed.weight, "weight");
-        return weight === null ? {weight, ...read(sharingSchema(subject, stored), typed)} : {weight};
+        const sharing = weight === null && read(sharingSchema(subject, stored), typed);
+        const shareWeights = typed.room === "share";
+        return {weight: shareWeights ? null : weight, ...sharing, shareWeights, makeRoom: typed.room === "shrink"};
     });
 }
 
@@ -65,5 +73,16 @@ export function assessmentSchema(subject, stored, maxMark) {
         const {problem, field = ""} = weighting ? tryWeighting(subject, stored, weighting) : {};
         complain(problem, ...field.split("."));
         return {...mark, name, ...weighting, date: read(dayField, typed.date, "date")};
+    });
+}
+
+/** The form, whose `id` says which assessment it is for. Until that is chosen, nothing else can be checked. */
+export function assessmentFormSchema(subject, maxMark) {
+    return dependentFields((typed, {read, complain}) => {
+        if (typed.id === UNCHOSEN && !isBlank(typed.mark)) {
+            return complain("Choose which one this mark is for.", "id");
+        }
+        const stored = subject.assessments.find(({id}) => id === typed.id);
+        return {...read(assessmentSchema(subject, stored, maxMark), typed), id: stored?.id};
     });
 }

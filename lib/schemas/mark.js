@@ -4,6 +4,11 @@ import {isBlank} from "../common/typed.js";
 import {markField, numberField, obeys} from "./fields.js";
 import {dependentFields} from "./reading.js";
 
+const BEFORE_TOTAL = /[/／⁄]|out of/i;
+
+/** Whether a typed mark brings its own total, as "17/20" does. */
+export const namesTotal = (text) => BEFORE_TOTAL.test(text);
+
 const totalField = (optional) => numberField("The total", {...RANGES.outOf, example: 20, optional});
 
 /**
@@ -13,7 +18,7 @@ const totalField = (optional) => numberField("The total", {...RANGES.outOf, exam
 export function markSchema(maxMark, stored = {}) {
     const usual = stored.outOf ?? maxMark;
     return dependentFields(({mark: text, outOf: totalText = ""}, {read, complain}) => {
-        const [numerator, denominator, more] = text.split(/[/／⁄]|out of/i, 3);
+        const [numerator, denominator, more] = text.split(BEFORE_TOTAL, 3);
         const isFraction = denominator !== undefined;
         if (isFraction && (more !== undefined || isBlank(numerator) || isBlank(denominator))) {
             return complain("Type the mark and its total like 17/20.", "mark");

@@ -2,7 +2,7 @@ import {z} from "zod";
 import {RANGES} from "../common/limits.js";
 import {isBlank} from "../common/typed.js";
 import {nameProblem, weightsProblem} from "../gradebook/rules.js";
-import {withCategories} from "../gradebook/subjectEdits.js";
+import {isTyped} from "../grades/parts.js";
 import {numberField, obeys, textField} from "./fields.js";
 import {aimField} from "./mark.js";
 import {dependentFields} from "./reading.js";
@@ -19,7 +19,7 @@ export function categorySchema(others) {
     });
 }
 
-/** A new row that was left empty is dropped. */
+/** A new row that was left empty is dropped. Marks that the categories leave no room for are a question, not an error. */
 function categoriesSchema(subject = {assessments: []}) {
     return dependentFields((rows, {read, complain}) => {
         const filled = rows
@@ -31,7 +31,8 @@ function categoriesSchema(subject = {assessments: []}) {
             categories.push(...(category ? [{id: row.id || `new-${row.index}`, ...category}] : []));
         }
         if (filled.length > 0 && categories.length === filled.length) {
-            complain(weightsProblem(withCategories(subject, categories)), filled.at(-1).index, "weight");
+            const assessments = subject.assessments.filter(isTyped);
+            complain(weightsProblem({categories, assessments}), filled.at(-1).index, "weight");
         }
         return categories;
     });
@@ -44,6 +45,7 @@ export function subjectSchema(siblings, subject, settings) {
         colour: z.string(),
         targetMark: aimField("Target", settings, subject?.targetMark),
         categories: categoriesSchema(subject),
+        byPoints: z.boolean().nullable().optional(),
         renameOthers: z.boolean(),
     });
 }

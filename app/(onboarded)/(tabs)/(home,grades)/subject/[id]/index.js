@@ -1,6 +1,7 @@
 import {useLocalSearchParams} from "expo-router";
 import {StyleSheet, View} from "react-native";
 import AssessmentRow from "@/components/assessment/AssessmentRow";
+import PointsNotice from "@/components/assessment/PointsNotice";
 import {goToCreate} from "@/components/grades/goToCreate";
 import GradeRow from "@/components/grades/GradeRow";
 import SubjectChart from "@/components/grades/SubjectChart";
@@ -35,6 +36,7 @@ export default function SubjectDetail() {
                 </AppText>
                 <IconButton icon="add-circle" label="Add a mark" onPress={handleAdd} />
             </View>
+            <PointsNotice subject={subject} />
             <TargetPanel subject={subject} />
             <SubjectChart subject={subject} />
         </Section>

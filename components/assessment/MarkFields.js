@@ -1,0 +1,32 @@
+import {useWatch} from "react-hook-form";
+import {StyleSheet, View} from "react-native";
+import FormText from "@/components/forms/FormText";
+import {space} from "@/components/theme";
+import {hasOwnTotals} from "@/lib/gradebook/totals";
+import {namesTotal} from "@/lib/schemas/mark";
+
+/** An iPhone's number pad has no "/". So where marks have their own totals, the return key goes on to "Out of". */
+export default function MarkFields({subject, onTotalTyped}) {
+    const hasTotal = useWatch({name: "mark", compute: namesTotal});
+
+    return (
+        <View style={styles.row}>
+            <FormText
+                name="mark"
+                label="Mark"
+                hint="Empty if still to come."
+                numeric
+                autoFocus
+                next={hasOwnTotals(subject) && !hasTotal ? "outOf" : undefined}
+                style={styles.wide}
+            />
+            <FormText name="outOf" label="Out of" numeric style={styles.narrow} onTyped={onTotalTyped} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {flexDirection: "row", gap: space.small},
+    wide: {flex: 2},
+    narrow: {flex: 1},
+});

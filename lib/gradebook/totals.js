@@ -1,0 +1,24 @@
+import {partsOf} from "../grades/parts.js";
+
+/** By points, a total is also a size. So each assessment keeps its own, and a change of scale moves no average. */
+export function withOwnTotals(subject, maxMark) {
+    const lacksTotal = ({outOf}) => outOf === null;
+    if (!subject.byPoints || !subject.assessments.some(lacksTotal)) {
+        return subject;
+    }
+    return {
+        ...subject,
+        assessments: subject.assessments.map((one) => (lacksTotal(one) ? {...one, outOf: maxMark} : one)),
+    };
+}
+
+export const hasOwnTotals = ({byPoints, assessments}) => byPoints || assessments.some(({outOf}) => outOf !== null);
+
+/** The `most` and the `least` of the first part in which different totals meet, as its rows show them. Else undefined. */
+export function mixedTotals(subject, maxMark) {
+    return partsOf(subject, maxMark)
+        .filter(({shared}) => shared)
+        .map(({assessments}) => assessments.map(({outOf}) => outOf ?? maxMark))
+        .map((totals) => ({most: Math.max(...totals), least: Math.min(...totals)}))
+        .find(({most, least}) => most > least);
+}
