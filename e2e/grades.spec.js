@@ -16,7 +16,7 @@ test("forms can be filled in with the keyboard alone", async ({student}) => {
     await expect(student.text("Target 15: reachable · Behind by 1.50")).toBeVisible();
     await student.tap(/^Français/);
     await expect(student.page.getByRole("heading", {name: "Français"})).toBeVisible();
-    await expect(student.button(/^Assessment 1/)).toHaveText("Assessment 1Counts ×1 · 6 Jan 202713.50");
+    await expect(student.button(/^Assessment 1/)).toHaveText("Assessment 16 Jan 202713.50");
 });
 
 test("a semester that is added before the others is first in the trend, and not current", async ({student}) => {

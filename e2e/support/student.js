@@ -45,6 +45,15 @@ export function studentOn(page) {
             await expect(student.button("Save")).toBeHidden();
         },
 
+        /** Saves a form, answers its questions in turn, and waits for it to close. */
+        async saveAnswering(...answers) {
+            await student.tap("Save");
+            for (const answer of answers) {
+                await student.inDialog(answer);
+            }
+            await expect(student.button("Save")).toBeHidden();
+        },
+
         /** Types with the keyboard alone: each value, then the next key. */
         async typeOn(...values) {
             for (const value of values) {

@@ -102,6 +102,20 @@ test.each([
         ],
         25,
     ],
+    [
+        [
+            [70, 40],
+            [null, 30],
+        ],
+        30,
+    ],
+    [
+        [
+            [70, 40],
+            [70, 60],
+        ],
+        60,
+    ],
     [[[null, 30]], null],
     [[[70, 30], [80]], null],
 ])("after %j, a new weight starts as %j", (marks, weight) => {
@@ -182,10 +196,10 @@ test("a deleted category's marks join the rest", () => {
     });
 });
 
-test("Undo takes a save back, unless the subject has changed since", () => {
+test("Undo takes a save back, unless something has changed since", () => {
     const book = withMath([[70]]);
     const saved = addByDefault(book, 80, {newCategory: TESTS[0]});
-    const save = {before: mathIn(book), after: mathIn(saved)};
+    const save = {before: book, after: saved};
 
     expect(undoSave(saved, save)).toEqual(book);
     expect(() => undoSave(addByDefault(saved, 90), save)).toThrow("has changed since");

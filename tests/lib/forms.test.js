@@ -1,4 +1,5 @@
-import {assessmentSchema, NEW_CATEGORY} from "@/lib/schemas/assessment";
+import {UNCHOSEN} from "@/lib/gradebook/defaults";
+import {assessmentFormSchema, assessmentSchema, NEW_CATEGORY} from "@/lib/schemas/assessment";
 import {reportCardSchema} from "@/lib/schemas/reportCard";
 import {goalSchema} from "@/lib/schemas/schoolYear";
 import {subjectSchema} from "@/lib/schemas/subject";
@@ -103,6 +104,14 @@ describe("an assessment", () => {
     ])("without a weight, %s %j gives %j", (field, typed, result) => {
         const values = {...valid, weight: "", categoryId: field === "newCategory" ? NEW_CATEGORY : null};
         expect(outcome(assessmentSchema(subjects[0], undefined, 100), values, field, typed)).toBe(result);
+    });
+
+    test("a mark has to say which assessment it is for, and one that is still to come does not", () => {
+        const schema = assessmentFormSchema(subjects[0], 100);
+        expect(["80", ""].map((mark) => outcome(schema, {...valid, id: UNCHOSEN}, "mark", mark))).toEqual([
+            "Choose which one this mark is for.",
+            null,
+        ]);
     });
 
     test("does not count its own old weight", () => {

@@ -1,0 +1,279 @@
+import {saveAssessment, undoSave} from "@/lib/gradebook/assessmentEdits";
+import {categorySources, suggestAssessment, suggestPending, UNCHOSEN} from "@/lib/gradebook/defaults";
+import {currentPlace} from "@/lib/gradebook/lookup";
+import {markQuestions} from "@/lib/gradebook/markQuestions";
+import {saveTexts} from "@/lib/gradebook/saveWording";
+import {copySubjects, saveSubject} from "@/lib/gradebook/subjectEdits";
+import {subjectQuestions} from "@/lib/gradebook/subjectQuestions";
+import {subjectMark} from "@/lib/grades/averages";
+import {contextOn} from "../support/context";
+import {gradebook, subject} from "../support/school";
+
+// The first semester runs from 1 September to 29 December.
+const [IN_TERM, AFTER_TERM] = ["2026-12-01", "2027-01-06"];
+const [YES, NO] = ["Yes, add up the points", "No, they count the same"];
+
+const withMath = (marks, more, settings) => gradebook([[[subject("Math", marks, more)]]], settings);
+const mathIn = (book) => currentPlace(book).semester.subjects.find(({name}) => name === "Math");
+const figure = (book) => subjectMark(mathIn(book), book.settings.maxMark).toFixed(2);
+const outOf = (mark, total, more) => [mark, null, {outOf: total, ...more}];
+const labels = ({options}) => options.map(({label}) => label);
+
+/** Picks the options with these `picks` as labels, and then the first of each. */
+function answer(questions, typed, picks) {
+    const asked = [];
+    const values = questions.reduce((sofar, questionFor) => {
+        const question = questionFor(sofar);
+        if (!question) {
+            return sofar;
+        }
+        const pick = picks[asked.push(question) - 1] ?? question.options[0].label;
+        return {...sofar, ...question.options.find(({label}) => label === pick).answer};
+    }, typed);
+    return {asked, values};
+}
+
+function addMark(before, {day = IN_TERM, totalWasTyped, ...typed}, ...picks) {
+    const context = contextOn(day);
+    const start = {...suggestAssessment(mathIn(before), day), subjectId: mathIn(before).id, ...typed};
+    const {asked, values} = answer(markQuestions(before, {now: context.now, totalWasTyped}), start, picks);
+    return {asked, before, after: saveAssessment(before, values, context)};
+}
+
+function editMath(before, changes, ...picks) {
+    const math = mathIn(before);
+    const {asked, values} = answer(subjectQuestions(math, before.settings), {...math, ...changes}, picks);
+    return {asked, after: saveSubject(before, values, contextOn(IN_TERM))};
+}
+
+test("an ordinary mark is asked nothing", () => {
+    expect(addMark(withMath([[70], [80]]), {mark: 90}).asked).toEqual([]);
+});
+
+describe("counting by points", () => {
+    const mixed = [outOf(10, 10), outOf(10, 10), [74]];
+
+    test.each([
+        [100, mixed, {mark: 17, outOf: 20}, "79.29", "89.75"],
+        [20, [[18], outOf(2, 10)], {mark: 1, outOf: 5}, "12.00", "8.67"],
+    ])("out of %i, the question shows both results, and each answer gives its own", (maxMark, marks, mark, ...both) => {
+        const saves = [YES, NO].map((pick) => addMark(withMath(marks, {}, {maxMark}), mark, pick));
+
+        expect(saves[0].asked[0].options.map(({detail}) => detail)).toEqual(
+            both.map((one) => `Your marks give ${one}`),
+        );
+        expect(saves.map(({after}) => figure(after))).toEqual(both);
+    });
+
+    test.each([
+        ["a pending test brings another total", [[80]], {mark: null, outOf: 50}, 1],
+        ["stored totals are mixed", mixed, {mark: 80}, 1],
+        ["all totals are alike", [outOf(8, 10)], {mark: 7, outOf: 10}, 0],
+        ["the other total has a typed weight", [[80]], {mark: 17, outOf: 20, weight: 30}, 0],
+        ["the other total is in another part", [[80]], {mark: 7, outOf: 10, newCategory: {name: "Q", weight: 20}}, 0],
+        ["the other total does not count", [[80]], {mark: 7, outOf: 10, counts: 0}, 0],
+    ])("when %s, %j and %j are asked %i times", (_, marks, mark, times) => {
+        expect(addMark(withMath(marks), mark).asked).toHaveLength(times);
+    });
+
+    test.each([YES, NO])("after %j it is not asked again, and the next subject has that answer first", (pick) => {
+        const {after} = addMark(withMath([[80]]), {mark: 17, outOf: 20}, pick);
+        const [next] = addMark(withMath([[80]], {}, after.settings), {mark: 17, outOf: 20}).asked;
+
+        expect(addMark(after, {mark: 3, outOf: 5}).asked).toEqual([]);
+        expect(next.title).toBe("In Math, does a test out of 100 count more than one out of 20?");
+        expect(labels(next)[0]).toBe(pick);
+    });
+
+    test("without an answer, a save keeps equal sizes and the question", () => {
+        const values = {subjectId: "y1s1j1", name: "Quiz", mark: 17, outOf: 20};
+        const after = saveAssessment(withMath(mixed), values, contextOn(IN_TERM));
+        expect([figure(after), mathIn(after).byPoints]).toEqual(["89.75", null]);
+    });
+
+    test("Undo takes the answer back", () => {
+        const save = addMark(withMath([[80]], {}, {lastByPoints: false}), {mark: 17, outOf: 20}, YES);
+        expect(undoSave(save.after, save)).toEqual(save.before);
+    });
+
+    test("a change in the subject is the last answer, and a copy is not", () => {
+        const {after} = editMath(withMath(mixed, {}, {lastByPoints: false}), {byPoints: true});
+        const book = gradebook([[[subject("Math", [], {byPoints: false})], []]]);
+        const copied = copySubjects(book, {semesterId: "y1s2"}, contextOn(IN_TERM));
+
+        expect([figure(after), after.settings.lastByPoints]).toEqual(["78.33", true]);
+        expect([mathIn(copied).byPoints, copied.settings.lastByPoints]).toEqual([false, true]);
+    });
+
+    test("typed weights that become counts keep their average until it is asked again", () => {
+        const typed = [
+            [10, 50, {outOf: 10}],
+            [50, 50, {outOf: 100}],
+        ];
+        const {asked, after} = addMark(withMath(typed, {byPoints: true}), {mark: null, shareWeights: true}, NO);
+        expect([asked.length, figure(after)]).toEqual([1, "75.00"]);
+    });
+});
+
+describe("a small mark on the 100 scale", () => {
+    test.each([
+        [8, [], [10, 20, 100]],
+        [4, [], [5, 10, 20, 100]],
+        [20, [], [20, 100]],
+        [12, [outOf(9, 15, {counts: 0})], [15, 20, 100]],
+    ])("%d after %j can be out of %j", (mark, marks, totals) => {
+        const [question] = addMark(withMath(marks), {mark}).asked;
+        expect(labels(question)).toEqual(totals.map((total) => `${mark} out of ${total}`));
+    });
+
+    test.each([
+        ["8 out of 10", "80.00"],
+        ["8 out of 100", "8.00"],
+    ])("%s gives %s", (pick, mark) => expect(figure(addMark(withMath([]), {mark: 8}, pick).after)).toBe(mark));
+
+    test.each([
+        [{mark: 0}, 100],
+        [{mark: 21}, 100],
+        [{mark: null}, 100],
+        [{mark: 8, outOf: 10}, 100],
+        [{mark: 8, totalWasTyped: true}, 100],
+        [{mark: 8}, 20],
+    ])("%j out of %i is not asked about", (typed, maxMark) => {
+        expect(addMark(withMath([], {}, {maxMark}), typed).asked).toEqual([]);
+    });
+
+    test.each([
+        [null, 1],
+        [80, 1],
+        [9, 0],
+    ])("in place of %j, it is asked %i times", (stored, times) => {
+        expect(addMark(withMath([[stored]]), {id: "y1s1j1a1", mark: 8}).asked).toHaveLength(times);
+    });
+});
+
+describe("after the semester's end", () => {
+    const categories = [{name: "Tests", weight: 100}];
+    const ended = withMath([[70, null, {category: "Tests"}]], {categories});
+    const late = {day: AFTER_TERM, mark: 90, categoryId: "y1s1j1c1"};
+
+    test("the one that ended can take the mark", () => {
+        const {asked, after} = addMark(ended, late, "Semester 1");
+        expect(asked.map(labels)).toEqual([["Semester 1", "Semester 2"]]);
+        expect([figure(after), after.years[0].semesters.length]).toEqual(["80.00", 1]);
+    });
+
+    test("the next starts with it, under the same subject and category, and can be undone", () => {
+        const save = addMark(ended, late, "Semester 2");
+        const math = mathIn(save.after);
+
+        expect(math.assessments).toMatchObject([{name: "Assessment 1", mark: 90, categoryId: math.categories[0].id}]);
+        expect(save.after.years[0].semesters[0]).toEqual(ended.years[0].semesters[0]);
+        expect(saveTexts(save, "y1s1j1").done).toBe("Semester 2 has started. Math starts at 90.00");
+        expect(undoSave(save.after, save)).toEqual(ended);
+    });
+
+    test.each([[[subject("Art")]], [[subject("Math")]]])("a next semester of %j gets what it lacks", (next) => {
+        const book = gradebook([[[subject("Math", [], {categories})], next]], {currentSemesterId: "y1s1"});
+        expect(mathIn(addMark(book, {...late, name: "Essay"}, "Semester 2").after)).toMatchObject({
+            semesterId: "y1s2",
+            categories,
+            assessments: [{name: "Essay"}],
+        });
+    });
+
+    test.each([
+        ["an edit", [[70]], {id: "y1s1j1a1"}],
+        ["a pending assessment's mark", [[null]], {id: "y1s1j1a1"}],
+        ["a mark that is dated within it", [], {date: "2026-12-29"}],
+    ])("%s is not asked about", (_, marks, typed) => {
+        expect(addMark(withMath(marks), {day: AFTER_TERM, mark: 90, ...typed}).asked).toEqual([]);
+    });
+
+    test.each([
+        ["Semester 1", 3],
+        ["Semester 2", 2],
+    ])("the total comes first, then %s, and points only where totals then meet", (semester, count) => {
+        const {asked} = addMark(withMath([[70]]), {day: AFTER_TERM, mark: 8}, "8 out of 10", semester);
+        expect(asked.map(({title}) => title)).toEqual(
+            [
+                "8 out of what?",
+                "Which semester is it for?",
+                "In Math, does a test out of 100 count more than one out of 10?",
+            ].slice(0, count),
+        );
+    });
+});
+
+test("a mark under a report card's says that the card's stands", () => {
+    expect(saveTexts(addMark(withMath([[70]], {reported: 85}), {mark: 50}), "y1s1j1").done).toBe(
+        "Math stays at 85.00: the report card’s mark stands",
+    );
+});
+
+test.each([
+    ["2026-09-12", false, 1, UNCHOSEN],
+    ["2026-09-11", true, 1, null],
+    ["2026-09-11", false, 0, null],
+])("on %s, wanted %j, a test of 11 September is offered %i times and %j is chosen", (day, wanted, count, firstId) => {
+    const math = mathIn(withMath([[null, null, {counts: 0}], [null]]));
+    expect(suggestPending(math, day, wanted)).toEqual({pending: math.assessments.slice(1, 1 + count), firstId});
+});
+
+describe("marks that lose their place", () => {
+    const categories = [
+        {name: "Homework", weight: 20},
+        {name: "Quizzes", weight: 30},
+        {name: "Tests", weight: 50},
+    ];
+    const book = withMath(
+        [outOf(9, 10, {category: "Homework"}), outOf(7, 10, {category: "Quizzes"}), [60, null, {category: "Tests"}]],
+        {
+            categories,
+        },
+    );
+    const [homework, , tests] = mathIn(book).categories;
+    const regiven = [
+        {...homework, weight: 35},
+        {...tests, weight: 65},
+    ];
+
+    test("a deleted category's go where the student says", () => {
+        const {asked, after} = editMath(book, {categories: regiven}, "Homework");
+        expect(asked).toMatchObject([
+            {title: "Where does the assessment from Quizzes go?", text: expect.stringContaining("Test 2")},
+        ]);
+        expect([labels(asked[0]), figure(after)]).toEqual([["Homework", "Tests"], "67.00"]);
+    });
+
+    test("the rest is offered while it has weight, and a new category too", () => {
+        const added = {id: "new-2", name: "Orals", weight: 10};
+        const {asked, after} = editMath(book, {categories: [homework, tests, added]}, "Orals");
+        expect(labels(asked[0])).toEqual(["Homework", "Tests", "Orals", "No category"]);
+        expect(mathIn(after).assessments[1].categoryId).toBe(mathIn(after).categories[2].id);
+    });
+
+    test("totals that meet by the move ask about points", () => {
+        const {asked, after} = editMath(book, {categories: regiven}, "Tests", YES);
+        expect([asked.length, figure(after)]).toEqual([2, "71.09"]);
+    });
+
+    test("those without a category are asked about when categories take all the weight", () => {
+        const rows = categories.map((category, index) => ({...category, id: `new-${index}`}));
+        const {asked, after} = editMath(withMath([[80], [90]]), {categories: rows}, "Tests");
+        expect(asked[0].title).toBe("Where do the assessments without a category go?");
+        expect(mathIn(after).assessments).toMatchObject(Array(2).fill({categoryId: mathIn(after).categories[2].id}));
+    });
+
+    test("another subject's categories are offered once for each different set", () => {
+        const list = [
+            ["A", categories],
+            ["B", []],
+            ["C", categories],
+            ["D", categories.slice(1)],
+            ["E", categories.slice(2)],
+        ];
+        const {subjects} = gradebook([[list.map(([name, own]) => subject(name, [], {categories: own}))]]).years[0]
+            .semesters[0];
+        expect(categorySources(subjects, "y1s1j5").map(({name}) => name)).toEqual(["D", "C"]);
+    });
+});
