@@ -309,7 +309,7 @@ test("a mark after the semester's end can start the next", async ({student}) => 
     await student.fill({Mark: 90});
     await student.saveAnswering(/^Semester 2/);
 
-    await expect(student.part("toast")).toHaveText("Semester 2 has started. Math starts at 90.00");
+    await expect(student.part("toast")).toHaveText("You are now in Semester 2. Math starts at 90.00");
     const {subjects, assessments, settings} = await student.stored();
     expect([assessments[1].subjectId, settings[0].currentSemesterId]).toEqual([subjects[1].id, subjects[1].semesterId]);
 });

@@ -20,13 +20,13 @@ export default function RoomOffers({offers}) {
     }
 
     return (
-        <Notice testID="room" text="This weight does not fit, but the others can make room.">
+        <Notice testID="room" text="This weight does not fit.">
             {offers.map(({room, text, label}) => (
                 <Fragment key={room}>
-                    <Button secondary label={label} onPress={() => accept(room)} />
                     <AppText variant="detail" style={styles.text}>
                         {text}
                     </AppText>
+                    <Button secondary label={label} onPress={() => accept(room)} />
                 </Fragment>
             ))}
         </Notice>

@@ -6,6 +6,7 @@ import FormText from "@/components/forms/FormText";
 import {useReveal} from "@/components/hooks/useReveal";
 import {space} from "@/components/theme";
 import {isBlank} from "@/lib/common/typed";
+import {UNCHOSEN} from "@/lib/gradebook/defaults";
 import {WEIGHTING_FIELDS} from "@/lib/schemas/assessment";
 import {markSchema} from "@/lib/schemas/mark";
 import {previewWeighting} from "@/lib/schemas/weightingPreview";
@@ -26,12 +27,15 @@ export default function WeightFields({subject, assessment}) {
         name: ["mark", "outOf"],
         compute: ([mark, total]) => markSchema(maxMark, assessment).safeParse({mark, outOf: total}).data?.outOf ?? null,
     });
-    const {hint, offers} = previewWeighting(subject, assessment, {...typed, outOf}, maxMark);
+    const isAtIssue = Boolean(errors.weight || dirtyFields.weight);
+    // A suggested weight is no problem while the mark may yet go to a pending assessment.
+    const waits = typed.id === UNCHOSEN && !isBlank(typed.weight) && !isAtIssue;
+    const {hint, offers = []} = waits ? {} : previewWeighting(subject, assessment, {...typed, outOf}, maxMark);
     const hasCategories = subject.categories.length > 0;
 
     // The offers lie under the field, where the keyboard would hide them.
     const [frame, reveal] = useReveal();
-    const isBlocked = offers.length > 0 && Boolean(errors.weight || dirtyFields.weight);
+    const isBlocked = offers.length > 0 && isAtIssue;
     useEffect(() => (isBlocked ? reveal() : undefined), [isBlocked, reveal]);
 
     return (

@@ -1,6 +1,5 @@
 import {useFieldArray} from "react-hook-form";
 import {StyleSheet, View} from "react-native";
-import Button from "@/components/inputs/Button";
 import IconButton from "@/components/inputs/IconButton";
 import LinkButton from "@/components/inputs/LinkButton";
 import {space} from "@/components/theme";
@@ -43,11 +42,10 @@ export default function CategoryList({subject, siblings}) {
                 />
             ) : null}
             {sources.map((source) => (
-                <Button
+                <LinkButton
                     key={source.id}
-                    secondary
-                    label={`Use the categories of ${source.name}`}
-                    detail={listOf(rowsOf(source).map(({name, weight}) => `${name} ${weight}%`))}
+                    icon="copy-outline"
+                    label={`Use the categories of ${source.name}: ${listOf(rowsOf(source).map(({name, weight}) => `${name} ${weight}%`))}`}
                     onPress={() => replace(rowsOf(source))}
                 />
             ))}

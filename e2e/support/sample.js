@@ -57,7 +57,7 @@ export const SCREENS = [
     ["/subject/y2s2j1/edit", "Colour", /^Add a category/],
     ["/assessment/y2s2j1a1/edit", "Delete"],
     ["/assessment/create?subjectId=y2s2j1&orPending=1", "Which assessment?"],
-    ["/assessment/create?subjectId=y2s2j3", "Count it like the others"],
+    ["/assessment/create?subjectId=y2s1j1", "Count it like the others"],
     ["/subject/y2s2j1/try", "Nothing here is saved."],
     ["/year/y2/goal", "Leave it empty for no goal."],
     ["/report-card", "Which semester is it for?", "Save"],

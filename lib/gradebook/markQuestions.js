@@ -50,7 +50,7 @@ function whichSemester({book, year, semester, now}, {id, date}) {
         title: "Which semester is it for?",
         options: [
             {label: nameOf({year, semester}), detail: `It ended on ${formatDate(semester.endDate)}`, answer: {}},
-            {label: nameOf(next), detail: "Start it now", answer: {toNextSemester: true}},
+            {label: nameOf(next), detail: "Move on to it now", answer: {toNextSemester: true}},
         ],
     };
 }

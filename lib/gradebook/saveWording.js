@@ -25,9 +25,9 @@ export function saveTexts({before, after}, subjectId) {
         return {done: changeText(from, to, maxMark), undone: `Undone. ${changeText(to, from, maxMark)}`};
     }
     const there = currentNamesake(after, from);
-    const [ended, started] = [before, after].map((book) => currentPlace(book).semester.name);
+    const [ended, next] = [before, after].map((book) => currentPlace(book).semester.name);
     return {
-        done: `${started} has started. ${changeText(subjectIn(before, there.id), there, maxMark)}`,
+        done: `You are now in ${next}. ${changeText(subjectIn(before, there.id), there, maxMark)}`,
         undone: `Undone. You are back in ${ended}`,
     };
 }

@@ -1,6 +1,7 @@
 import {formatPlain} from "../common/numbers.js";
 import {canShareWeights} from "../gradebook/assessmentEdits.js";
-import {UNCHOSEN} from "../gradebook/defaults.js";
+import {percentText} from "../grades/display.js";
+import {shareOf} from "../grades/parts.js";
 import {shareText, weightChanges} from "../grades/weightWording.js";
 import {tryWeighting, weightingSchema} from "./assessment.js";
 
@@ -13,31 +14,30 @@ export function previewWeighting(subject, stored, {outOf, ...typed}, maxMark) {
         const {data} = weightingSchema(subject, stored).safeParse({...typed, room});
         return data && {weighting: data, ...tryWeighting(subject, stored, {...data, outOf})};
     }
-    const share = (tried) => shareText(tried.subject, tried.assessment, maxMark);
 
-    const draft = typed.id !== UNCHOSEN && attempt(null);
-    if (!draft || !draft.problem) {
-        return {hint: draft ? share(draft) : null, offers: []};
+    const draft = attempt(null);
+    if (!draft?.problem) {
+        return {hint: draft ? shareText(draft.subject, draft.assessment, maxMark) : null, offers: []};
     }
 
-    function offer(room, label, lead) {
-        const tried = attempt(room);
-        if (!tried || tried.problem) {
-            return [];
-        }
-        const changes = weightChanges(subject, tried.subject, tried.assessment.id, maxMark);
-        return [{room, label, text: [...lead(tried), ...changes].join("\n")}];
+    function offer(room, label, leadFor) {
+        const {problem, subject: after, assessment} = attempt(room);
+        const lines = () => [leadFor(after, assessment), ...weightChanges(subject, after, assessment.id, maxMark)];
+        return problem ? null : {room, label, text: lines().join("\n")};
     }
 
     const isAtWeight = draft.field === "weight";
     const claimed = draft.weighting.weight ?? draft.weighting.newCategory?.weight;
-    return {
-        hint: isAtWeight ? draft.problem : null,
-        offers: [
-            ...(isAtWeight && !stored && canShareWeights(subject)
-                ? offer("share", "Count it like the others", (tried) => [share(tried)])
-                : []),
-            ...(claimed ? offer("shrink", `Make room for ${formatPlain(claimed)}%`, () => []) : []),
-        ],
-    };
+    const likeTheOthers = (after, assessment) =>
+        `It can count like your other marks, which makes it ${percentText(shareOf(after, assessment, maxMark))} for now.`;
+    const sharing =
+        isAtWeight && !stored && canShareWeights(subject) && offer("share", "Count it like the others", likeTheOthers);
+    const shrinking =
+        claimed &&
+        offer(
+            "shrink",
+            `Make room for ${formatPlain(claimed)}%`,
+            () => `${sharing ? "Or the" : "The"} other weights can shrink.`,
+        );
+    return {hint: isAtWeight ? draft.problem : null, offers: [sharing, shrinking].filter(Boolean)};
 }

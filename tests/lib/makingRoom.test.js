@@ -13,7 +13,8 @@ const CATEGORIES = [
     {name: "Quizzes", weight: 30},
     {name: "Tests", weight: 50},
 ];
-const TYPED = {id: null, weight: "20", counts: "1", categoryId: null, outOf: null};
+const SHRINK = "The other weights can shrink.";
+const TYPED = {weight: "20", counts: "1", categoryId: null, outOf: null};
 
 function offersIn(marks, more, typed, editing) {
     const math = built(subject("Math", marks, more));
@@ -23,7 +24,7 @@ function offersIn(marks, more, typed, editing) {
 
 test("a final on top of full categories names each that shrinks", () => {
     expect(offersIn([], {categories: CATEGORIES})).toEqual({
-        "Make room for 20%": ["Homework: 20% → 16%", "Quizzes: 30% → 24%", "Tests: 50% → 40%"],
+        "Make room for 20%": [SHRINK, "Homework: 20% → 16%", "Quizzes: 30% → 24%", "Tests: 50% → 40%"],
     });
 });
 
@@ -35,17 +36,21 @@ test("both offers say that a pending final changes too", () => {
         ]),
     ).toEqual({
         "Count it like the others": [
-            "It counts like the others: for now, 30.8% of your Math mark.",
+            "It can count like your other marks, which makes it 30.8% for now.",
             "Test 1: 40% → 30.8%",
             "Final (pending): 50% → 38.5%",
         ],
-        "Make room for 20%": ["Test 1: 40% → 35.56%", "Final (pending): 50% → 44.44%"],
+        "Make room for 20%": [
+            "Or the other weights can shrink.",
+            "Test 1: 40% → 35.56%",
+            "Final (pending): 50% → 44.44%",
+        ],
     });
 });
 
 test("marks without a weight keep their proportion", () => {
     expect(offersIn([[80], [70, 90]])).toEqual({
-        "Make room for 20%": ["Test 2: 90% → 72%", "Your other marks: 10% → 8%"],
+        "Make room for 20%": [SHRINK, "Test 2: 90% → 72%", "Your other marks: 10% → 8%"],
     });
 });
 
@@ -57,9 +62,11 @@ test("an edit and a new category can have room made too", () => {
     ];
     const newCategory = {name: "Final", weight: "20"};
 
-    expect(offersIn(halves, {}, {weight: "60"}, 0)).toEqual({"Make room for 60%": ["Test 2 and Test 3: 25% → 20%"]});
+    expect(offersIn(halves, {}, {weight: "60"}, 0)).toEqual({
+        "Make room for 60%": [SHRINK, "Test 2 and Test 3: 25% → 20%"],
+    });
     expect(offersIn([[80, 100]], {}, {weight: "", categoryId: "new", newCategory})).toEqual({
-        "Make room for 20%": ["Test 1: 100% → 80%"],
+        "Make room for 20%": [SHRINK, "Test 1: 100% → 80%"],
     });
 });
 

@@ -168,7 +168,7 @@ describe("after the semester's end", () => {
 
         expect(math.assessments).toMatchObject([{name: "Assessment 1", mark: 90, categoryId: math.categories[0].id}]);
         expect(save.after.years[0].semesters[0]).toEqual(ended.years[0].semesters[0]);
-        expect(saveTexts(save, "y1s1j1").done).toBe("Semester 2 has started. Math starts at 90.00");
+        expect(saveTexts(save, "y1s1j1").done).toBe("You are now in Semester 2. Math starts at 90.00");
         expect(undoSave(save.after, save)).toEqual(ended);
     });
 

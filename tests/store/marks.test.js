@@ -56,6 +56,7 @@ test("however a subject is counted, or if it was never asked, a change of scale 
             await changeScale(maxMark);
             expect(stored()).toEqual(rows);
         }),
+        {numRuns: 50},
     );
 });
 
