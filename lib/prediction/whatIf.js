@@ -5,7 +5,7 @@ import {saveAssessment} from "../gradebook/assessmentEdits.js";
 import {suggestAssessment} from "../gradebook/defaults.js";
 import {draftIds} from "../gradebook/edits.js";
 import {findSubject} from "../gradebook/lookup.js";
-import {roomProblem, weightLeft} from "../gradebook/rules.js";
+import {roomProblem} from "../gradebook/rules.js";
 import {assessmentsByDate, subjectMark} from "../grades/averages.js";
 import {isPending, isWeighable, restWeight} from "../grades/parts.js";
 import {tallyOf} from "../grades/tally.js";
@@ -45,12 +45,15 @@ export function whatIfTrend({prediction}, index, average, maxMark) {
 
 /** Further assessments as the form would save them: one in each category, heaviest first, and one outside them if there is room. */
 function nextAssessments(subject, day) {
-    const {weight, ...next} = suggestAssessment(subject, day);
+    const next = suggestAssessment(subject, day);
+    // By points its total is its size, so it is taken to be like the last one there.
+    const totalIn = (categoryId) =>
+        subject.byPoints ? (subject.assessments.findLast((one) => one.categoryId === categoryId)?.outOf ?? null) : null;
     const inCategories = orderBy(subject.categories, ["weight"], ["desc"]).map(({id, name}) => ({
         label: `A next mark in ${name}`,
-        values: {...next, categoryId: id},
+        values: {...next, weight: null, categoryId: id, outOf: totalIn(id)},
     }));
-    const outside = {label: "A next mark", values: {...next, weight: weight && Math.min(weight, weightLeft(subject))}};
+    const outside = {label: "A next mark", values: {...next, outOf: totalIn(null)}};
     return isWeighable(restWeight(subject)) ? [...inCategories, outside] : inCategories;
 }
 

@@ -4,6 +4,11 @@ import {isBlank} from "../common/typed.js";
 import {markField, numberField, obeys} from "./fields.js";
 import {dependentFields} from "./reading.js";
 
+const BEFORE_TOTAL = /[/／⁄]|out of/i;
+
+/** Whether a typed mark brings its own total, as "17/20" does. */
+export const namesTotal = (text) => BEFORE_TOTAL.test(text);
+
 const totalField = (optional) => numberField("The total", {...RANGES.outOf, example: 20, optional});
 
 /**
@@ -13,7 +18,7 @@ const totalField = (optional) => numberField("The total", {...RANGES.outOf, exam
 export function markSchema(maxMark, stored = {}) {
     const usual = stored.outOf ?? maxMark;
     return dependentFields(({mark: text, outOf: totalText = ""}, {read, complain}) => {
-        const [numerator, denominator, more] = text.split(/[/／⁄]|out of/i, 3);
+        const [numerator, denominator, more] = text.split(BEFORE_TOTAL, 3);
         const isFraction = denominator !== undefined;
         if (isFraction && (more !== undefined || isBlank(numerator) || isBlank(denominator))) {
             return complain("Type the mark and its total like 17/20.", "mark");
@@ -33,14 +38,14 @@ export function markSchema(maxMark, stored = {}) {
 
 const HIGHEST_GPA = 4;
 
-/** Beside 4.0 figures, a goal, target or final mark of 3.5 is more likely a GPA than 3.5 out of 100. */
+/** Beside 4.0 figures, a target or final mark of 3.5 is more likely a GPA than 3.5 out of 100. */
 export function gpaMixUpProblem(value, {maxMark, gpaDisplay}) {
     return gpaDisplay === "four" && value > 0 && value <= HIGHEST_GPA
         ? `${formatPlain(value)} looks like a GPA. Type it out of ${maxMark}, like ${0.85 * maxMark}.`
         : null;
 }
 
-/** A target or a goal. One that is `stored` is always accepted. */
+/** A target that is `stored` is always accepted. */
 export const aimField = (label, settings, stored) =>
     markField(label, settings.maxMark, stored).superRefine(
         obeys((value) => value !== stored && gpaMixUpProblem(value, settings)),

@@ -137,6 +137,11 @@ describe("trying a mark", () => {
         ]);
     });
 
+    test("by points, takes the next mark to be as large as the last", () => {
+        const book = gradebook([[null, [subject("Math", [[8, null, {outOf: 10}]], {byPoints: true})]]]);
+        expect(choicesIn(book, 1)).toMatchObject([{values: {outOf: 10}}]);
+    });
+
     test("is not offered where nothing is to come", () => {
         const open = [subject("Math", [[70]])];
         expect(choicesIn(gradebook([[open, open]]), 1)).toHaveLength(1);

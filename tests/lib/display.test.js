@@ -71,12 +71,15 @@ test("rows and the form say what each mark counts for", () => {
     expect(math.assessments.map((one) => weightSummary(math, one))).toEqual([
         "10%",
         "Homework · Counts ×2",
-        "Homework · Counts ×1",
-        "Counts ×1",
+        "Homework",
+        "",
         "Does not count",
     ]);
     expect(shareText(math, math.assessments[2], 100)).toBe(
         "It counts like the others in Homework: for now, 6.7% of your Math mark.",
     );
-    expect(unassignedText(math, 100)).toBe("No assessment yet for Tests (30%).");
+    expect([math, built([[80, 10]], null, {categories})].map(unassignedText)).toEqual([
+        null,
+        "No assessment yet for 40% of the weight.",
+    ]);
 });

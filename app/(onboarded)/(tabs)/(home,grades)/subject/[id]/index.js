@@ -1,6 +1,7 @@
 import {useLocalSearchParams} from "expo-router";
 import {StyleSheet} from "react-native";
 import AssessmentRow from "@/components/assessment/AssessmentRow";
+import PointsNotice from "@/components/assessment/PointsNotice";
 import {goToCreate} from "@/components/grades/goToCreate";
 import ListCaption from "@/components/grades/ListCaption";
 import SubjectChart from "@/components/grades/SubjectChart";
@@ -21,7 +22,7 @@ import {unassignedText, weightSummary} from "@/lib/grades/weightWording";
 import {useBook} from "@/store/state";
 
 export default function SubjectDetail() {
-    const {years, settings} = useBook();
+    const {years} = useBook();
     const place = findSubject(years, useLocalSearchParams().id);
     if (!place) {
         return <Missing what="subject" />;
@@ -29,7 +30,7 @@ export default function SubjectDetail() {
     const {subject} = place;
     const handleAdd = goToCreate(`/assessment/create?subjectId=${subject.id}`, "assessments", subject.assessments);
 
-    const unassigned = subject.reported === null && unassignedText(subject, settings.maxMark);
+    const unassigned = unassignedText(subject);
 
     const header = (
         <>
@@ -37,6 +38,7 @@ export default function SubjectDetail() {
             <SubjectSummary subject={subject} onAdd={handleAdd} />
             <Section style={styles.verdict}>
                 <ReportedMark subject={subject} />
+                <PointsNotice subject={subject} />
                 <TargetPanel subject={subject} />
             </Section>
             <Subtotals subject={subject} />
