@@ -1,5 +1,4 @@
 import {saveChanges} from "./gradebook.js";
-import {passOnReminders} from "./sessions.js";
 import {remove} from "./tables.js";
 
 const CHILDREN = {
@@ -23,10 +22,9 @@ async function countCascade(db, table, id) {
     return counts.length > 0 ? db.getFirstAsync(`WITH root (id) AS (SELECT ?) SELECT ${counts.join()}`, [id]) : {};
 }
 
-/** Deletes a record with all below it, saves the `changes` that close its gap, and gives the counts. */
+/** Deletes a record with all below it, saves the `changes` to those that stay, and gives the counts. */
 async function deleteCascade(db, table, id, changes) {
     const counts = await countCascade(db, table, id);
-    await passOnReminders(db, table, id);
     await remove(db, table, [id]);
     await saveChanges(db, {...changes, removed: {}});
     return counts;

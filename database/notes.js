@@ -1,7 +1,7 @@
 import {get, save} from "./tables.js";
 
-function listNotes(db) {
-    return db.getAllAsync("SELECT id, subjectId, title, updatedAt FROM notes ORDER BY updatedAt DESC");
+export function listNotes(db) {
+    return db.getAllAsync("SELECT id, subjectId, title, updatedAt FROM notes ORDER BY rowid");
 }
 
 async function readNote(db, id) {
@@ -16,5 +16,5 @@ async function saveNote(db, note) {
     await save(db, "references", note.references);
 }
 
-export const reads = {listNotes, readNote};
+export const reads = {readNote};
 export const writes = {saveNote};

@@ -9,6 +9,16 @@ import * as sessions from "./sessions.js";
 // Each lists its `reads` and `writes`, which become the repository's methods.
 const PARTS = [gradebook, cascade, sessions, notes];
 
+/** All that the app keeps in memory beside the gradebook. */
+export async function loadLists(db, sessionsFrom) {
+    const [plans, recent, titles] = await Promise.all([
+        sessions.listPlans(db),
+        sessions.listSessions(db, {from: sessionsFrom}),
+        notes.listNotes(db),
+    ]);
+    return {plans, sessions: recent, sessionsFrom, notes: titles};
+}
+
 /** Every write is one transaction, and every failure a DatabaseError. */
 export function createRepository(db) {
     // expo-sqlite lets any query on the connection into an open transaction, so calls take turns.
@@ -33,7 +43,7 @@ export function createRepository(db) {
         });
 
     return Object.assign(
-        // For SQL that is loaded only when it is needed, such as the backup's: `work` is (db, ...args).
+        // For work that spans the parts, or is loaded only when it is needed: `work` is (db, ...args).
         {read: (work, ...args) => read(work)(...args), write: (work, ...args) => write(work)(...args)},
         ...PARTS.flatMap(({reads, writes}) => [mapValues(reads, read), mapValues(writes, write)]),
     );

@@ -1,3 +1,4 @@
+import {clockTime} from "../lib/common/dates.js";
 import {gradebook, session, subject} from "../tests/support/school.js";
 import {SAMPLE} from "./support/sample.js";
 import {expect, test} from "./support/test.js";
@@ -66,7 +67,7 @@ test("a plan shows itself, is remembered, and says what the next one replaces", 
     await student.tap("Make a study plan");
     await expect(student.text("1 hour")).toBeVisible();
     await expect(page.getByRole("radio", {name: "25 min"})).toBeChecked();
-    await student.tap("Apply (replaces 8 sessions)");
+    await student.tap("Apply (replaces 8 sessions from 11 Jan to 1 Feb)");
     await expect(student.part("pinned")).toHaveText("Planned 50 minDone 0 min");
 });
 
@@ -112,6 +113,31 @@ test("a schedule that was scrolled away comes back to Home's session and to a mo
     await student.save({"Start time": "9:00"});
     await expect(student.button(/09:00–09:25/)).toBeInViewport();
     await expect(student.button("Make a study plan")).toBeInViewport();
+});
+
+test("on a full day, the session that Home names and one that is saved come into view", async ({student}) => {
+    const sessions = Array.from({length: 19}, (_, place) =>
+        session(`s${place}`, "y1s1j1", `2027-01-06T${clockTime(960 + 25 * place)}`, {
+            durationMin: 25,
+            status: place < 15 ? "done" : "planned",
+        }),
+    );
+    await student.open("/", gradebook([[70]]), {sessions});
+    // The first time opens Plan, and the second uncovers it.
+    for (let time = 0; time < 2; time++) {
+        await student.tap(/Next session: today · 22:15/);
+        await expect(student.button(/^Math 22:15/)).toBeInViewport({ratio: 1});
+        await expect(student.part("picked")).toContainText("22:15");
+        await student.tap("Today");
+        await student.tab("Home");
+    }
+
+    await student.tab("Plan");
+    await student.tap("Add a session");
+    await student.choose("15 min");
+    await student.save({"Start time": "20:00"});
+    await expect(student.part("reminder-banner")).toBeVisible();
+    await expect(student.button(/^Math 20:00–20:45/)).toBeInViewport({ratio: 1});
 });
 
 for (const timezoneId of ["Europe/Paris", "America/Los_Angeles", "Pacific/Auckland"]) {

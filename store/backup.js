@@ -1,14 +1,15 @@
 import {countRows, FORMAT, migrateTables, readTables, replaceTables} from "@/database/backup";
+import {loadLists} from "@/database/repository";
 import {withScratchDatabase} from "@/database/scratch";
 import {checkTables} from "@/lib/backup/check";
 import {backupName, decodeBackup, encodeBackup, readBackupText} from "@/lib/backup/file";
 import {inconsistent, REFUSALS} from "@/lib/backup/refusals";
-import {toMinute} from "@/lib/common/dates";
 import {RuleError} from "@/lib/common/errors";
+import {sessionsToRemind} from "@/lib/plan/reminders";
+import {recentFrom} from "@/lib/plan/sessions";
 import {openFile, saveFile} from "@/services/files";
 import {syncReminders} from "./reminders";
-import {ALL_TOPICS, showWrite} from "./showWrite";
-import {action} from "./state";
+import {action, showNewEdition} from "./state";
 
 /** Puts a message for the student in place of a failure that has none. */
 const refuseWith = (message) => (error) => {
@@ -52,10 +53,13 @@ export const countStored = action(({repository, book}) =>
 );
 
 export const restoreBackup = action(async ({repository, now}, {tables}) => {
-    await showWrite(ALL_TOPICS, {book: await repository.write(replaceTables, tables)});
+    const records = await repository.write(async (db) => ({
+        book: await replaceTables(db, tables),
+        ...(await loadLists(db, recentFrom(now))),
+    }));
+    showNewEdition(records);
     // A new phone has not been asked for permission yet.
-    const minute = toMinute(now);
-    if (tables.sessions.some(({status, reminderMin, start}) => status === "planned" && reminderMin && start > minute)) {
+    if (sessionsToRemind(records.sessions, now).length > 0) {
         syncReminders({ask: true});
     }
 });

@@ -2,9 +2,8 @@ import {isEqual} from "es-toolkit/predicate";
 import pLimit from "p-limit";
 import {useEffect} from "react";
 import {AppState} from "react-native";
-import {toMinute} from "@/lib/common/dates";
 import {changeSettings} from "@/lib/gradebook/edits";
-import {remindersFor} from "@/lib/plan/reminders";
+import {remindersFor, sessionsToRemind} from "@/lib/plan/reminders";
 import {scheduler} from "@/services/scheduler";
 import {editing, useApp} from "./state";
 
@@ -42,7 +41,7 @@ async function reconcile({ask, renew}) {
     const permission = await scheduler.permission({ask});
     const granted = permission === "granted";
     const now = new Date();
-    const sessions = await repository.listSessionsToRemind(toMinute(now));
+    const sessions = sessionsToRemind(useApp.getState().sessions, now);
     if (!["browser", "expo-go"].includes(permission)) {
         // A force stop on Android clears the alarms but not the list, so it is trusted only after a sync has worked.
         const held = await schedule(remindersFor(granted ? sessions : [], now), renew || last.permission !== "granted");
@@ -55,7 +54,7 @@ async function reconcile({ask, renew}) {
 }
 
 /**
- * Brings the scheduled reminders in line with the database. Saves do not wait for it, and it never throws: a failure
+ * Brings the scheduled reminders in line with the sessions. Saves do not wait for it, and it never throws: a failure
  * shows in the banner, and the next run makes up for it. `renew` schedules even those that are listed already.
  */
 export function syncReminders({ask = false, renew = false} = {}) {

@@ -1,59 +1,99 @@
-import {dayOf, toDay, today, toMinute} from "@/lib/common/dates";
+import {useEffect, useState} from "react";
+import {useShallow} from "zustand/react/shallow";
+import {dayOf, today} from "@/lib/common/dates";
 import {refuseIf} from "@/lib/common/errors";
 import {existing} from "@/lib/gradebook/edits";
 import {currentPlace} from "@/lib/gradebook/lookup";
-import {draftPlan, planProblem} from "@/lib/plan/draft";
-import {overlapDays} from "@/lib/plan/sessions";
-import {queryOf} from "./answers";
-import {showWrite} from "./showWrite";
-import {action, useApp} from "./state";
-import {useQuery} from "./useQuery";
+import {draftPlan, isReplaced, planProblem} from "@/lib/plan/draft";
+import {putSession, withoutSessions, withSessions} from "@/lib/plan/schedule";
+import {findOverlap, overlapsFrom} from "@/lib/plan/sessions";
+import {planStatus} from "@/lib/plan/status";
+import {syncReminders} from "./reminders";
+import {action, commit, useApp} from "./state";
 
-/** Turns the schedule to a day, from any screen. */
-export const showDay = (day) => useApp.setState({dayPick: {day, pickedOn: today()}});
+const pickOf = (day, sessionId) => ({day, sessionId, pickedOn: today()});
 
-/** A new object each time that a day is picked, even the same one. */
-export const useDayPick = () => useApp((state) => state.dayPick);
+/** Turns the schedule to a day, and to one of its sessions if that is given, from any screen. */
+export const showDay = (day, sessionId) => useApp.setState({pick: pickOf(day, sessionId)});
 
-/** A day that was picked holds until midnight, so an app that is left running comes back to today. */
-export const useShownDay = (currentDay) =>
-    useApp(({dayPick}) => (dayPick?.pickedOn === currentDay ? dayPick.day : currentDay));
+/** A new object for each pick, or null. It holds until midnight, so an app that is left running comes back to today. */
+export const usePick = (currentDay) => useApp(({pick}) => (pick?.pickedOn === currentDay ? pick : null));
 
-export const upcomingQuery = (now) => queryOf("readUpcoming", toMinute(now), "sessions");
+export const usePlanStatus = (now) => useApp(useShallow((state) => planStatus(state, now)));
 
-export const useUpcoming = (now) => useQuery(upcomingQuery(now));
-export const useSessions = (days) => useQuery(queryOf("listSessions", days, "sessions"));
+/** Gives the sessions in memory, once they reach back to the day `from`. */
+async function readBack({repository, sessions, sessionsFrom}, from) {
+    if (from < sessionsFrom) {
+        const earlier = await repository.listSessions({from, until: sessionsFrom});
+        useApp.setState({sessions: [...earlier, ...sessions], sessionsFrom: from});
+    }
+    return useApp.getState().sessions;
+}
 
-// A form does not read again after its own save: while it closes, it would warn of the sessions that it just wrote.
-export const useSession = (id) => useQuery(queryOf("getSession", id));
-export const useNearbySessions = (day) => useQuery(queryOf("listSessions", overlapDays(day)));
-export const usePlanning = (now) => useQuery(queryOf("readPlanning", toDay(now)));
+const readBackInTurn = action(readBack);
 
-export const saveSession = action(async ({repository, newId}, values) => {
-    await (values.id ? repository.changeSession(values) : repository.addSession({...values, id: newId()}));
-    showDay(dayOf(values.start));
-    await showWrite(["sessions"], {ask: values.reminderMin !== null});
+/** The sessions from the day `from` on, and perhaps earlier ones, as `data`. It is undefined while they are read. */
+export function useSessions(from) {
+    const data = useApp(({sessions, sessionsFrom}) => (from < sessionsFrom ? undefined : sessions));
+    const [failedFrom, setFailedFrom] = useState(null);
+
+    useEffect(() => {
+        if (!data) {
+            readBackInTurn(from).catch(() => setFailedFrom(from));
+        }
+    }, [data, from]);
+
+    return {data, failed: !data && failedFrom === from};
+}
+
+const EVER = "0000";
+
+/** As `data`, which is null if there is none. An address can name a session that is older than those in memory. */
+export function useSession(id) {
+    const session = useApp(({sessions}) => sessions.find((one) => one.id === id));
+    const {data, failed} = useSessions(session?.start ?? EVER);
+    return {data: data && (session ?? null), failed};
+}
+
+/** Adds a session, or changes the one with this id. Columns that `values` leaves out keep what they have. */
+export const saveSession = action(async ({newId, now, ...state}, values) => {
+    const id = values.id ?? newId();
+    const day = dayOf(values.start);
+    const sessions = putSession(await readBack(state, overlapsFrom(day)), {...values, id}, now);
+    await commit({sessions, pick: pickOf(day, id)});
+    if (sessions.find((one) => one.id === id).reminderMin !== null) {
+        syncReminders({ask: true});
+    }
 });
 
-export const setSessionStatus = action(async ({repository}, id, status) => {
-    await repository.changeSession({id, status});
-    await showWrite(["sessions"]);
+/** Gives the session that this one overlaps now that it is no longer skipped, if any. */
+export const setSessionStatus = action(async ({sessions, now}, id, status) => {
+    const session = existing(sessions.find((one) => one.id === id));
+    await commit({sessions: putSession(sessions, {id, status}, now)});
+    return session.status === "skipped" ? findOverlap({...session, status}, sessions) : undefined;
 });
 
 /** Gives the new sessions. */
-export const applyPlan = action(async ({repository, book, newId, now}, inputs) => {
+export const applyPlan = action(async ({book, plans, sessions: stored, newId, now}, inputs) => {
     const {semester} = existing(currentPlace(book));
     refuseIf(semester.subjects.length === 0 && "Add a subject before you make a plan.");
-    const {stored} = await repository.readPlanning(toDay(now));
     const draft = draftPlan({...inputs, subjects: semester.subjects, maxMark: book.settings.maxMark, stored, now});
     refuseIf(planProblem(inputs, draft, now));
-    const plan = {...inputs, id: newId(), semesterId: semester.id, createdAt: now.toISOString()};
-    await repository.replacePlan({
-        plan,
-        sessions: draft.sessions.map((session) => ({...session, id: newId(), planId: plan.id})),
-        replacedIds: draft.replaced.map(({id}) => id),
+    const plan = {
+        ...inputs,
+        id: newId(),
+        semesterId: semester.id,
+        createdAt: now.toISOString(),
+        hoursPerWeekday: JSON.stringify(inputs.hoursPerWeekday),
+    };
+    const added = draft.sessions.map((session) => ({...session, id: newId(), planId: plan.id}));
+    await commit({
+        plans: [...plans, plan],
+        sessions: withSessions(withoutSessions(stored, isReplaced(now, inputs.startDate)), added),
+        pick: pickOf(dayOf(added[0].start)),
     });
-    showDay(dayOf(draft.sessions[0].start));
-    await showWrite(["sessions"], {ask: true});
-    return draft.sessions;
+    syncReminders({ask: true});
+    return added;
 });
+
+export const stopPlan = action(({sessions, now}) => commit({sessions: withoutSessions(sessions, isReplaced(now))}));

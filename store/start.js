@@ -2,13 +2,15 @@ import {once} from "es-toolkit/function";
 import pLimit from "p-limit";
 import {openConnection, problemOf} from "@/database/open";
 import {prepareConnection} from "@/database/prepare";
-import {createRepository} from "@/database/repository";
-import {readAnswers} from "./answers";
+import {createRepository, loadLists} from "@/database/repository";
+import {recentFrom} from "@/lib/plan/sessions";
 import {syncReminders} from "./reminders";
-import {upcomingQuery} from "./sessions";
 import {useApp} from "./state";
 
 const inTurn = pLimit(1);
+
+// Reminders follow the sessions, whatever read or changed them.
+useApp.subscribe(({book, sessions}, before) => book && sessions !== before.sessions && syncReminders());
 
 // On Android a second open shares the first one's native database, which closes when either handle is collected.
 async function connect() {
@@ -17,7 +19,7 @@ async function connect() {
     return connection;
 }
 
-/** Reads the gradebook, unless it has been read. After a failure it can be called again. */
+/** Reads the records into memory, unless they have been read. After a failure it can be called again. */
 export const start = () =>
     inTurn(async () => {
         if (useApp.getState().book) {
@@ -28,10 +30,8 @@ export const start = () =>
             await prepareConnection(connection);
             const repository = createRepository(connection);
             const book = await repository.loadGradebook();
-            // A session that came later would push Home's subjects down under a finger.
-            const answers = await readAnswers(repository, [upcomingQuery(new Date())]);
-            useApp.setState({repository, book, answers, problem: null});
-            syncReminders();
+            const lists = await repository.read(loadLists, recentFrom(new Date()));
+            useApp.setState({repository, book, ...lists, problem: null});
         } catch (error) {
             useApp.setState({problem: problemOf(error)});
         }

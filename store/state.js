@@ -2,18 +2,25 @@ import {randomUUID} from "expo-crypto";
 import pLimit from "p-limit";
 import {create} from "zustand";
 import {changedRecords} from "@/lib/gradebook/changes";
+import {notesUnder} from "@/lib/notes/subjects";
+import {changedSchedule, scheduleUnder} from "@/lib/plan/schedule";
 
-/**
- * `book` is the gradebook, once it has been read; `problem` says why it could not be.
- * Sessions and notes stay in the database; `answers` holds only those that a screen shows.
- */
 export const useApp = create(() => ({
     connection: null,
     repository: null,
+    // The gradebook, once it has been read, or else the reason why it could not be.
     book: null,
     problem: null,
-    answers: {},
-    dayPick: null,
+    plans: [],
+    // In order of start, each with its subject's name and colour. Those before `sessionsFrom` are read when needed.
+    sessions: [],
+    sessionsFrom: null,
+    // Without their bodies and references.
+    notes: [],
+    // The day, and perhaps the session, that the schedule has been turned to.
+    pick: null,
+    // Goes up when all records are replaced at once, which outdates whatever a screen remembers.
+    edition: 0,
     reminders: {permission: null, wanted: false},
 }));
 
@@ -24,23 +31,36 @@ export const useReminders = () => useApp((state) => state.reminders);
 const inTurn = pLimit(1);
 
 /**
- * Makes an action from `work(tools, ...args)`. Actions take turns, so each checks its rules against the result of the
- * one before. They set state only after their write has succeeded.
+ * Makes an action from `work(tools, ...args)`, whose tools are the state, `newId` and `now`. Actions take turns, so each
+ * checks its rules against the result of the one before. They set state only after their write has succeeded.
  */
 export const action =
     (work) =>
     (...args) =>
-        inTurn(() => {
-            const {repository, book} = useApp.getState();
-            return work({repository, book, newId: randomUUID, now: new Date()}, ...args);
-        });
+        inTurn(() => work({...useApp.getState(), newId: randomUUID, now: new Date()}, ...args));
 
-/** Makes an action from a gradebook edit: it saves the records that changed, shows the result, and gives both gradebooks. */
-export function editing(edit, show = (book) => useApp.setState({book})) {
-    return action(async ({repository, book, ...context}, values) => {
-        const next = edit(book, values, context);
-        await repository.saveChanges(changedRecords(book, next));
-        await show(next);
+/**
+ * Saves what differs in the `edited` parts of the state, then shows it. Plans, sessions and notes follow the gradebook
+ * in the same step, so no list ever holds a record whose subject is gone. Gives what `write` gives.
+ */
+export async function commit(edited, write = useApp.getState().repository.saveChanges) {
+    const before = useApp.getState();
+    const {book, notes, ...rest} = {...before, ...edited};
+    const schedule = scheduleUnder(book.years, rest);
+    const result = await write(changedSchedule(before, schedule, changedRecords(before.book, book)));
+    useApp.setState({...edited, ...schedule, notes: notesUnder(book.years, notes)});
+    return result;
+}
+
+/** Makes an action from a gradebook edit. It gives the gradebook from `before` and `after`. */
+export const editing = (edit) =>
+    action(async ({book, newId, now}, values) => {
+        const next = edit(book, values, {newId, now});
+        await commit({book: next});
         return {before: book, after: next};
     });
+
+/** Shows the `records` that a restore, an erase or a change of scale has left. */
+export function showNewEdition(records) {
+    useApp.setState(({edition}) => ({...records, pick: null, edition: edition + 1}));
 }

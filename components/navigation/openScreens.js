@@ -1,3 +1,4 @@
+import {CommonActions} from "@react-navigation/native";
 import {useNavigationContainerRef} from "expo-router";
 import {useEffect} from "react";
 
@@ -20,6 +21,17 @@ export function noteDeletion() {
 }
 
 export const wasOpenAtDeletion = (route) => openAtDeletion.has(route.key);
+
+const tabsIn = (state) =>
+    state?.type === "tab" ? state : state?.routes.map((route) => tabsIn(route.state)).find(Boolean);
+
+/** Starts every tab but the one in front afresh: its screens close, and forget what was typed or picked in them. */
+export function resetOtherTabs() {
+    const tabs = container?.isReady() && tabsIn(container.getRootState());
+    if (tabs) {
+        container.dispatch({...CommonActions.reset({routes: [tabs.routes[tabs.index]]}), target: tabs.key});
+    }
+}
 
 /** Closes every screen and starts again from Home, so that Back cannot return to a broken one. */
 export function resetToHome() {

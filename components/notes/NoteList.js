@@ -1,3 +1,4 @@
+import {orderBy} from "es-toolkit/array";
 import {useEffect, useRef, useState} from "react";
 import NeedsSubjects from "@/components/grades/NeedsSubjects";
 import Button from "@/components/inputs/Button";
@@ -6,8 +7,8 @@ import TextField from "@/components/inputs/TextField";
 import ListScreen from "@/components/lists/ListScreen";
 import {goTo} from "@/components/navigation/go";
 import {showToast} from "@/components/overlays/overlays";
-import ReadFailure from "@/components/ui/ReadFailure";
 import Section from "@/components/ui/Section";
+import {memoizeByIdentity} from "@/lib/common/memoize";
 import {findSubject, hasSubjects, subjectChoices} from "@/lib/gradebook/lookup";
 import {savedBetween} from "@/lib/notes/changes";
 import {filterNotes, widenFilter} from "@/lib/notes/filter";
@@ -19,18 +20,20 @@ import NoteRow from "./NoteRow";
 
 const ALL = {value: "", label: "All subjects"};
 
+const newestFirst = memoizeByIdentity((notes) => orderBy(notes, ["updatedAt"], ["desc"]));
+
 /** All notes, or at first those of `subjectId`'s name. */
 export default function NoteList({subjectId}) {
     const book = useBook();
     const {years} = book;
-    const {data: notes, failed} = useNotes();
+    const notes = useNotes();
     const list = useRef(null);
     const [filter, setFilter] = useState({subject: subjectKeyOf(years, subjectId), search: ""});
     const [seen, setSeen] = useState({notes});
 
     // A note that was just saved must not seem lost, behind the filter or above the rows in view.
     if (notes !== seen.notes) {
-        const saved = notes && seen.notes && savedBetween(seen.notes, notes);
+        const saved = savedBetween(seen.notes, notes);
         setSeen({notes, saved});
         if (saved) {
             setFilter(widenFilter(filter, years, saved));
@@ -77,10 +80,9 @@ export default function NoteList({subjectId}) {
         <ListScreen
             ref={list}
             header={header}
-            records={filterNotes(notes ?? [], years, {subject: choice && filter.subject, search: filter.search})}
+            records={filterNotes(newestFirst(notes), years, {subject: choice && filter.subject, search: filter.search})}
             renderRow={(note) => <NoteRow note={note} subject={findSubject(years, note.subjectId).subject} />}
-            emptyText={notes && (notes.length > 0 ? "No note matches. Try another subject or word." : "No notes yet.")}
-            footer={failed ? <ReadFailure what="notes" /> : null}
+            emptyText={notes.length > 0 ? "No note matches. Try another subject or word." : "No notes yet."}
         />
     );
 }

@@ -2,9 +2,9 @@ import {useNow} from "@/components/hooks/useNow";
 import Row from "@/components/lists/Row";
 import {goTo} from "@/components/navigation/go";
 import Icon from "@/components/ui/Icon";
-import ReadFailure from "@/components/ui/ReadFailure";
 import {dayOf, formatWeekday, toDay, toMinute} from "@/lib/common/dates";
-import {showDay, useUpcoming} from "@/store/sessions";
+import {PLAN_NOTICES} from "@/lib/plan/wording";
+import {showDay, usePlanStatus} from "@/store/sessions";
 import SessionRow from "./SessionRow";
 
 function whenText({start}, now) {
@@ -14,24 +14,21 @@ function whenText({start}, now) {
     return `Next session: ${dayOf(start) === toDay(now) ? "today" : formatWeekday(start)}`;
 }
 
-function openInSchedule({start}) {
-    showDay(dayOf(start));
+function openInSchedule({id, start}) {
+    showDay(dayOf(start), id);
     goTo("/plan")();
 }
 
 export default function NextSession() {
     const now = useNow();
-    const {data: {session, hasRunOut} = {}, failed} = useUpcoming(now);
-    if (failed) {
-        return <ReadFailure what="schedule" />;
-    }
+    const {next, wrong} = usePlanStatus(now);
     return (
         <>
-            {session ? <SessionRow session={session} when={whenText(session, now)} onPress={openInSchedule} /> : null}
-            {hasRunOut ? (
+            {next ? <SessionRow session={next} when={whenText(next, now)} onPress={openInSchedule} /> : null}
+            {wrong ? (
                 <Row
                     leading={<Icon name="calendar-outline" />}
-                    title="Your study plan has run out"
+                    title={PLAN_NOTICES[wrong]}
                     detail="Make one for the next 4 weeks"
                     onPress={goTo("/plan/create")}
                 />

@@ -1,7 +1,9 @@
+import {useState} from "react";
 import {useWatch} from "react-hook-form";
 import FormField from "@/components/forms/FormField";
 import FormScreen from "@/components/forms/FormScreen";
 import {useSchemaForm} from "@/components/forms/useSchemaForm";
+import {useNow} from "@/components/hooks/useNow";
 import Choice from "@/components/inputs/Choice";
 import DateField from "@/components/inputs/DateField";
 import {showToast} from "@/components/overlays/overlays";
@@ -9,9 +11,10 @@ import Notice from "@/components/ui/Notice";
 import {formatWeekday} from "@/lib/common/dates";
 import {SESSION_LENGTHS} from "@/lib/common/limits";
 import {countOf} from "@/lib/common/text";
-import {draftPlan, earliestStart, PLAN_DEFAULTS, planProblem} from "@/lib/plan/draft";
+import {draftPlan, earliestStart, habitsOf, PLAN_DEFAULTS, planProblem} from "@/lib/plan/draft";
+import {leavingText} from "@/lib/plan/wording";
 import {applyPlan} from "@/store/sessions";
-import {useSettings} from "@/store/state";
+import {useApp, useSettings} from "@/store/state";
 import HoursSliders from "./HoursSliders";
 import PlanPreview from "./PlanPreview";
 
@@ -22,20 +25,23 @@ async function handleApply(inputs) {
     showToast(`Added ${countOf(sessions.length, "session")}, from ${formatWeekday(sessions[0].start)}.`);
 }
 
-/** It opens with the last plan's `habits`, and before the first plan with those of the school level. */
-export default function PlanForm({subjects, habits, stored, now}) {
+/** It opens with the last plan's hours and length, and before the first plan with those of the school level. */
+export default function PlanForm({subjects}) {
+    const now = useNow();
+    // As they were on opening: while the form closes, it would offer to replace the sessions that it just wrote.
+    const [{plans, sessions: stored}] = useState(useApp.getState);
     const {level, maxMark} = useSettings();
-    const form = useSchemaForm(null, {...(habits ?? PLAN_DEFAULTS[level]), startDate: earliestStart(now)});
+    const form = useSchemaForm(null, {...(habitsOf(plans) ?? PLAN_DEFAULTS[level]), startDate: earliestStart(now)});
     const inputs = useWatch({control: form.control});
     const draft = draftPlan({...inputs, subjects, maxMark, stored, now});
     const problem = planProblem(inputs, draft, now);
-    const replaced = problem ? 0 : draft.replaced.length;
+    const replaced = problem ? [] : draft.replaced;
 
     return (
         <FormScreen
             form={form}
             question="How much time do you have?"
-            saveLabel={replaced > 0 ? `Apply (replaces ${countOf(replaced, "session")})` : "Apply"}
+            saveLabel={replaced.length > 0 ? `Apply (replaces ${leavingText(replaced)})` : "Apply"}
             onSave={handleApply}
         >
             <FormField as={HoursSliders} name="hoursPerWeekday" />

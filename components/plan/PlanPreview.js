@@ -5,9 +5,12 @@ import {space} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
 import Notice from "@/components/ui/Notice";
 import {countOf, formatCount, listOf} from "@/lib/common/text";
+import {gapText} from "@/lib/plan/wording";
 
-export default function PlanPreview({draft: {shares, sessions, leftOut, covered}, sessionMin}) {
+export default function PlanPreview({draft: {shares, sessions, leftOut, covered, gaps}, sessionMin}) {
     const without = shares.filter(({count}) => count === 0).map(({subject}) => subject.name);
+    const coveredText = `Your own, done and skipped sessions stay, and use up the time of ${countOf(covered, "session")} in this plan.`;
+    const crowding = [...(covered > 0 ? [coveredText] : []), ...gaps.map(gapText)];
     return (
         <View testID="preview" style={styles.preview}>
             <AppText variant="heading">Minutes per week</AppText>
@@ -30,11 +33,7 @@ export default function PlanPreview({draft: {shares, sessions, leftOut, covered}
                     />
                 ))}
             </View>
-            {covered > 0 ? (
-                <Notice
-                    text={`Your own, done and skipped sessions stay, and use up the time of ${countOf(covered, "session")} in this plan.`}
-                />
-            ) : null}
+            {crowding.length > 0 ? <Notice text={crowding.join(" ")} /> : null}
             <AppText variant="detail">
                 Apply adds {countOf(sessions.length, "session")} over 4 weeks, from 16:00 each day.
             </AppText>

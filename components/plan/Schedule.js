@@ -1,4 +1,3 @@
-import {useEffect, useRef} from "react";
 import {useNow} from "@/components/hooks/useNow";
 import Button from "@/components/inputs/Button";
 import ListScreen from "@/components/lists/ListScreen";
@@ -6,63 +5,77 @@ import Row from "@/components/lists/Row";
 import AppText from "@/components/ui/AppText";
 import ReadFailure from "@/components/ui/ReadFailure";
 import Section from "@/components/ui/Section";
-import {addDays, mondayOf, toDay} from "@/lib/common/dates";
+import {formatWeekday, mondayOf, toDay} from "@/lib/common/dates";
 import {formatCount} from "@/lib/common/text";
-import {agendaFrom, weekOf} from "@/lib/plan/agenda";
+import {agendaFrom, nextStudyDay, weekOf} from "@/lib/plan/agenda";
 import {reminderText} from "@/lib/plan/reminders";
-import {weekMinutes} from "@/lib/plan/sessions";
-import {showDay, useDayPick, useShownDay, useSessions} from "@/store/sessions";
+import {overlapsFrom, weekMinutes} from "@/lib/plan/sessions";
+import {showDay, usePick, useSessions} from "@/store/sessions";
 import {useReminders} from "@/store/state";
 import DayHeading from "./DayHeading";
+import PickedRow from "./PickedRow";
 import ScheduleHeader from "./ScheduleHeader";
 import SessionRow from "./SessionRow";
 import {showSessionActions} from "./showSessionActions";
+import {useScrollToPick} from "./useScrollToPick";
 
 /** A week of sessions, listed from the picked day on, so that this day is at the top. */
 export default function Schedule() {
     const now = useNow();
     const {permission} = useReminders();
     const today = toDay(now);
-    const shownDay = useShownDay(today);
+    const pick = usePick(today);
+    const shownDay = pick?.day ?? today;
     const monday = mondayOf(shownDay);
-    const {data, failed, stale} = useSessions({from: monday, until: addDays(monday, 7)});
+    const {data, failed} = useSessions(overlapsFrom(monday));
     const week = weekOf(shownDay, data ?? []);
     const sessions = week.flatMap((day) => day.sessions);
     const {planned, done} = weekMinutes(sessions);
     const hasEarlier = sessions.some(({start}) => start < shownDay);
-
-    const list = useRef(null);
-    const pick = useDayPick();
-    useEffect(() => {
-        list.current.scrollToOffset({offset: 0, animated: false});
-    }, [pick, today]);
+    const nextDay = nextStudyDay(shownDay, data ?? [], today);
+    const [listProps, scrollToRow] = useScrollToPick(pick, today);
 
     const freeText =
-        sessions.length > 0 ? "No sessions on this day." : "No sessions this week. Make a plan, or add one with +.";
-    const renderRow = (record) =>
-        record.day ? (
-            <DayHeading day={record.day} isToday={record.day === today} detail={record.isFree && freeText} />
-        ) : (
+        sessions.length > 0 || nextDay
+            ? "No sessions on this day."
+            : "No sessions this week. Make a plan, or add one with +.";
+
+    function renderRow(record) {
+        if (record.day) {
+            return <DayHeading day={record.day} isToday={record.day === today} detail={record.isFree && freeText} />;
+        }
+        const row = (
             <SessionRow
                 session={record}
                 reminder={reminderText(record, permission, now)}
                 onPress={showSessionActions}
             />
         );
+        return record.id === pick?.sessionId ? (
+            <PickedRow pick={pick} onShown={scrollToRow}>
+                {row}
+            </PickedRow>
+        ) : (
+            row
+        );
+    }
 
-    const wholeWeek = hasEarlier ? (
+    const otherDays = (
         <Section>
-            <Button secondary label="Show the whole week" onPress={() => showDay(monday)} />
+            {nextDay ? (
+                <Button secondary label={`Next session: ${formatWeekday(nextDay)}`} onPress={() => showDay(nextDay)} />
+            ) : null}
+            {hasEarlier ? <Button secondary label="Show the whole week" onPress={() => showDay(monday)} /> : null}
         </Section>
-    ) : null;
+    );
     const minutes = <AppText variant="strong">Done {formatCount(done)} min</AppText>;
     return (
         <ListScreen
-            ref={list}
-            header={<ScheduleHeader week={week} shownDay={shownDay} today={today} />}
-            records={data && !stale ? agendaFrom(shownDay, week) : []}
+            {...listProps}
+            header={<ScheduleHeader week={week} shownDay={shownDay} now={now} />}
+            records={data ? agendaFrom(shownDay, week) : []}
             renderRow={renderRow}
-            footer={failed ? <ReadFailure what="schedule" /> : wholeWeek}
+            footer={failed ? <ReadFailure what="schedule" /> : otherDays}
             pinned={<Row strong title={`Planned ${formatCount(planned)} min`} figure={minutes} />}
         />
     );

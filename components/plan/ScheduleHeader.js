@@ -6,12 +6,14 @@ import {goTo} from "@/components/navigation/go";
 import {space} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
 import Section from "@/components/ui/Section";
-import {formatDate, formatShortDate} from "@/lib/common/dates";
+import {formatDate, formatShortDate, toDay} from "@/lib/common/dates";
 import {stepWeeks} from "@/lib/plan/agenda";
 import {showDay} from "@/store/sessions";
 import ReminderBanner from "./ReminderBanner";
+import RunningPlan from "./RunningPlan";
 
-export default function ScheduleHeader({week, shownDay, today}) {
+export default function ScheduleHeader({week, shownDay, now}) {
+    const today = toDay(now);
     return (
         <Section style={styles.header}>
             <View style={styles.buttons}>
@@ -24,6 +26,7 @@ export default function ScheduleHeader({week, shownDay, today}) {
                     onPress={goTo("/session/create")}
                 />
             </View>
+            <RunningPlan now={now} />
             <ReminderBanner />
             <View>
                 <View style={styles.weeks}>

@@ -1,4 +1,5 @@
-import {useMemo} from "react";
+import {randomUUID} from "expo-crypto";
+import {useMemo, useState} from "react";
 import {useWatch} from "react-hook-form";
 import FormField from "@/components/forms/FormField";
 import FormScreen from "@/components/forms/FormScreen";
@@ -12,11 +13,11 @@ import {showToast} from "@/components/overlays/overlays";
 import {dayOf, timeOf, toDay} from "@/lib/common/dates";
 import {REMINDER_LEADS} from "@/lib/common/limits";
 import {PLAN_DEFAULTS} from "@/lib/plan/draft";
-import {suggestStart} from "@/lib/plan/sessions";
+import {overlapsFrom, suggestStart} from "@/lib/plan/sessions";
 import {sessionSubjects} from "@/lib/plan/subjects";
 import {sessionWarnings} from "@/lib/plan/warnings";
 import {sessionSchema} from "@/lib/schemas/session";
-import {useShownDay, saveSession, useNearbySessions} from "@/store/sessions";
+import {saveSession, usePick, useSessions} from "@/store/sessions";
 import {useBook} from "@/store/state";
 import ReminderNotice from "./ReminderNotice";
 import SessionWarnings from "./SessionWarnings";
@@ -27,7 +28,9 @@ const REMINDERS = [{value: null, label: "None"}, ...REMINDER_LEADS.map((value) =
 export default function SessionForm({session}) {
     const book = useBook();
     const now = useNow();
-    const shownDay = useShownDay(toDay(now));
+    const shownDay = usePick(toDay(now))?.day ?? toDay(now);
+    // A new session has its id from the start, so that it does not seem to overlap itself once it is saved.
+    const [id] = useState(() => session?.id ?? randomUUID());
     const subjects = useMemo(() => sessionSubjects(book, session?.subjectId), [book, session?.subjectId]);
     const start = session?.start ?? suggestStart(shownDay, now);
     const form = useSchemaForm(sessionSchema, {
@@ -37,13 +40,13 @@ export default function SessionForm({session}) {
         durationMin: String(session?.durationMin ?? PLAN_DEFAULTS[book.settings.level].sessionMin),
         reminderMin: session?.reminderMin ?? null,
     });
-    const {data: nearby = []} = useNearbySessions(useWatch({control: form.control, name: "day"}));
-    const warningsFor = (values) => sessionWarnings(values, {stored: session, nearby, now});
+    const {data: nearby = []} = useSessions(overlapsFrom(useWatch({control: form.control, name: "day"})));
+    const warningsFor = (values) => sessionWarnings({...values, id}, {stored: session, nearby, now});
 
     // The return key saves at once, so the warnings may not have been read.
     async function handleSave(values) {
         const warnings = warningsFor(values);
-        await saveSession({...values, id: session?.id});
+        await saveSession({...values, id});
         if (warnings.length > 0) {
             showToast(`Saved. ${warnings.join(" ")}`);
         }

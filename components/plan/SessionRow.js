@@ -1,4 +1,3 @@
-import {isEqual} from "es-toolkit/predicate";
 import {upperFirst} from "es-toolkit/string";
 import {memo} from "react";
 import Row from "@/components/lists/Row";
@@ -8,7 +7,7 @@ import {timeSpanText} from "@/lib/plan/sessions";
 
 const ICONS = {planned: "ellipse-outline", done: "checkmark-circle", skipped: "remove-circle-outline"};
 
-function SessionRow({session, when, reminder, onPress}) {
+export default memo(function SessionRow({session, when, reminder, onPress}) {
     const {subjectName, colour, status} = session;
     return (
         <Row
@@ -21,7 +20,4 @@ function SessionRow({session, when, reminder, onPress}) {
             onPress={() => onPress(session)}
         />
     );
-}
-
-// Each query makes new objects, so rows compare by value.
-export default memo(SessionRow, isEqual);
+});

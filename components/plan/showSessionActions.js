@@ -1,9 +1,10 @@
 import {confirmDelete} from "@/components/deletion/confirmDelete";
 import {goTo} from "@/components/navigation/go";
-import {showSheet} from "@/components/overlays/overlays";
+import {showSheet, showToast} from "@/components/overlays/overlays";
 import {tryWrite} from "@/components/overlays/tryWrite";
 import {formatWeekday} from "@/lib/common/dates";
 import {timeSpanText} from "@/lib/plan/sessions";
+import {overlapWarning} from "@/lib/plan/warnings";
 import {setSessionStatus} from "@/store/sessions";
 
 const STATUS_ACTIONS = [
@@ -11,6 +12,13 @@ const STATUS_ACTIONS = [
     {status: "skipped", icon: "remove-circle-outline", label: "Mark as skipped"},
     {status: "planned", icon: "ellipse-outline", label: "Set back to planned"},
 ];
+
+async function saveStatus(id, status) {
+    const overlap = await setSessionStatus(id, status);
+    if (overlap) {
+        showToast(`Saved. ${overlapWarning(overlap)}`);
+    }
+}
 
 export function showSessionActions(session) {
     const handleDelete = () => confirmDelete("sessions", {id: session.id, name: `this ${session.subjectName} session`});
@@ -22,7 +30,7 @@ export function showSessionActions(session) {
             ...statusActions.map(({status, ...action}) => ({
                 ...action,
                 inPlace: true,
-                onPress: () => tryWrite(() => setSessionStatus(session.id, status)),
+                onPress: () => tryWrite(() => saveStatus(session.id, status)),
             })),
             {icon: "pencil", label: "Edit", onPress: goTo(`/session/${session.id}/edit`)},
             {icon: "trash", label: "Delete", onPress: handleDelete},

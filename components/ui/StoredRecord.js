@@ -1,13 +1,13 @@
 import Missing from "./Missing";
 import ReadFailure from "./ReadFailure";
 
-/** Shows `children(record)` once a query has found its record. */
-export default function StoredRecord({what, query, children}) {
-    if (query.failed) {
+/** Shows `children(data)` once a record has been read. `data` is undefined until then, and null if there is none. */
+export default function StoredRecord({what, data, failed, children}) {
+    if (failed) {
         return <ReadFailure what={what} />;
     }
-    if (query.stale) {
+    if (data === undefined) {
         return null;
     }
-    return query.data ? children(query.data) : <Missing what={what} />;
+    return data ? children(data) : <Missing what={what} />;
 }

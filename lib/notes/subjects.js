@@ -1,3 +1,5 @@
+import {uniq} from "es-toolkit/array";
+import {countOf, listOf} from "../common/text.js";
 import {findSubject, subjectChoices, recordKey} from "../gradebook/lookup.js";
 
 /** What a subject shares with its namesakes in other semesters; undefined if it has been deleted. */
@@ -12,4 +14,27 @@ export const choiceFor = (book, key) => subjectChoices(book).find(({value}) => s
 /** The id to file a new note under when it is started from any semester's `subjectId`, or from none. */
 export function subjectForNewNote(book, subjectId) {
     return (choiceFor(book, subjectKeyOf(book.years, subjectId)) ?? subjectChoices(book)[0]).value;
+}
+
+/** The notes whose subject is in these `years`: the same list, if that is all of them. */
+export function notesUnder(years, notes) {
+    const staying = notes.filter(({subjectId}) => findSubject(years, subjectId));
+    return staying.length === notes.length ? notes : staying;
+}
+
+/** Notes are listed by subject name, so a subject that stays can lose some with a namesake. Says so, or gives null. */
+export function lostNotesWarning(notes, before, after) {
+    const staying = new Map(subjectChoices(after).map(({value, label}) => [subjectKeyOf(after.years, value), label]));
+    const losers = notes
+        .filter(({subjectId}) => !findSubject(after.years, subjectId))
+        .map(({subjectId}) => staying.get(subjectKeyOf(before.years, subjectId)))
+        .filter(Boolean);
+    if (losers.length === 0) {
+        return null;
+    }
+    const names = uniq(losers);
+    const lost = countOf(losers.length, "note");
+    return names.length === 1
+        ? `${names[0]} stays in another semester, but loses ${lost} listed under it.`
+        : `${listOf(names)} stay in other semesters, but lose ${lost} listed under them.`;
 }

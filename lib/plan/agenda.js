@@ -1,12 +1,20 @@
+import {groupBy} from "es-toolkit/array";
 import {addDays, dayOf, mondayOf, WEEKDAYS} from "../common/dates.js";
 
 /** The seven {day, sessions} of the week that `day` is in. */
 export function weekOf(day, sessions) {
     const monday = mondayOf(day);
-    return WEEKDAYS.map((_, offset) => addDays(monday, offset)).map((one) => ({
-        day: one,
-        sessions: sessions.filter(({start}) => dayOf(start) === one),
-    }));
+    const byDay = groupBy(sessions, ({start}) => dayOf(start));
+    return WEEKDAYS.map((_, offset) => addDays(monday, offset)).map((one) => ({day: one, sessions: byDay[one] ?? []}));
+}
+
+/** The day of the next planned session, where the week has none to list from `day` on. Else undefined. */
+export function nextStudyDay(day, sessions, today) {
+    const nextMonday = addDays(mondayOf(day), 7);
+    const later = sessions.filter(({start}) => start >= day);
+    const next =
+        later[0]?.start >= nextMonday && later.find(({status, start}) => status === "planned" && start >= today);
+    return next ? dayOf(next.start) : undefined;
 }
 
 /** Where a step of whole weeks from `day` lands: on today in its week, and on Monday in any other. */

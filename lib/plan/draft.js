@@ -1,10 +1,11 @@
-import {partition} from "es-toolkit/array";
-import {sum} from "es-toolkit/math";
+import {chunk, groupBy, partition} from "es-toolkit/array";
+import {sum, sumBy} from "es-toolkit/math";
 import {addDays, dayOf, timeOf, toDay, toMinute, weekdayIndex} from "../common/dates.js";
-import {FIRST_START, planDay} from "./day.js";
+import {FIRST_START, planDay, roomBeside} from "./day.js";
 import {alternate, splitSessions} from "./split.js";
+import {fitWeek, isStudy} from "./week.js";
 
-const PLAN_DAYS = 28;
+export const PLAN_DAYS = 28;
 
 const schoolDays = (hours) => [hours, hours, hours, hours, hours, 0, 0];
 
@@ -17,36 +18,60 @@ export function earliestStart(now) {
     return addDays(toDay(now), timeOf(toMinute(now)) < FIRST_START ? 0 : 1);
 }
 
-/** A new plan replaces what earlier plans still have ahead from its start on, and keeps everything else. */
-const isReplaced = ({planId, status, start}, startDate, nowMinute) =>
-    planId !== null && status === "planned" && start >= startDate && start > nowMinute;
+/** The last plan's hours and length, or null before the first. */
+export function habitsOf(plans) {
+    const plan = plans.at(-1);
+    return plan ? {sessionMin: plan.sessionMin, hoursPerWeekday: JSON.parse(plan.hoursPerWeekday)} : null;
+}
+
+/** Picks what a new plan replaces, or a stop deletes: what earlier plans still have ahead, from `startDate` on. */
+export function isReplaced(now, startDate = toDay(now)) {
+    const minute = toMinute(now);
+    return ({planId, status, start}) => planId !== null && status === "planned" && start >= startDate && start > minute;
+}
+
+/** The subjects that have a share, but neither a new session nor one that stays in this week. */
+function gapIn(week, shares, sessionMin) {
+    const study = week.flatMap(({sessions, kept}) => [...sessions, ...kept.filter((one) => isStudy(one, sessionMin))]);
+    const studied = new Set(study.map(({subjectId}) => subjectId));
+    const subjects = shares.filter(({subject, count}) => count > 0 && !studied.has(subject.id));
+    return {subjects: subjects.map(({subject}) => subject), first: week[0].day, last: week.at(-1).day};
+}
 
 /**
  * The preview and Apply both call this. It gives the weekly `shares`, the new `sessions` of all four weeks and the
  * `stored` ones that are `replaced`. Of the full four weeks, some are `covered` by sessions that stay, and some are
- * `leftOut` because those pushed them past midnight.
+ * `leftOut` because those pushed them past midnight. The `gaps` are the weeks in which that leaves a subject with none.
  */
 export function draftPlan({subjects, maxMark, hoursPerWeekday, sessionMin, startDate, stored, now}) {
     const slots = hoursPerWeekday.map((hours) => Math.floor((hours * 60) / sessionMin));
     const shares = splitSessions(subjects, sum(slots), maxMark);
-    const week = alternate(shares).map(({id}) => id);
-    const weekdays = slots.map((count) => week.splice(0, count));
-    const nowMinute = toMinute(now);
-    const [replaced, kept] = partition(stored, (session) => isReplaced(session, startDate, nowMinute));
+    const turns = alternate(shares).map(({id}) => id);
+    const weekdays = slots.map((count) => turns.splice(0, count));
+    const [replaced, staying] = partition(stored, isReplaced(now, startDate));
+    const stayingOn = groupBy(staying, ({start}) => dayOf(start));
 
     const days = Array.from({length: PLAN_DAYS}, (_, offset) => {
         const day = addDays(startDate, offset);
         const weekday = weekdayIndex(day);
-        return planDay(day, {
-            subjectIds: weekdays[weekday],
-            minutes: hoursPerWeekday[weekday] * 60,
-            sessionMin,
-            kept: kept.filter(({start}) => dayOf(start) === day),
-        });
+        const kept = stayingOn[day] ?? [];
+        const room = roomBeside(kept, hoursPerWeekday[weekday] * 60, sessionMin);
+        return {day, subjectIds: weekdays[weekday], room, kept};
     });
-    const sessions = days.flatMap((day) => day.sessions);
-    const leftOut = sum(days.map((day) => day.leftOut));
-    return {shares, sessions, replaced, leftOut, covered: (sum(slots) * PLAN_DAYS) / 7 - sessions.length - leftOut};
+    const byNeed = shares.map(({subject}) => subject.id);
+    const weeks = chunk(days, 7).map((week) =>
+        fitWeek(week, byNeed, sessionMin).map((day) => ({...day, sessions: planDay(day, sessionMin)})),
+    );
+    const sessions = weeks.flat().flatMap((day) => day.sessions);
+    const room = sumBy(days, (day) => day.room);
+    return {
+        shares,
+        sessions,
+        replaced,
+        leftOut: room - sessions.length,
+        covered: sum(slots) * weeks.length - room,
+        gaps: weeks.map((week) => gapIn(week, shares, sessionMin)).filter((gap) => gap.subjects.length > 0),
+    };
 }
 
 export function planProblem({hoursPerWeekday, sessionMin, startDate}, {sessions, leftOut, covered}, now) {

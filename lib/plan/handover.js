@@ -1,26 +1,52 @@
 import {dayOf} from "../common/dates.js";
+import {REMINDER_MIN} from "./day.js";
+import {spanOn} from "./sessions.js";
 
-/** The plan's sessions after this one on its day, up to the first that is still planned. `others` are in order. */
+// Each day's first plan session has a reminder, and those straight after it have none. `others` are in order.
+
+const isOn = (session) => session !== null && session.status !== "skipped";
+
+const planDayOf = (session, others) =>
+    others.filter(({planId, start}) => planId !== null && dayOf(start) === dayOf(session.start));
+
+/** The plan's sessions after this one on its day, up to the first that is still planned. */
 function heirsOf(session, others) {
-    const later = others.filter(
-        ({id, planId, start}) =>
-            id !== session.id && planId !== null && start > session.start && dayOf(start) === dayOf(session.start),
-    );
+    const later = planDayOf(session, others).filter(({start}) => start > session.start);
     return later.slice(0, later.findIndex(({status}) => status === "planned") + 1);
 }
 
+const swapReminder = (others, heirs, from, to) =>
+    others.map((other) => (heirs.includes(other) && other.reminderMin === from ? {...other, reminderMin: to} : other));
+
+function remindsBeforeEndOf(session, heir) {
+    const day = dayOf(session.start);
+    return spanOn(day, heir).from - heir.reminderMin < spanOn(day, session).to;
+}
+
 /**
- * A plan session that is skipped, deleted or moved to another day passes its reminder on, and takes it back when it is
- * no longer skipped. Gives the `others` that change when `before` becomes `after`, which is null for a deletion.
+ * A plan session that is skipped, deleted or moved passes its reminder on. It takes it back when it is no longer
+ * skipped, or lands straight before its heir. Gives the `others` once `before` is `after`, which is null for a deletion.
  */
 export function handOverReminder(before, after, others) {
-    const isOn = (session) =>
-        session !== null && session.status !== "skipped" && dayOf(session.start) === dayOf(before.start);
-    if (before.planId === null || before.reminderMin === null || isOn(before) === isOn(after)) {
-        return [];
+    if (before.planId === null) {
+        return others;
     }
-    const [from, to] = isOn(before) ? [null, before.reminderMin] : [before.reminderMin, null];
-    return heirsOf(before, others)
-        .filter(({reminderMin}) => reminderMin === from)
-        .map((heir) => ({...heir, reminderMin: to}));
+    const isMoved = after !== null && after.start !== before.start;
+    const leaves = isOn(before) && before.reminderMin !== null && (isMoved || !isOn(after));
+    const arrives = isOn(after) && after.reminderMin !== null && (isMoved || !isOn(before));
+    const left = leaves ? swapReminder(others, heirsOf(before, others), null, before.reminderMin) : others;
+    if (!arrives) {
+        return left;
+    }
+    const heirs = heirsOf(after, left).filter((heir) => !isMoved || remindsBeforeEndOf(after, heir));
+    return swapReminder(left, heirs, before.reminderMin ?? after.reminderMin, null);
+}
+
+/** A later plan session that is moved to the head of a day gets the reminder that it lacked as a follower. */
+export function withFirstReminder(before, after, others) {
+    const isFirst = (session) => !planDayOf(session, others).some((one) => isOn(one) && one.start <= session.start);
+    const hasNone = before.reminderMin === null && after.reminderMin === null;
+    return before.planId !== null && hasNone && !isFirst(before) && isFirst(after)
+        ? {...after, reminderMin: REMINDER_MIN}
+        : after;
 }

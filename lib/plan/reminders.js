@@ -1,5 +1,6 @@
 import dayjs from "dayjs";
 import {timeOf} from "../common/dates.js";
+import {stillOn} from "./sessions.js";
 
 // iOS keeps only 64 pending notifications.
 const MOST_SCHEDULED = 60;
@@ -13,6 +14,9 @@ function reminderOf(session) {
     const body = `${session.subjectName} at ${timeOf(session.start)}`;
     return {id: session.id, date, title: "Study session", body, key: `${date.getTime()} ${body}`};
 }
+
+export const sessionsToRemind = (sessions, now) =>
+    stillOn(sessions, now).filter(({reminderMin}) => reminderMin !== null);
 
 /** The nearest reminders that are still `ahead`, and those that are `overdue`. */
 export function remindersFor(sessions, now) {

@@ -1,5 +1,15 @@
 import {sumBy} from "es-toolkit/math";
-import {addDays, clockTime, dayOf, minutesOf, minutesSince, timeOf, toMinute} from "../common/dates.js";
+import {
+    addDays,
+    clockTime,
+    dayOf,
+    minutesOf,
+    minutesSince,
+    mondayOf,
+    timeOf,
+    toDay,
+    toMinute,
+} from "../common/dates.js";
 
 /** A session in minutes from the start of `day`. */
 export function spanOn(day, {start, durationMin}) {
@@ -7,8 +17,21 @@ export function spanOn(day, {start, durationMin}) {
     return {from, to: from + durationMin};
 }
 
-/** The days on which a session that overlaps one of this `day` can start. */
-export const overlapDays = (day) => ({from: addDays(day, -1), until: addDays(day, 2)});
+/** No earlier day has a session that reaches into this one. */
+export const overlapsFrom = (day) => addDays(day, -1);
+
+/** The sessions that are planned, and not over yet. */
+export function stillOn(sessions, now) {
+    const minute = toMinute(now);
+    const [day, earliest] = [dayOf(minute), overlapsFrom(dayOf(minute))];
+    const isUnderWay = (session) => session.start > earliest && spanOn(day, session).to > minutesOf(timeOf(minute));
+    return sessions.filter(
+        (session) => session.status === "planned" && (session.start > minute || isUnderWay(session)),
+    );
+}
+
+/** The first day of the sessions that a start reads: enough for this week and the last. */
+export const recentFrom = (now) => overlapsFrom(addDays(mondayOf(toDay(now)), -7));
 
 /** A skipped session overlaps nothing. */
 export function findOverlap(session, others) {
@@ -25,10 +48,17 @@ export function timeSpanText({start, durationMin}) {
     return `${timeOf(start)}–${clockTime(minutesOf(timeOf(start)) + durationMin)}`;
 }
 
-/** The session that a form's `values` make of the `stored` one, if any. Moving a skipped session plans it again. */
-export function withValues(stored, values) {
+/**
+ * The session that a form's `values` make of the `stored` one, if any. Moving a skipped session plans it again, as does
+ * moving a done one into the future.
+ */
+export function withValues(stored, values, now) {
     const session = {status: "planned", planId: null, moved: 0, ...stored, ...values};
-    return stored?.status === "skipped" && session.start !== stored.start ? {...session, status: "planned"} : session;
+    if (!stored || session.start === stored.start) {
+        return session;
+    }
+    const staysDone = stored.status === "done" && session.start <= toMinute(now);
+    return {...session, status: staysDone ? "done" : "planned", moved: stored.planId === null ? 0 : 1};
 }
 
 /** A skipped session was planned too. */

@@ -45,7 +45,10 @@ test("a format-1 database opens whole", async () => {
     expect([...subjects[1].assessments, ...subjects[0].assessments]).toEqual(
         before.assessments.map((one) => ({...one, outOf: null, counts: 1, categoryId: null})),
     );
-    expect(await repository.listSessions({from: "2027"})).toMatchObject(before.sessions);
+    expect(dump(db.raw).sessions).toMatchObject(before.sessions);
+    expect(await repository.listSessions({from: "2027"})).toMatchObject(
+        before.sessions.map(({notificationId, ...session}) => session),
+    );
     expect(await repository.readNote("note")).toEqual({...before.notes[0], references: before.references});
     expect(dump(db.raw).plans).toEqual(before.plans);
 });

@@ -1,10 +1,11 @@
 import {sum} from "es-toolkit/math";
 import fc from "fast-check";
 import {execFileSync} from "node:child_process";
-import {addDays, weekdayIndex} from "@/lib/common/dates";
+import {addDays, dayOf, weekdayIndex} from "@/lib/common/dates";
 import {draftPlan, earliestStart, planProblem} from "@/lib/plan/draft";
 import {findOverlap, suggestStart} from "@/lib/plan/sessions";
 import {alternate, splitSessions, weightedNeed} from "@/lib/plan/split";
+import {gapText, leavingText} from "@/lib/plan/wording";
 import {planInputs, subjectsOn} from "../support/arbitraries";
 import {gradebook, session, subject} from "../support/school";
 
@@ -102,6 +103,83 @@ test("a session that stays uses up its day's hours, in place of its own subject"
     expect(firstMonday(session("a", "y1s1j2", "2027-01-11T16:00", {status: "skipped"}))).toEqual([
         ["y1s1j1", "2027-01-11T16:00"],
     ]);
+});
+
+describe("where the sessions that stay crowd a day", () => {
+    // A is the neediest, and F the least needy. Monday is A, B and C's; Tuesday is D, E and F's.
+    const subjects = built([..."ABCDEF"].map((name, rank) => subject(name, [[50 + rank, 50]])));
+    const TWO_DAYS = {...MONDAYS, hoursPerWeekday: [3, 3, 0, 0, 0, 0, 0]};
+    const idOf = (name) => subjects.find((one) => one.name === name).id;
+    const stays = (name, time, status, durationMin = 60) =>
+        session(name, idOf(name), `2027-01-11T${time}`, {status, durationMin});
+
+    test.each([
+        [
+            "a done and a skipped one",
+            [stays("D", "16:00", "done"), stays("E", "17:00", "skipped")],
+            "ABCE",
+            ["No session for F from 6 Jan to 12 Jan."],
+        ],
+        ["the least needy subjects' own", [stays("E", "16:00", "done"), stays("F", "17:00", "planned")], "ABCD", []],
+        [
+            "the neediest's own, skipped",
+            [stays("A", "09:00", "skipped")],
+            "ABCDE",
+            ["No session for F from 6 Jan to 12 Jan."],
+        ],
+        ["10 skipped minutes", [stays("A", "16:00", "skipped", 10)], "ABCDEF", []],
+        ["10 done minutes", [stays("A", "16:00", "done", 10)], "ABCDE", ["No session for F from 6 Jan to 12 Jan."]],
+    ])("with %s, the least needy give way, and any that lose their week are named", (_, kept, booked, texts) => {
+        const {sessions, gaps} = draft(TWO_DAYS, subjects, kept);
+        const firstWeek = sessions.filter(({start}) => start < "2027-01-13").map(({subjectId}) => subjectId);
+        expect(firstWeek.sort()).toEqual([...booked].map(idOf));
+        expect(gaps.map(gapText)).toEqual(texts);
+    });
+
+    test("no day goes over its hours, and no subject loses its week while another has two sessions", () => {
+        const anyKept = fc.array(
+            fc.tuple(fc.nat(6), fc.integer({min: 10, max: 240}), fc.constantFrom("planned", "done", "skipped")),
+            {maxLength: 8},
+        );
+        fc.assert(
+            fc.property(planInputs, anySubjects, anyKept, (inputs, all, picks) => {
+                const kept = picks.map(([offset, durationMin, status]) =>
+                    session("kept", "other", `${addDays(inputs.startDate, offset)}T08:00`, {durationMin, status}),
+                );
+                const {sessions, gaps} = draft(inputs, all, kept);
+                const week = sessions.filter(({start}) => start < addDays(inputs.startDate, 7));
+                for (const {start} of week) {
+                    const minutes = [...week, ...kept]
+                        .filter((one) => one.status !== "skipped" && dayOf(one.start) === dayOf(start))
+                        .map(({durationMin}) => durationMin);
+                    expect(sum(minutes)).toBeLessThanOrEqual(inputs.hoursPerWeekday[weekdayIndex(start)] * 60);
+                }
+                const hasRepeats = new Set(week.map(({subjectId}) => subjectId)).size < week.length;
+                expect(hasRepeats && gaps.length > 0).toBe(false);
+            }),
+            {numRuns: 50},
+        );
+    });
+});
+
+test.each([
+    [
+        [
+            ["04-01", 0],
+            ["04-28", 0],
+        ],
+        "2 sessions from 1 Apr to 28 Apr",
+    ],
+    [
+        [
+            ["04-01", 0],
+            ["04-01", 1],
+        ],
+        "2 sessions on 1 Apr, including 1 that you moved",
+    ],
+    [[["04-01", 1]], "1 session on 1 Apr, which you moved"],
+])("sessions %j that are about to go read %j", (sessions, text) => {
+    expect(leavingText(sessions.map(([day, moved]) => ({start: `2027-${day}T16:00`, moved})))).toBe(text);
 });
 
 test("a plan is refused when the sessions that stay leave it no time", () => {

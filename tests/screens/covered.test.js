@@ -46,13 +46,12 @@ test("a deleted subject's sessions and notes are gone from the first frame of th
     await settle();
 });
 
-test("a note's form reads it anew each time, and the state keeps nothing of a closed screen", async () => {
+test("a note's form reads it anew each time, and the state keeps no body", async () => {
     await openApp("/notes", SCHOOL, ROWS);
-    const shown = Object.keys(useApp.getState().answers);
     await tap(/^Verbs/);
     await type("Title", "Nouns");
     await tap("Save");
-    expect(Object.keys(useApp.getState().answers)).toEqual(shown);
+    expect(useApp.getState().notes.map(Object.keys)).toEqual([["id", "subjectId", "title", "updatedAt"]]);
     await tap(/^Nouns/);
     expect(screen.getByLabelText("Title")).toHaveDisplayValue("Nouns");
 });

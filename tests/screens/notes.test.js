@@ -89,6 +89,23 @@ describe("notes", () => {
     });
 });
 
+describe("deleting a note along with its subject", () => {
+    const both = [subject("Math"), subject("Art")];
+    const book = gradebook([[both], [both, [subject("MATH"), subject("Music")]]]);
+    const notes = ["y1s1j1", "y2s1j1", "y2s1j2", "y2s2j2"].map((subjectId) => note(subjectId, subjectId, "Rules"));
+
+    test.each([
+        ["/year/y1", "1 note. MATH stays in another semester, but loses 1 note listed under it."],
+        ["/semester/y2s1", "2 notes. MATH and Art stay in other semesters, but lose 2 notes listed under them."],
+        ["/subject/y2s1j2", "1 note. Art stays in another semester, but loses 1 note listed under it."],
+        ["/subject/y2s2j2", "1 note."],
+    ])("from %s says which subjects of the same name lose it", async (url, text) => {
+        await openApp(url, book, {notes});
+        await tap(`Delete ${url.split("/")[1]}`);
+        expect(screen.getByText(`${text} You cannot undo this.`, {exact: false})).toBeOnTheScreen();
+    });
+});
+
 describe("the editor's page", () => {
     test("comes from one exact version of the library", () => {
         expect(manifest.dependencies["react-native-pell-rich-editor"]).toMatch(/^\d+\.\d+\.\d+$/);

@@ -1,7 +1,9 @@
-import {screen} from "expo-router/testing-library";
+import {act, fireEvent, screen} from "expo-router/testing-library";
+import {changeSettings, deleteRecord} from "@/store/gradebook";
+import {applyPlan, saveSession} from "@/store/sessions";
 import {returnToApp} from "../support/appState";
-import {openApp, SCHOOL, tap} from "../support/renderApp";
-import {session} from "../support/school";
+import {openApp, SCHOOL, settle, tap, type} from "../support/renderApp";
+import {gradebook, session, subject} from "../support/school";
 
 describe("reminders", () => {
     async function saveWithReminder(notifications) {
@@ -69,4 +71,88 @@ test("an app that is left running into a new week comes back to today", async ()
     expect(screen.getByText("11 Jan – 17 Jan 2027")).toBeOnTheScreen();
     await tap("Add a session");
     expect(screen.getByRole("button", {name: "Date: 12 Jan 2027"})).toBeOnTheScreen();
+});
+
+const MONDAYS = {hoursPerWeekday: [2, 0, 0, 0, 0, 0, 0], sessionMin: 60, startDate: "2027-01-06"};
+
+async function run(work) {
+    await act(work);
+    await settle();
+}
+
+test("under a new semester, Home and Plan say that the plan is last semester's, and offer a new one", async () => {
+    const subjects = [subject("History"), subject("Math")];
+    await openApp("/", gradebook([[subjects, subjects]], {currentSemesterId: "y1s1"}));
+    await run(() => applyPlan(MONDAYS));
+    await run(() => changeSettings({currentSemesterId: "y1s2"}));
+    await run(() => deleteRecord("subjects", "y1s2j1"));
+    expect(screen.queryByTestId("session")).toBeNull();
+    expect(screen.getByRole("button", {name: /Your study plan is last semester’s/})).toBeOnTheScreen();
+
+    fireEvent.press(screen.getByLabelText("Plan"));
+    await settle();
+    expect(screen.getByText("Your study plan is last semester’s. Make a new one, or stop it.")).toBeOnTheScreen();
+    await tap("Make a study plan");
+    await tap(/^Apply/);
+    expect(screen.queryByText(/last semester’s/, {includeHiddenElements: true})).toBeNull();
+});
+
+test("a plan is stopped by one action, which gives its count", async () => {
+    const {stored} = await openApp("/plan", SCHOOL);
+    await run(() => applyPlan(MONDAYS));
+    await tap(/^Stop the plan/);
+    expect(screen.getByText(/^This deletes 8 sessions from 11 Jan to 1 Feb\./)).toBeOnTheScreen();
+    await tap("Stop the plan");
+    expect(stored().sessions).toEqual([]);
+    expect(screen.queryByText("Stop the plan")).toBeNull();
+});
+
+test.each(["Set back to planned", "Mark as done"])("%s warns if a skipped session's slot is taken", async (action) => {
+    const sessions = [
+        session("skipped", "y1s3j1", "2027-01-06T16:00", {status: "skipped"}),
+        session("booked", "y1s3j1", "2027-01-06T16:15"),
+    ];
+    await openApp("/plan", SCHOOL, {sessions});
+    await tap(/16:00–16:45/);
+    await tap(new RegExp(action));
+    expect(screen.getByText("Saved. This session overlaps Math, 16:15–17:00.")).toBeOnTheScreen();
+});
+
+test("Apply says which dates go, and that a moved session does", async () => {
+    const {stored} = await openApp("/plan", SCHOOL);
+    await run(() => applyPlan({...MONDAYS, startDate: "2027-04-01"}));
+    await run(() => saveSession({id: stored().sessions[0].id, start: "2027-04-04T10:00"}));
+    await tap("Make a study plan");
+    const name = "Apply (replaces 8 sessions from 4 Apr to 26 Apr, including 1 that you moved)";
+    expect(screen.getByRole("button", {name})).toBeOnTheScreen();
+});
+
+test("a week with nothing left leads to the next session's day", async () => {
+    await openApp("/plan", SCHOOL, {sessions: [session("monday", "y1s3j1", "2027-01-11T16:00")]});
+    expect(screen.queryByText(/Make a plan/)).toBeNull();
+    await tap("Next session: Monday 11 January");
+    expect(screen.getByTestId("session")).toBeOnTheScreen();
+    expect(screen.queryByText(/^Next session/)).toBeNull();
+});
+
+describe("sessions that are older than those read at start", () => {
+    const sessions = ["16:00", "18:00"].map((time) => session(time.slice(0, 2), "y1s3j1", `2026-12-21T${time}`));
+
+    test("are listed in their week, and a failure to read them is said", async () => {
+        const {db} = await openApp("/plan", SCHOOL, {sessions});
+        await tap("Previous week");
+        await tap("Previous week");
+        expect(screen.getAllByTestId("session")).toHaveLength(2);
+        db.failWhen = () => true;
+        await tap("Previous week");
+        expect(screen.getByText(/^Could not read your schedule/)).toBeOnTheScreen();
+    });
+
+    test("open by their address, and warn of an overlap", async () => {
+        const {stored} = await openApp("/session/16/edit", SCHOOL, {sessions});
+        await type("Start time", "17:30");
+        expect(screen.getByTestId("warnings")).toHaveTextContent(/overlaps Math, 18:00–18:45/);
+        await tap("Save");
+        expect(stored().sessions.map(({start}) => start)).toEqual(["2026-12-21T17:30", "2026-12-21T18:00"]);
+    });
 });

@@ -1,7 +1,7 @@
-import {queryOf, watch} from "@/store/answers";
+import {removeRecord} from "@/lib/gradebook/edits";
 import {deleteRecord} from "@/store/gradebook";
-import {useApp} from "@/store/state";
-import {startSchool} from "../support/startStore";
+import {editing, useApp} from "@/store/state";
+import {expectMemoryToMatchDatabase, startSchool} from "../support/startStore";
 
 test.each([
     ["assessments", "y2s1j1a1", {sessions: false, notes: false}],
@@ -12,21 +12,24 @@ test.each([
     ["years", "y2", {sessions: true, notes: true}],
 ])("deleting from %s renews only what they can hold", async (kind, id, renewed) => {
     const {db} = await startSchool();
-    const queries = {
-        sessions: queryOf("listSessions", {from: "2027"}, "sessions"),
-        notes: queryOf("listNotes", null, "notes"),
-    };
-    const stops = Object.values(queries).map(watch);
-    await jest.runOnlyPendingTimersAsync();
     db.statements.length = 0;
-    const before = useApp.getState().answers;
+    const before = useApp.getState();
     await deleteRecord(kind, id);
     await jest.runOnlyPendingTimersAsync();
-    const after = useApp.getState().answers;
-    stops.forEach((stop) => stop());
+    const after = useApp.getState();
     expect({
-        sessions: after[queries.sessions] !== before[queries.sessions],
-        notes: after[queries.notes] !== before[queries.notes],
+        sessions: after.sessions !== before.sessions,
+        notes: after.notes !== before.notes,
         reminders: db.statements.some((sql) => sql.includes("notificationId")),
     }).toEqual({...renewed, reminders: renewed.sessions});
+});
+
+test("any edit that drops a subject takes its sessions and notes along, in the same step", async () => {
+    await startSchool();
+    const steps = [];
+    const stop = useApp.subscribe((state) => steps.push(state));
+    await editing((book) => removeRecord(book, "subjects", "y2s1j1"))();
+    stop();
+    expect(steps).toMatchObject([{sessions: [], notes: []}]);
+    await expectMemoryToMatchDatabase();
 });

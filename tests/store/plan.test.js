@@ -1,15 +1,16 @@
 import fc from "fast-check";
-import {dayOf} from "@/lib/common/dates";
+import {addDays, dayOf} from "@/lib/common/dates";
 import {draftPlan} from "@/lib/plan/draft";
 import {findOverlap} from "@/lib/plan/sessions";
-import {deleteRecord} from "@/store/gradebook";
+import {planStatus} from "@/lib/plan/status";
+import {changeSettings, deleteRecord} from "@/store/gradebook";
 import {syncReminders} from "@/store/reminders";
-import {applyPlan, saveSession, setSessionStatus} from "@/store/sessions";
+import {applyPlan, saveSession, setSessionStatus, stopPlan} from "@/store/sessions";
 import {useApp} from "@/store/state";
 import {planInputs} from "../support/arbitraries";
 import {NOW} from "../support/device";
-import {session} from "../support/school";
-import {bookInMemory, startSchool} from "../support/startStore";
+import {gradebook, session} from "../support/school";
+import {bookInMemory, expectMemoryToMatchDatabase, startSchool, startStore} from "../support/startStore";
 
 const PLAN = {hoursPerWeekday: [2, 0, 0, 0, 0, 0, 0], sessionMin: 60, startDate: "2027-01-06"};
 
@@ -162,7 +163,30 @@ describe("a day's first plan session", () => {
         expect(await reminded()).toEqual([heir.start.slice(11)]);
     });
 
-    test.each(["planned", "skipped"])(
+    test.each([
+        ["to the evening", [[0, "20:00"]], ["17:00", "20:00"]],
+        ["to the morning", [[0, "09:00"]], ["09:00", "17:00"]],
+        ["by a few minutes", [[0, "15:55"]], ["15:55"]],
+        [
+            "away and back",
+            [
+                [0, "20:00"],
+                [0, "16:00"],
+            ],
+            ["16:00"],
+        ],
+        ["behind the last one, which goes to the morning", [[2, "09:00"]], ["09:00", "16:00"]],
+        ["behind the last one, which goes straight before it", [[2, "15:00"]], ["15:00"]],
+        ["nowhere, while the last one goes to the evening", [[2, "21:00"]], ["16:00"]],
+    ])("that is moved %s leaves the day's first with a reminder", async (_, moves, times) => {
+        const {day, reminded} = await startPlan();
+        for (const [place, time] of moves) {
+            await saveSession({id: day[place].id, start: `2027-01-08T${time}`});
+        }
+        expect(await reminded()).toEqual(times);
+    });
+
+    test.each(["planned", "skipped", "done"])(
         "that is %s and moved to another day reminds there, and the next one here",
         async (status) => {
             const {day, reminded, stored} = await startPlan();
@@ -183,6 +207,57 @@ test.each([
 ])("at %s, Home's session is %s, and that the plan has run out is %s", async (minute, start, hasRunOut) => {
     await startSchool();
     await applyPlan(PLAN);
-    const upcoming = await useApp.getState().repository.readUpcoming(minute);
-    expect([upcoming.session?.start, upcoming.hasRunOut]).toEqual([start, hasRunOut]);
+    const {next, wrong} = planStatus(useApp.getState(), new Date(minute));
+    expect([next?.start, wrong]).toEqual([start, hasRunOut ? "run-out" : null]);
+});
+
+test.each([
+    ["2027-01-06T10:01", "planned"],
+    ["2027-01-06T09:00", "done"],
+])("a done session that is moved to %s is %s", async (start, status) => {
+    const {stored} = await startSchool();
+    await setSessionStatus("session", "done");
+    await saveSession({id: "session", start});
+    expect(stored().sessions).toMatchObject([{start, status, moved: 0}]);
+});
+
+test("stopping a plan deletes what it has ahead, with the reminders, and it has not run out before its end", async () => {
+    const {stored, system} = await startSchool();
+    await applyPlan(SCHOOL_DAYS);
+    const [done, skipped] = on("2027-01-08", stored);
+    await setSessionStatus(done.id, "done");
+    await setSessionStatus(skipped.id, "skipped");
+    jest.setSystemTime(new Date(2027, 0, 6, 16, 20));
+    const [underWay] = on("2027-01-06", stored);
+    await stopPlan();
+    await syncReminders();
+    expect(inOrder(stored).map(({id}) => id)).toEqual([underWay.id, "session", done.id, skipped.id]);
+    expect([...system.held.keys()]).toEqual([underWay.id]);
+    const wrongOn = (day) => planStatus(useApp.getState(), new Date(`${day}T12:00`)).wrong;
+    expect(["2027-01-20", "2027-02-03"].map(wrongOn)).toEqual([null, "run-out"]);
+});
+
+test("a plan is out of date only under a later semester, and only until a new one is applied", async () => {
+    await startStore(gradebook([[70, 75, 80]], {currentSemesterId: "y1s2"}));
+    async function wrongIn(currentSemesterId) {
+        await changeSettings({currentSemesterId});
+        return planStatus(useApp.getState(), NOW).wrong;
+    }
+    await applyPlan(PLAN);
+    expect([await wrongIn("y1s3"), await wrongIn("y1s1")]).toEqual(["last-semester", null]);
+    await applyPlan(PLAN);
+    expect(await wrongIn("y1s3")).toBe("earlier-semester");
+    await applyPlan({...PLAN, startDate: "2027-01-18"});
+    expect(await wrongIn("y1s3")).toBeNull();
+});
+
+test("a start reads two weeks of past sessions however many years are stored, and a save reaches further back", async () => {
+    const sessions = Array.from({length: 2000}, (_, back) =>
+        session(`s${back}`, "y1s1j1", `${addDays("2027-01-06", -back)}T16:00`, {status: "done"}),
+    );
+    await startStore(gradebook([[70]]), {sessions});
+    expect(useApp.getState().sessions).toHaveLength(11);
+    await saveSession({id: "s0", start: "2026-12-01T09:00"});
+    expect(useApp.getState().sessions).toHaveLength(38);
+    await expectMemoryToMatchDatabase();
 });

@@ -1,15 +1,16 @@
 import fc from "fast-check";
 import {COLUMNS} from "@/database/tables";
+import {addDays} from "@/lib/common/dates";
 import {RuleError} from "@/lib/common/errors";
 import {timeline} from "@/lib/gradebook/lookup";
 import {deleteRecord, eraseAll} from "@/store/gradebook";
 import * as grades from "@/store/gradebook";
 import {saveNote} from "@/store/notes";
 import {syncReminders} from "@/store/reminders";
-import {applyPlan, saveSession, setSessionStatus} from "@/store/sessions";
+import {applyPlan, saveSession, setSessionStatus, stopPlan} from "@/store/sessions";
 import {useApp} from "@/store/state";
 import {note, session} from "../support/school";
-import {bookInMemory, startSchool} from "../support/startStore";
+import {bookInMemory, expectMemoryToMatchDatabase, startSchool} from "../support/startStore";
 
 const DATES = {startDate: "2027-01-01", endDate: "2027-06-01"};
 const PLAN = {hoursPerWeekday: [2, 0, 0, 0, 0, 0, 0], sessionMin: 60, startDate: "2027-01-06"};
@@ -31,12 +32,17 @@ const WRITES = {
     session: () => saveSession(session(undefined, "y2s1j1", "2027-01-08T16:00")),
     status: () => setSessionStatus("session", "done"),
     plan: () => applyPlan(PLAN),
+    stop: () => stopPlan(),
     note: () => saveNote({...note("note", "y2s1j1", "Nouns"), references: [{title: "Book", url: null, source: null}]}),
 };
 
 test.each(Object.keys(WRITES))("the %s write changes nothing, whichever of its statements fails", async (name) => {
     const {db, stored} = await startSchool();
-    const [rowsBefore, bookBefore] = [stored(), bookInMemory()];
+    if (name === "stop") {
+        await applyPlan(PLAN);
+        await syncReminders();
+    }
+    const [rowsBefore, stateBefore] = [stored(), useApp.getState()];
     let failing = 0;
     for (; ; failing++) {
         let seen = 0;
@@ -54,11 +60,12 @@ test.each(Object.keys(WRITES))("the %s write changes nothing, whichever of its s
         }
         expect(error.name).toBe("DatabaseError");
         expect(stored()).toEqual(rowsBefore);
-        expect(bookInMemory()).toBe(bookBefore);
+        expect(useApp.getState()).toBe(stateBefore);
     }
     await syncReminders();
     expect(failing).toBeGreaterThanOrEqual(3);
     expect(stored()).not.toEqual(rowsBefore);
+    await expectMemoryToMatchDatabase();
 });
 
 test("two saves at once cannot pass the weight limit together", async () => {
@@ -81,6 +88,7 @@ test("saving a subject stores every one of its columns", async () => {
 /** Store actions on whatever exists. `n` picks the records and the values. */
 function randomActions(n) {
     const {years, settings} = bookInMemory();
+    const {sessions, notes} = useApp.getState();
     const pick = (list) => list[n % list.length] ?? {id: "gone", semesters: []};
     const semesters = timeline(years).map((place) => place.semester);
     const subjects = semesters.flatMap((semester) => semester.subjects);
@@ -97,6 +105,8 @@ function randomActions(n) {
         makeCurrent: n % 2 === 0,
     };
     const subjectValues = {name: values.name, targetMark: mark, reported: n % 11 === 0 ? mark : null};
+    const start = `${addDays("2026-11-20", n % 90)}T${16 + (n % 3)}:00`;
+    const inSubject = (save) => () => (subjects.length > 0 ? save(pick(subjects).id) : grades.saveSubject(SUBJECT));
     return [
         () => grades.saveYear(values),
         () => grades.saveYear({...values, id: year.id}),
@@ -124,7 +134,14 @@ function randomActions(n) {
         () => grades.saveGoal({yearId: year.id, goal: mark}),
         () => grades.changeScale(n % 2 ? 20 : 100),
         () => applyPlan(PLAN),
-        ...Object.entries({years, semesters, subjects, assessments}).map(
+        () => stopPlan(),
+        inSubject((subjectId) => saveSession(session(undefined, subjectId, start, {reminderMin: 5}))),
+        inSubject((subjectId) =>
+            saveSession({...session(undefined, subjectId, start), ...sessions[n % sessions.length], subjectId, start}),
+        ),
+        () => setSessionStatus(pick(sessions).id, ["planned", "done", "skipped"][n % 3]),
+        inSubject((subjectId) => saveNote({...note(notes[n % 3]?.id, subjectId, values.name), references: []})),
+        ...Object.entries({years, semesters, subjects, assessments, sessions, notes}).map(
             ([kind, list]) =>
                 () =>
                     deleteRecord(kind, pick(list).id),
@@ -135,14 +152,14 @@ function randomActions(n) {
 test("after every action in a random sequence, memory equals a fresh load", async () => {
     await fc.assert(
         fc.asyncProperty(
-            fc.array(fc.tuple(fc.nat(19), fc.nat(99999)), {minLength: 40, maxLength: 40}),
+            fc.array(fc.tuple(fc.nat(26), fc.nat(99999)), {minLength: 40, maxLength: 40}),
             async (steps) => {
                 const {db, system, stored} = await startSchool();
                 for (const [choice, n] of steps) {
                     const act = randomActions(n)[choice];
                     await act().catch((error) => expect(error).toBeInstanceOf(RuleError));
                     await syncReminders();
-                    expect(await useApp.getState().repository.loadGradebook()).toEqual(bookInMemory());
+                    await expectMemoryToMatchDatabase();
                     const storedIds = stored()
                         .sessions.map(({notificationId}) => notificationId)
                         .filter(Boolean);

@@ -1,3 +1,4 @@
+import {loadLists} from "@/database/repository";
 import {syncReminders} from "@/store/reminders";
 import {start} from "@/store/start";
 import {useApp} from "@/store/state";
@@ -5,6 +6,14 @@ import {NOW, prepareDevice} from "./device";
 import {gradebook, note, session, subject} from "./school";
 
 export const bookInMemory = () => useApp.getState().book;
+
+export async function expectMemoryToMatchDatabase() {
+    const {repository, book, plans, sessions, sessionsFrom, notes} = useApp.getState();
+    expect({book, plans, sessions, sessionsFrom, notes}).toEqual({
+        book: await repository.loadGradebook(),
+        ...(await repository.read(loadLists, sessionsFrom)),
+    });
+}
 
 export async function startStore(...contents) {
     jest.useFakeTimers({now: NOW});

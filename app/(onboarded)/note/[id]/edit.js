@@ -5,7 +5,7 @@ import {useNote} from "@/store/notes";
 
 export default function EditNote() {
     return (
-        <StoredRecord what="note" query={useNote(useLocalSearchParams().id)}>
+        <StoredRecord what="note" {...useNote(useLocalSearchParams().id)}>
             {(note) => <NoteForm note={note} />}
         </StoredRecord>
     );

@@ -5,7 +5,7 @@ import {useSession} from "@/store/sessions";
 
 export default function EditSession() {
     return (
-        <StoredRecord what="session" query={useSession(useLocalSearchParams().id)}>
+        <StoredRecord what="session" {...useSession(useLocalSearchParams().id)}>
             {(session) => <SessionForm session={session} />}
         </StoredRecord>
     );

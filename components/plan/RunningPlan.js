@@ -1,0 +1,34 @@
+import LinkButton from "@/components/inputs/LinkButton";
+import {confirm} from "@/components/overlays/overlays";
+import {tryWrite} from "@/components/overlays/tryWrite";
+import Notice from "@/components/ui/Notice";
+import {isReplaced} from "@/lib/plan/draft";
+import {leavingText, PLAN_NOTICES} from "@/lib/plan/wording";
+import {stopPlan, usePlanStatus} from "@/store/sessions";
+import {useApp} from "@/store/state";
+
+/** While a plan has sessions ahead: whether it is out of date, and the way to stop it. */
+export default function RunningPlan({now}) {
+    const {wrong} = usePlanStatus(now);
+    const ahead = useApp((state) => state.sessions).filter(isReplaced(now));
+    if (ahead.length === 0) {
+        return null;
+    }
+
+    async function handleStop() {
+        const confirmed = await confirm({
+            title: "Stop the study plan?",
+            text: `This deletes ${leavingText(ahead)}. Your own, done and skipped sessions stay.`,
+            confirmLabel: "Stop the plan",
+            destructive: true,
+        });
+        return confirmed && tryWrite(stopPlan, "delete");
+    }
+
+    return (
+        <>
+            {wrong ? <Notice text={`${PLAN_NOTICES[wrong]}. Make a new one, or stop it.`} /> : null}
+            <LinkButton label="Stop the plan" icon="stop-circle-outline" onPress={handleStop} />
+        </>
+    );
+}
