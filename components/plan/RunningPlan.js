@@ -1,6 +1,8 @@
+import {StyleSheet, View} from "react-native";
 import LinkButton from "@/components/inputs/LinkButton";
 import {confirm} from "@/components/overlays/overlays";
 import {tryWrite} from "@/components/overlays/tryWrite";
+import {space} from "@/components/theme";
 import Notice from "@/components/ui/Notice";
 import {isReplaced} from "@/lib/plan/draft";
 import {leavingText, PLAN_NOTICES} from "@/lib/plan/wording";
@@ -28,7 +30,13 @@ export default function RunningPlan({now}) {
     return (
         <>
             {wrong ? <Notice text={`${PLAN_NOTICES[wrong]}. Make a new one, or stop it.`} /> : null}
-            <LinkButton label="Stop the plan" icon="stop-circle-outline" onPress={handleStop} />
+            <View style={styles.stop}>
+                <LinkButton label="Stop the plan" icon="stop-circle-outline" onPress={handleStop} />
+            </View>
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    stop: {marginVertical: -space.small},
+});
