@@ -11,12 +11,12 @@ const PARTS = [gradebook, cascade, sessions, notes];
 
 /** All that the app keeps in memory beside the gradebook. */
 export async function loadLists(db, sessionsFrom) {
-    const [plans, recent, titles] = await Promise.all([
-        sessions.listPlans(db),
-        sessions.listSessions(db, {from: sessionsFrom}),
-        notes.listNotes(db),
-    ]);
-    return {plans, sessions: recent, sessionsFrom, notes: titles};
+    return {
+        plans: await sessions.listPlans(db),
+        sessions: await sessions.listSessions(db, {from: sessionsFrom}),
+        sessionsFrom,
+        notes: await notes.listNotes(db),
+    };
 }
 
 /** Every write is one transaction, and every failure a DatabaseError. */
