@@ -144,7 +144,7 @@ test("acceptance 11: cascade delete", async ({student}) => {
     await student.inDialog("Delete");
     await expect(
         student.text(
-            "This also deletes 2 semesters, 5 subjects, 10 assessments, 3 study sessions, 1 note and 1 reference. You cannot undo this.",
+            "This also deletes 2 semesters, 5 subjects, 10 assessments, 3 study sessions, 1 note and 1 reference. Math stays in another semester, but loses 1 note listed under it. You cannot undo this.",
         ),
     ).toBeVisible();
     await student.inDialog("Delete");

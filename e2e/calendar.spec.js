@@ -24,21 +24,24 @@ test("a school year with every default", async ({student, page}) => {
     await student.save({Name: "Math"});
     await student.tap("Add a subject");
     await student.save({Name: "Art"});
-    await addMarks("Math", 12, "7/10");
+    await addMarks("Math", 12);
+    await student.tap("Add a mark to Math");
+    await student.fill({Mark: "7/10"});
+    await student.saveAnswering(/^No, they count the same/);
     await addMarks("Art", 13.08);
 
     await on(2027, 2, 1);
     await moveOn("Semester 2");
     await addMarks("Art", 7);
-    await expect(student.part("headline")).toContainText("Semester 2 is heading for about");
-    await expect(student.part("remarks")).toContainText("Early estimate for next semester: 0.96 / 20");
+    await expect(student.part("place-heading")).toContainText("Heading forabout");
+    await expect(student.part("place-predicted")).toContainText(/0\.96.*early estimate/);
     await addMarks("Art", 19);
     await addMarks("Math", 14.14);
 
     await on(2027, 5, 10);
     await moveOn("Semester 3");
-    await expect(student.part("headline")).toContainText("Predicted average for Semester 314.10");
-    await expect(student.part("remarks")).toContainText("This year is heading for about 13.57");
+    await expect(student.part("place-predicted")).toContainText(/14\.10.*Semester 3/);
+    await expect(student.part("remarks")).toContainText("Rising by 0.53 out of 20");
     await addMarks("Math", 15);
 
     await on(2027, 9, 2);

@@ -91,7 +91,7 @@ test("a browser that is killed during a run of saves keeps all that it showed as
 
     const again = await launch();
     await again.page.goto("/subject/y1s1j1");
-    await expect(again.part("pinned")).toHaveText("Current mark63.50");
+    await expect(again.part("current-mark")).toHaveText("Current mark63.50");
     const database = await readDatabase(again.page);
     expect(database.prepare("SELECT mark FROM assessments WHERE mark NOT NULL").pluck().all()).toEqual(marks);
     expect(database.pragma("integrity_check", {simple: true})).toBe("ok");

@@ -4,6 +4,7 @@ import * as reportCard from "@/lib/gradebook/reportCard";
 import * as subjects from "@/lib/gradebook/subjectEdits";
 import {withoutSessions} from "@/lib/plan/schedule";
 import * as schoolYear from "@/lib/schoolYear/edits";
+import * as ending from "@/lib/schoolYear/ending";
 import * as movingOn from "@/lib/schoolYear/movingOn";
 import {action, commit, editing, showNewEdition} from "./state";
 
@@ -12,12 +13,14 @@ export const finishFirstRun = editing(schoolYear.finishFirstRun);
 export const saveYear = editing(schoolYear.saveYear);
 export const saveGoal = editing(schoolYear.saveGoal);
 export const saveSemester = editing(schoolYear.saveSemester);
+export const extendSemester = editing(ending.extendSemester);
 export const startNextSemester = editing(movingOn.startNextSemester);
 export const saveSubject = editing(subjects.saveSubject);
 export const copySubjects = editing(subjects.copySubjects);
 export const saveAssessment = editing(assessments.saveAssessment);
 export const undoSave = editing(assessments.undoSave);
 export const saveReportCard = editing(reportCard.saveReportCard);
+export const removeReportedMark = editing(reportCard.removeReportedMark);
 
 export const changeScale = action(async ({repository}, maxMark) => {
     showNewEdition({book: await repository.rescale(maxMark)});

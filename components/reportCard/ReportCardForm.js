@@ -3,6 +3,7 @@ import {useFieldArray, useWatch} from "react-hook-form";
 import FormField from "@/components/forms/FormField";
 import FormScreen from "@/components/forms/FormScreen";
 import {useSchemaForm} from "@/components/forms/useSchemaForm";
+import {showWithUndo} from "@/components/grades/showWithUndo";
 import Choice from "@/components/inputs/Choice";
 import Select from "@/components/inputs/Select";
 import {showToast} from "@/components/overlays/overlays";
@@ -16,7 +17,6 @@ import {pastPlaces} from "@/lib/schoolYear/past";
 import {saveReportCard} from "@/store/gradebook";
 import {useBook} from "@/store/state";
 import ReportCardRow from "./ReportCardRow";
-import {showRemoval} from "./showRemoval";
 
 const FORMS_OF_MARK = [
     {value: true, label: "Letters"},
@@ -50,7 +50,7 @@ export default function ReportCardForm({yearId, semesterId}) {
         const books = await saveReportCard(card);
         const marks = (list) => `${countOf(list.length, "final mark")} in ${semesterTitle(place)}.`;
         return card.removed.length > 0
-            ? showRemoval(`Saved the card, and removed ${marks(card.removed)}`, books)
+            ? showWithUndo(books, {done: `Saved the card, and removed ${marks(card.removed)}`})
             : showToast(`Saved ${marks(card.rows)}`);
     }
 

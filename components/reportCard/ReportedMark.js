@@ -1,12 +1,12 @@
 import {View} from "react-native";
+import {showWithUndo} from "@/components/grades/showWithUndo";
 import LinkButton from "@/components/inputs/LinkButton";
 import {tryWrite} from "@/components/overlays/tryWrite";
 import AppText from "@/components/ui/AppText";
 import {formatFigure} from "@/lib/common/numbers";
 import {markedParts} from "@/lib/grades/averages";
-import {removeReportedMark} from "@/store/schoolYear";
+import {removeReportedMark} from "@/store/gradebook";
 import {useSettings} from "@/store/state";
-import {showRemoval} from "./showRemoval";
 
 /** Says that a subject's mark is its report card's, if it is. */
 export default function ReportedMark({subject}) {
@@ -18,7 +18,9 @@ export default function ReportedMark({subject}) {
 
     async function remove() {
         const books = await removeReportedMark({subjectId: subject.id});
-        showRemoval(`Removed the report card’s ${formatFigure(subject.reported)} from ${subject.name}.`, books);
+        showWithUndo(books, {
+            done: `Removed the report card’s ${formatFigure(subject.reported)} from ${subject.name}.`,
+        });
     }
 
     return (

@@ -6,7 +6,7 @@ import DateField from "@/components/inputs/DateField";
 import {formatDate, today} from "@/lib/common/dates";
 import {semesterTitle} from "@/lib/gradebook/lookup";
 import {placesMovedByEnd, suggestLaterEnd} from "@/lib/schoolYear/ending";
-import {extendSemester} from "@/store/schoolYear";
+import {extendSemester} from "@/store/gradebook";
 import {useBook} from "@/store/state";
 
 export default function StillGoingForm({semester: {id, name, startDate}}) {

@@ -1,9 +1,8 @@
 import {minBy} from "es-toolkit/array";
-import {refuseIf} from "../common/errors.js";
 import {semesterAverage} from "../grades/averages.js";
 import {withPastSemester} from "../schoolYear/past.js";
 import {leastUsedColour} from "./defaults.js";
-import {existing, withSubject, withYears} from "./edits.js";
+import {existing, withSubject} from "./edits.js";
 import {findSemester, findSubject, semesterIndex, timeline} from "./lookup.js";
 import {findNamed} from "./rules.js";
 import {saveSubject} from "./subjectEdits.js";
@@ -48,10 +47,4 @@ export function saveReportCard(stored, {key, rows, removed = []}, context) {
     }
 
     return removed.reduce((next, subjectId) => removeReportedMark(next, {subjectId}), rows.reduce(withRow, book));
-}
-
-/** Takes the gradebook from `after` a change to a card back to `before` it. */
-export function undoCardChange(book, {before, after}) {
-    refuseIf(book.years !== after.years && "Your marks have changed since, so that cannot be undone.");
-    return withYears(book, before.years);
 }

@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import {formatPlain, snap} from "@/lib/common/numbers";
-import {removeReportedMark, saveReportCard, undoCardChange} from "@/lib/gradebook/reportCard";
+import {undoSave} from "@/lib/gradebook/assessmentEdits";
+import {removeReportedMark, saveReportCard} from "@/lib/gradebook/reportCard";
 import {letterChoices, opensInLetters, reportCardRows} from "@/lib/gradebook/reportCardRows";
 import {subjectMark} from "@/lib/grades/averages";
 import {subjectDisplay, subjectNearMissNote} from "@/lib/grades/display";
@@ -105,8 +106,8 @@ describe("a card's mark", () => {
 
     test("comes back with Undo, unless something has changed since", () => {
         const books = {before: carded, after: removeReportedMark(carded, {subjectId: "y1s1j1"})};
-        expect(undoCardChange(books.after, books)).toEqual(carded);
-        expect(() => undoCardChange(save(books.after, 1, ["Art", "1"]), books)).toThrow("cannot be undone");
+        expect(undoSave(books.after, books)).toEqual(carded);
+        expect(() => undoSave(save(books.after, 1, ["Art", "1"]), books)).toThrow("cannot be undone");
     });
 });
 

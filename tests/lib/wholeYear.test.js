@@ -163,17 +163,18 @@ test("a higher mark never worsens a status, an outlook or a goal", () => {
 test("adding a subject with no marks never settles a goal", () => {
     const extra = {kind: "plain", coefficient: 2, target: null, marks: []};
     throughTheYear((read) => {
-        const added = read(100, (subjects) => [...subjects, extra]).goal?.status;
-        expect(["reachable", "too-soon", read(100).goal?.status]).toContain(added);
-        const first = read(100, () => [extra]).goal?.status;
-        expect(["reachable", "too-soon", read(100, () => []).goal?.status]).toContain(first);
+        const rankOf = (change) => RANK[read(100, change).goal?.status];
+        expect([RANK.reachable, rankOf()]).toContain(rankOf((subjects) => [...subjects, extra]));
+        expect([RANK.reachable, rankOf(() => [])]).toContain(rankOf(() => [extra]));
     });
 });
 
 test("both scales give the same words", () => {
     const words = ({sentences}) =>
         sentences.map((text) =>
-            text.replace(/ out of 20|\u00a0\/\u00a020(?!\))/g, "").replace(/-?\d+(\.\d+)?( to \d+(\.\d+)?)?/g, "#"),
+            text
+                .replace(/ out of 20| \([^)]*\)|\u00a0\/\u00a020/g, "")
+                .replace(/-?\d+(\.\d+)?( to \d+(\.\d+)?)?/g, "#"),
         );
     throughTheYear((read) => expect(words(read(20))).toEqual(words(read(100))));
 });

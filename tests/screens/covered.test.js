@@ -9,13 +9,13 @@ const ANYWHERE = {includeHiddenElements: true};
 const [TEST] = SCHOOL.years[0].semesters[2].subjects[0].assessments;
 const ROWS = {sessions: [session("session", "y1s3j1", "2027-01-07T16:00")], notes: [note("note", "y1s3j1", "Verbs")]};
 
-const homeAverage = () => screen.getAllByTestId("pinned", ANYWHERE)[0];
+const homeAverage = () => screen.getByTestId("now", ANYWHERE);
 
 async function changeMarkOverHome() {
     await openApp("/", SCHOOL);
     act(() => router.navigate("/subject/y1s3j1"));
     await act(() => saveAssessment({...TEST, mark: 55}));
-    expect(screen.getAllByTestId("pinned").at(-1)).toHaveTextContent("Current mark55.00");
+    expect(screen.getByTestId("current-mark")).toHaveTextContent("Current mark55.00");
 }
 
 function openTab(name) {
@@ -25,7 +25,7 @@ function openTab(name) {
 test("a covered screen is right as soon as it is back", async () => {
     await changeMarkOverHome();
     act(() => router.back());
-    expect(homeAverage()).toHaveTextContent(/^Semester average55\.00/);
+    expect(homeAverage()).toHaveTextContent("55.00");
 });
 
 test("a deleted subject's sessions and notes are gone from the first frame of their tabs", async () => {

@@ -128,7 +128,7 @@ test.each(["/performance", "/subject/create", "/settings"])(
         mockDrawing.throws = false;
         await tap("Go to Home");
         expect(screen).toHavePathname("/");
-        expect(screen.getByTestId("prediction-card")).toBeOnTheScreen();
+        expect(screen.getByTestId("forecast-card")).toBeOnTheScreen();
         expect(stored()).toEqual(before);
     },
 );

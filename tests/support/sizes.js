@@ -1,6 +1,6 @@
 import {range} from "es-toolkit/math";
 import {randomUUID} from "node:crypto";
-import {mondayOf, toDay} from "../../lib/common/dates.js";
+import {addDays, mondayOf, toDay} from "../../lib/common/dates.js";
 import {draftPlan} from "../../lib/plan/draft.js";
 import {gradebook, note, subject} from "./school.js";
 
@@ -31,6 +31,13 @@ export function career(size, seed = 1, now = new Date()) {
         () => randomUUID(),
     );
     const current = book.years.at(-1).semesters.at(-1);
+    // It is 100 days in, with marks on all of them, which is the most work for its chart.
+    Object.assign(current, {startDate: addDays(toDay(now), -100), endDate: addDays(toDay(now), 19)});
+    current.subjects.forEach(({assessments}, row) =>
+        assessments.forEach(
+            (one, at) => (one.date = addDays(current.startDate, Math.floor((90 * at) / size.assessments) + (row % 10))),
+        ),
+    );
     const inputs = {hoursPerWeekday: Array(7).fill(size.hours), sessionMin: 25, startDate: mondayOf(toDay(now))};
     const plan = {...inputs, id: "plan", semesterId: current.id, createdAt: now.toISOString()};
     const {sessions} = draftPlan({...inputs, subjects: current.subjects, maxMark: 100, stored: [], now});
