@@ -71,7 +71,13 @@ export default [
         },
     },
     {files: ["**/*.web.js", "e2e/**", "scripts/**"], languageOptions: {globals: globals.browser}},
-    {files: ["*.js", "*.cjs", "e2e/**", "scripts/**", "tests/**"], languageOptions: {globals: globals.node}},
+    {
+        // These run in the note editor's web view, not in Hermes.
+        files: ["**/*.raw.js"],
+        languageOptions: {sourceType: "script", globals: globals.browser},
+        rules: {"no-restricted-properties": "off"},
+    },
+    {files: ["*.js", "**/*.cjs", "e2e/**", "scripts/**", "tests/**"], languageOptions: {globals: globals.node}},
     {files: ["tests/**"], languageOptions: {globals: globals.jest}},
     {files: ["e2e/**"], rules: {"react-hooks/rules-of-hooks": "off"}},
 ];

@@ -1,12 +1,16 @@
 const {getDefaultConfig} = require("expo/metro-config");
+const {digest} = require("./plugins/inlinedScripts.cjs");
 
 const config = getDefaultConfig(__dirname);
+
+config.cacheVersion = digest;
 
 // expo-sqlite runs as WebAssembly in the browser.
 config.resolver.assetExts.push("wasm");
 
-// A module runs when it is first used, so a start runs only what Home needs. React Native's own import transform, which
-// Jest uses too, makes exports plain properties; Expo's makes each a getter.
+// `inlineRequires` runs a module when one of its named imports is first used. A default import still runs it at once.
+// React Native's own import transform, which Jest uses too, makes exports plain properties; Expo's makes each a getter.
+// Together with the early launch in index.web.js, these take about a fifth off a start.
 config.transformer.getTransformOptions = async () => ({
     transform: {experimentalImportSupport: false, inlineRequires: true},
 });

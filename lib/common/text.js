@@ -1,8 +1,12 @@
 /** In UTF-16 units. More than any field's limit, and still quick to draw. */
 export const LONGEST_LINE = 4000;
 
-// No script puts this many marks on one letter, and drawing a pile takes time in the square of its height.
-const PILE_OF_MARKS = /(\p{M}{12})\p{M}+/gu;
+/**
+ * No script puts more than 30 marks on a letter (Unicode's stream-safe rule), and drawing a pile takes time in the
+ * square of its height. Joiners count, as a pile goes on over them.
+ */
+export const PILE_OF_MARKS = /([\p{M}\p{Cf}]{30})[\p{M}\p{Cf}]+/u;
+const EVERY_PILE = new RegExp(PILE_OF_MARKS, "gu");
 
 // Unseen, they turn round the text that follows them.
 const DIRECTION_CONTROLS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
@@ -10,11 +14,11 @@ const DIRECTION_CONTROLS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 // Spaces, joiners, marks without a letter, Hangul's fillers and the blank Braille cell.
 const INVISIBLE = /[\s\p{Cf}\p{M}\u115f\u1160\u3164\uffa0\u2800]/gu;
 
-export const hasPileOfMarks = (text) => text.search(PILE_OF_MARKS) !== -1;
+export const hasPileOfMarks = (text) => PILE_OF_MARKS.test(text);
 
 /** Stored text as it is safe to draw: a "…" stands for what would stall the screen. What is stored stays whole. */
 export function drawable(text) {
-    const lighter = text.replace(DIRECTION_CONTROLS, "").replace(PILE_OF_MARKS, "$1…");
+    const lighter = text.replace(DIRECTION_CONTROLS, "").replace(EVERY_PILE, "$1…");
     return lighter.length > LONGEST_LINE ? `${lighter.slice(0, LONGEST_LINE - 1)}…` : lighter;
 }
 

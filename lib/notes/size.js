@@ -1,8 +1,7 @@
 import {LIMITS} from "../common/limits.js";
 import {formatCount} from "../common/text.js";
 
-/** No script puts more than 30 marks on a letter (Unicode's stream-safe rule), and thousands take seconds to draw. */
-export const MARK_FLOOD = /[\p{M}\p{Cf}]{31}/u;
+export {PILE_OF_MARKS as MARK_FLOOD} from "../common/text.js";
 
 /** Text with more code units than this is over the limit without counting: the longest emoji has 15. */
 export const MOST_CODE_UNITS = LIMITS.noteLength * 15;

@@ -1,7 +1,7 @@
 import {z} from "zod";
 import {LIMITS} from "../common/limits.js";
+import {hasPileOfMarks} from "../common/text.js";
 import {cleanNoteHtml, visibleCharacters} from "../notes/html.js";
-import {MARK_FLOOD} from "../notes/size.js";
 import {lengthProblem, obeys, textField} from "./fields.js";
 
 function urlProblem(url) {
@@ -18,7 +18,7 @@ function urlProblem(url) {
 
 function bodyProblem(html) {
     const text = visibleCharacters(html);
-    return MARK_FLOOD.test(text)
+    return hasPileOfMarks(text)
         ? "This note has too many accents on one letter."
         : lengthProblem("A note", text, LIMITS.noteLength);
 }

@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import {drawable, LONGEST_LINE, nameKey} from "@/lib/common/text";
 import {textField} from "@/lib/schemas/fields";
+import {noteSchema} from "@/lib/schemas/note";
 
 const name = textField("Name");
 const problems = (text) => name.safeParse(text).error?.issues.map(({message}) => message);
@@ -34,7 +35,16 @@ test("bulky text is refused with its cause", () => {
 });
 
 test("bulky text that is already stored is drawn and compared short", () => {
-    expect(drawable(`${PILE} · 6 Jan`)).toBe(`${PILE.slice(0, 13)}… · 6 Jan`);
-    expect(nameKey(PILE).length).toBeLessThan(20);
+    expect(drawable(`${PILE} · 6 Jan`)).toBe(`${PILE.slice(0, 31)}… · 6 Jan`);
+    expect(nameKey(PILE).length).toBeLessThan(40);
     expect(drawable("👩\u200d".repeat(25000))).toHaveLength(LONGEST_LINE);
+});
+
+test.each([
+    [30, true],
+    [31, false],
+])("names, notes and drawing agree on a pile of %i accents", (height, allowed) => {
+    const pile = `x${"\u0301".repeat(height)}`;
+    const saved = [name, noteSchema.shape.bodyHtml].map((schema) => schema.safeParse(pile).success);
+    expect([...saved, drawable(pile) === pile]).toEqual([allowed, allowed, allowed]);
 });

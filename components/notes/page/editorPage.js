@@ -1,7 +1,10 @@
 import {createHTML} from "react-native-pell-rich-editor";
 import {colours, space, type} from "@/components/theme";
-import {CELLS_SCRIPT} from "./cellsScript";
-import {EDITING_SCRIPT} from "./editingScript";
+import {LIMITS} from "@/lib/common/limits";
+import {PILE_OF_MARKS} from "@/lib/common/text";
+import {MOST_CODE_UNITS} from "@/lib/notes/size";
+import CELLS_SCRIPT from "./cells.raw.js";
+import EDITING_SCRIPT from "./editing.raw.js";
 import {patchPage} from "./patchPage";
 
 const CSS = `
@@ -14,6 +17,8 @@ const CSS = `
     ul, ol { margin: 0; }`;
 
 const NO_LOADING = `<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; script-src 'unsafe-inline'">`;
+
+const CONSTANTS = `const NOTE_LENGTH = ${LIMITS.noteLength}, MOST_CODE_UNITS = ${MOST_CODE_UNITS}, PILE_OF_MARKS = ${PILE_OF_MARKS};`;
 
 const after = (find, addition) => [find, `${find}${addition}`];
 
@@ -28,7 +33,7 @@ const PATCHES = [
     // A phone's keyboard and selection handles move the caret without the events that update the toolbar.
     after("var _handleStateDT = null;", "addEventListener(document, 'selectionchange', handleState);"),
     ['exec("insertText", text);', "insertPlainText(text);"],
-    ["</body>", `<script>${CELLS_SCRIPT}${EDITING_SCRIPT}</script></body>`],
+    ["</body>", `<script>${CONSTANTS}${CELLS_SCRIPT}${EDITING_SCRIPT}</script></body>`],
 ];
 
 export const EDITOR_PAGE = patchPage(

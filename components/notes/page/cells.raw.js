@@ -1,22 +1,25 @@
-/**
- * Runs in the editor's page, so it is text: Hermes keeps no function's source.
- *
+/* exported note, selection, kindOf, readPage, htmlOf, pointAt, showCaret, drawPage */
+
+/*
  * A browser's editing commands nest blocks and add styled spans that a note cannot keep. So the page is read into
  * cells, one {char, bold} per code unit, and drawn again from them. Each line ends in a "\n" cell that holds its
  * `kind`: "div", "h2", "ul" or "ol". The selection is a pair of cell indexes, `ends`.
  */
-export const CELLS_SCRIPT = String.raw`
+
 const note = document.getElementById("content");
 const selection = getSelection();
 
 function kindOf(element) {
     const block = element.closest("li, h1, h2, h3");
     if (!block) return "div";
-    return block.localName !== "li" ? "h2" : block.closest("ol, ul")?.localName ?? "ul";
+    return block.localName !== "li" ? "h2" : (block.closest("ol, ul")?.localName ?? "ul");
 }
 
 function readPage() {
-    const points = [[selection.anchorNode, selection.anchorOffset], [selection.focusNode, selection.focusOffset]];
+    const points = [
+        [selection.anchorNode, selection.anchorOffset],
+        [selection.focusNode, selection.focusOffset],
+    ];
     const cells = [];
     let ends = [];
     let openKind = null;
@@ -69,7 +72,7 @@ function readPage() {
 
 // As innerHTML writes them, so that a page that is already tidy compares equal.
 const ENTITIES = {"&": "&amp;", "<": "&lt;", ">": "&gt;", "\u00a0": "&nbsp;"};
-const wrap = (tag, html) => "<" + tag + ">" + html + "</" + tag + ">";
+const wrap = (tag, html) => `<${tag}>${html}</${tag}>`;
 
 function htmlOf(cells) {
     let html = "";
@@ -138,4 +141,3 @@ function drawPage(html, ends) {
     selection.setBaseAndExtent(...pointAt(ends[0]), ...pointAt(ends[1]));
     showCaret();
 }
-`;

@@ -1,8 +1,9 @@
-import {LIMITS} from "@/lib/common/limits";
-import {MARK_FLOOD, MOST_CODE_UNITS} from "@/lib/notes/size";
+// Takes over what the library and the browser get wrong.
 
-/** Runs in the editor's page, after CELLS_SCRIPT. It takes over what the library and the browser get wrong. */
-export const EDITING_SCRIPT = String.raw`
+/* global note, selection, kindOf, readPage, htmlOf, pointAt, showCaret, drawPage -- from cells.raw.js */
+/* global editorActions, NOTE_LENGTH, MOST_CODE_UNITS, PILE_OF_MARKS -- from editorPage.js */
+/* global ReactNativeWebView */
+
 const send = (type, data) => ReactNativeWebView.postMessage(JSON.stringify({type, data}));
 const sendHeight = () => send("OFFSET_HEIGHT", note.scrollHeight);
 const inOrder = (ends) => [Math.min(...ends), Math.max(...ends)];
@@ -95,14 +96,14 @@ function lineFormat(kind) {
 function isTooLong(text) {
     const lines = text.split("\n");
     const letters = lines.join("");
-    if (lines.length > ${LIMITS.noteLength}) return true;
-    if (letters.length <= ${LIMITS.noteLength}) return false;
+    if (lines.length > NOTE_LENGTH) return true;
+    if (letters.length <= NOTE_LENGTH) return false;
     const characters = new Intl.Segmenter().segment(letters)[Symbol.iterator]();
-    for (let count = 0; count < ${LIMITS.noteLength}; count++) characters.next();
+    for (let count = 0; count < NOTE_LENGTH; count++) characters.next();
     return !characters.next().done;
 }
 
-const floodIn = (text) => (text.length > ${MOST_CODE_UNITS} ? "length" : ${MARK_FLOOD}.test(text) ? "marks" : null);
+const floodIn = (text) => (text.length > MOST_CODE_UNITS ? "length" : PILE_OF_MARKS.test(text) ? "marks" : null);
 
 /** Draws the page once. The browser's insertText lays it out again for every line. */
 function replaceSelection(text) {
@@ -191,4 +192,3 @@ note.setAttribute("aria-label", "Note text");
 note.setAttribute("aria-busy", "true");
 note.setAttribute("dir", "auto");
 openNote("");
-`;
