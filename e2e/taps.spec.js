@@ -97,3 +97,40 @@ test("a quick tap elsewhere counts while the guard is up", async ({student, page
     await page.touchscreen.tap(...grades);
     await expect(page.getByRole("tab", {name: "Grades"})).toHaveAttribute("aria-selected", "true");
 });
+
+test("only a full swipe to the left asks to delete, and the row takes taps afterwards", async ({student, page}) => {
+    await student.open("/subject/y2s2j1", ...SAMPLE);
+    const row = student.button(/^Quiz/);
+
+    async function drag(...stops) {
+        await row.hover();
+        const {x, y, width, height} = await row.boundingBox();
+        await page.mouse.down();
+        for (const stop of stops) {
+            await page.mouse.move(x + width / 2 + stop, y + height / 2, {steps: 20});
+        }
+        await page.mouse.up();
+    }
+
+    for (const stops of [[-22], [-100, -28, -27]]) {
+        await drag(...stops);
+        await expect(row).toBeEnabled();
+        await expect(page.getByRole("dialog")).toBeHidden();
+    }
+    await drag(-150);
+    await expect(student.text("Delete Quiz?")).toBeVisible();
+    await student.inDialog("Cancel");
+    await expect(page).toHaveURL("/subject/y2s2j1");
+    await expect.poll(async () => (await row.boundingBox()).x).toBe(0);
+    await row.tap();
+    await expect(student.button("Save")).toBeVisible();
+});
+
+test("a start does not run Reanimated, which a swipe needs", async ({student, page}) => {
+    const hasRun = () => page.evaluate(() => "_WORKLET" in window);
+    await student.open("/", ...SAMPLE);
+    await expect(student.button(/^Biology/)).toBeVisible();
+    expect(await hasRun()).toBe(false);
+    await student.tap(/^Biology/);
+    await expect.poll(hasRun).toBe(true);
+});
