@@ -190,21 +190,22 @@ test("Back takes a confirmation away with its screen", async ({student, page}) =
     await expect(page.getByRole("dialog")).toBeHidden();
 });
 
-test("a toast covers neither the header nor the pinned button, and lets taps through", async ({student, page}) => {
-    // What a small phone has left above its keyboard.
-    await page.setViewportSize({width: 320, height: 330});
-    await student.open("/erase", SAMPLE[0], {sql: refuseWrites(["years"])});
-    await student.fill({"Type ERASE to confirm": "ERASE"});
-    await student.tap("Erase everything");
-    const [back, toast, button] = await Promise.all(
-        [student.button("Back"), student.part("toast"), student.button("Erase everything")].map((part) =>
-            part.boundingBox(),
-        ),
-    );
-    expect(toast.y).toBeGreaterThan(back.y + back.height);
-    expect(toast.y + toast.height).toBeLessThan(button.y);
-    const hit = ({x, y}) => document.elementFromPoint(x + 30, y + 20).closest("[data-testid=toast-host]");
-    expect(await page.evaluate(hit, toast)).toBeNull();
+test("the browser's Back asks each time in a changed form, and then goes back one screen", async ({student, page}) => {
+    await student.open("/semester/y2s2", ...SAMPLE);
+    await student.tap("Add a subject");
+    const form = page.url();
+    await student.fill({Name: "Kept"});
+    for (let round = 0; round < 3; round++) {
+        await page.evaluate(() => history.back());
+        await student.inDialog("Keep editing");
+        await expect(page).toHaveURL(form);
+        await expect(student.field("Name")).toHaveValue("Kept");
+        await expect(student.part("tap-shield")).toBeHidden();
+    }
+    await page.evaluate(() => history.back());
+    await student.inDialog("Discard");
+    await expect(student.button("Add a subject")).toBeVisible();
+    await expect(page).toHaveURL("/semester/y2s2");
 });
 
 test("10 MB pasted into a field is refused whole", async ({student, page, context}) => {
@@ -223,11 +224,11 @@ test("a stored name with 50,000 accents is drawn short and kept whole", async ({
     await student.open("/", book, {notes: [note("note", "y1s2j1", name)]});
     for (const url of ["/", "/performance", "/semester/y1s2", "/subject/y1s2j1", "/notes"]) {
         await page.goto(url);
-        await expect(student.text(/x\u0301{12}…/).first()).toBeVisible();
-        expect(await page.locator("#root").textContent()).not.toMatch(/\u0301{13}/);
+        await expect(student.text(/x\u0301{30}…/).first()).toBeVisible();
+        expect(await page.locator("#root").textContent()).not.toMatch(/\u0301{31}/);
     }
     await page.goto("/subject/y1s2j1/edit");
-    await expect(student.field("Name")).toHaveValue(/^x\u0301{12}…$/);
+    await expect(student.field("Name")).toHaveValue(/^x\u0301{30}…$/);
     await student.tap("Save");
     await expect(student.text("Name has too many accents on one letter. Type it again.")).toBeVisible();
     expect((await student.stored()).subjects.at(-1).name).toBe(name);

@@ -1,5 +1,6 @@
 import {Stack} from "expo-router";
 import {stackOptions} from "@/components/navigation/stackOptions";
+import ToastScreen from "@/components/overlays/ToastScreen";
 import {screenLayout} from "@/components/shell/screenLayout";
 
 export const unstable_settings = {anchor: "(tabs)"};
@@ -28,7 +29,9 @@ const TITLES = {
 
 const screenOptions = ({route}) => ({...stackOptions, title: TITLES[route.name], headerShown: route.name !== "(tabs)"});
 
+const layoutWithToast = (props) => <ToastScreen>{screenLayout(props)}</ToastScreen>;
+
 /** Every route in this folder is behind first run. Forms open here, so that they cover the tabs. */
 export default function OnboardedLayout() {
-    return <Stack screenOptions={screenOptions} screenLayout={screenLayout} />;
+    return <Stack screenOptions={screenOptions} screenLayout={layoutWithToast} />;
 }

@@ -3,6 +3,7 @@ import {FormProvider, useForm} from "react-hook-form";
 import {StyleSheet, View} from "react-native";
 import {useSafeAreaInsets} from "react-native-safe-area-context";
 import Button from "@/components/inputs/Button";
+import ToastSlot from "@/components/overlays/ToastSlot";
 import {tryWrite} from "@/components/overlays/tryWrite";
 import {colours, space} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
@@ -15,7 +16,7 @@ import {useLeaveGuard} from "./useLeaveGuard";
  * itself `replacesScreen`. A failed save keeps the form as it is, and says that it could not `verb`.
  */
 export default function FormScreen({form: {formControl, resolver}, question, replacesScreen, children, ...rest}) {
-    const {saveLabel = "Save", verb, beforeSave, onSave, onDelete} = rest;
+    const {aboveQuestion, saveLabel = "Save", verb, beforeSave, onSave, onDelete} = rest;
     const {bottom} = useSafeAreaInsets();
     const form = useForm({formControl, resolver});
     const leave = useLeaveGuard(form.formState.isDirty && !replacesScreen);
@@ -48,13 +49,17 @@ export default function FormScreen({form: {formControl, resolver}, question, rep
     returnKey.submit = submit;
 
     const footer = (
-        <View style={[styles.footer, {paddingBottom: bottom + space.small}]}>
-            <Button label={saveLabel} onPress={submit} />
-        </View>
+        <>
+            <ToastSlot aboveKeyboard />
+            <View style={[styles.footer, {paddingBottom: bottom + space.small}]}>
+                <Button label={saveLabel} onPress={submit} />
+            </View>
+        </>
     );
 
     return (
         <KeyboardScroll footer={footer} footerInset={bottom} contentStyle={styles.content}>
+            {aboveQuestion}
             <AppText variant="question">{question}</AppText>
             <FormProvider {...form}>
                 <ReturnKeyContext value={returnKey}>{children}</ReturnKeyContext>

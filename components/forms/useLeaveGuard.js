@@ -1,6 +1,7 @@
 import {useNavigation, usePreventRemove} from "@react-navigation/native";
 import {useLayoutEffect, useRef} from "react";
 import {closeScreen} from "@/components/navigation/go";
+import {keepHistory} from "@/components/navigation/keepHistory";
 import {confirm} from "@/components/overlays/overlays";
 
 const QUESTION = {
@@ -25,7 +26,11 @@ export function useLeaveGuard(unsaved) {
     }, []);
 
     usePreventRemove(unsaved, async ({data}) => {
-        if (finished.current || (await confirm(QUESTION))) {
+        if (finished.current) {
+            return navigation.dispatch(data.action);
+        }
+        keepHistory(data.action);
+        if (await confirm(QUESTION)) {
             navigation.dispatch(data.action);
         }
     });

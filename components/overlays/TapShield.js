@@ -22,5 +22,6 @@ export default function TapShield() {
 }
 
 const styles = StyleSheet.create({
-    shield: {position: "absolute", width: 2 * REACH, height: 2 * REACH},
+    // On Android, gesture-handler looks through a view without a background, and "transparent" sets none.
+    shield: {position: "absolute", width: 2 * REACH, height: 2 * REACH, backgroundColor: "#00000001"},
 });

@@ -4,7 +4,7 @@ import {colours, radius, space} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
 import {hideToast} from "./overlays";
 
-/** Taps go through all of it but its `action`. */
+/** The `action` is at the top left, away from a second tap: a row's plus is on the right, and Save was lower down. */
 export default function ToastMessage({text, action}) {
     function handleAction() {
         hideToast();
@@ -13,11 +13,6 @@ export default function ToastMessage({text, action}) {
 
     return (
         <View style={styles.toast}>
-            <View testID="toast" style={styles.message}>
-                <AppText role="alert" style={styles.text}>
-                    {text}
-                </AppText>
-            </View>
             {action ? (
                 <Touchable style={styles.action} onPress={handleAction}>
                     <AppText variant="strong" style={styles.actionLabel}>
@@ -25,21 +20,18 @@ export default function ToastMessage({text, action}) {
                     </AppText>
                 </Touchable>
             ) : null}
+            <View testID="toast" role="alert" style={[styles.message, action && styles.afterAction]}>
+                <AppText style={styles.text}>{text}</AppText>
+            </View>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    toast: {
-        alignSelf: "stretch",
-        flexDirection: "row",
-        marginHorizontal: space.normal,
-        borderRadius: radius,
-        backgroundColor: colours.toast,
-        pointerEvents: "box-none",
-    },
-    message: {flex: 1, paddingVertical: space.medium, paddingHorizontal: space.normal, pointerEvents: "none"},
+    toast: {flexDirection: "row", borderRadius: radius, backgroundColor: colours.toast},
+    message: {flex: 1, paddingVertical: space.medium, paddingHorizontal: space.normal},
+    afterAction: {paddingLeft: 0},
     text: {color: colours.surface},
-    action: {paddingHorizontal: space.normal},
+    action: {alignSelf: "flex-start", paddingVertical: space.medium, paddingHorizontal: space.normal},
     actionLabel: {color: colours.secondary},
 });

@@ -10,7 +10,6 @@ import {shieldLastTouch} from "@/components/overlays/doubleTap";
 import {hideEarlierToast} from "@/components/overlays/overlays";
 import SheetHost from "@/components/overlays/SheetHost";
 import TapGuard from "@/components/overlays/TapGuard";
-import ToastHost from "@/components/overlays/ToastHost";
 import {colours, columnWidth} from "@/components/theme";
 import ErrorBoundary from "@/components/ui/ErrorBoundary";
 
@@ -29,7 +28,6 @@ export default function AppFrame({children}) {
                     <ErrorBoundary>
                         <SheetHost>{children}</SheetHost>
                         <ConfirmHost />
-                        <ToastHost />
                     </ErrorBoundary>
                 </View>
             </TapGuard>

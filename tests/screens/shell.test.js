@@ -1,8 +1,8 @@
 import {router} from "expo-router";
 import {act, fireEvent, screen} from "expo-router/testing-library";
-import {BackHandler, DeviceEventEmitter, KeyboardAvoidingView, Platform} from "react-native";
+import {BackHandler, DeviceEventEmitter, Keyboard, KeyboardAvoidingView, Platform} from "react-native";
 import {confirmDelete} from "@/components/deletion/confirmDelete";
-import {showSheet, showToast} from "@/components/overlays/overlays";
+import {confirm, showSheet, showToast} from "@/components/overlays/overlays";
 import TapGuard from "@/components/overlays/TapGuard";
 import {openApp, SCHOOL, settle, tap, type} from "../support/renderApp";
 
@@ -63,6 +63,34 @@ test("a toast's action runs, and takes the toast away", async () => {
     await tap("Undo");
     expect(onPress).toHaveBeenCalledTimes(1);
     expect(screen.queryByTestId("toast")).toBeNull();
+});
+
+test.each([
+    ["/notes", 1],
+    ["/subject/y1s3j1/notes", 1],
+    ["/subject/gone/edit", 1],
+    ["/subject/create", 0],
+])("on %s one toast shows for a while, clear of the keyboard", async (url, dismissals) => {
+    await openApp(url, SCHOOL);
+    const open = jest.spyOn(Keyboard, "isVisible").mockReturnValue(true);
+    const dismiss = jest.spyOn(Keyboard, "dismiss");
+    act(() => showToast("Saved."));
+    screen.getByTestId("toast-slot", {includeHiddenElements: true}).props.onLayout?.();
+    expect(screen.getByTestId("toast")).toBeVisible();
+    expect(dismiss).toHaveBeenCalledTimes(dismissals);
+    [open, dismiss].forEach((spy) => spy.mockRestore());
+    await act(() => jest.advanceTimersByTimeAsync(3000));
+    expect(screen.queryByTestId("toast")).toBeNull();
+});
+
+test.each([
+    ["question", () => confirm({title: "Sure?", text: "", confirmLabel: "Yes"})],
+    ["sheet", () => showSheet({title: "Quiz", actions: []})],
+])("a %s takes the toast away", async (_, open) => {
+    await openApp("/", SCHOOL);
+    act(() => showToast("Saved."));
+    act(() => void open());
+    expect(screen.queryByTestId("toast", {includeHiddenElements: true})).toBeNull();
 });
 
 test("a record deleted from its own edited form leaves that form alone, without a question", async () => {

@@ -1,5 +1,7 @@
+import {BottomTabBar} from "@react-navigation/bottom-tabs";
 import {Tabs} from "expo-router";
 import {useSafeAreaInsets} from "react-native-safe-area-context";
+import ToastSlot from "@/components/overlays/ToastSlot";
 import {screenLayout} from "@/components/shell/screenLayout";
 import {colours, headerOptions} from "@/components/theme";
 import Icon from "@/components/ui/Icon";
@@ -32,11 +34,22 @@ const tabIcon = (icon) =>
         return <Icon name={focused ? icon : `${icon}-outline`} colour={color} />;
     };
 
+const renderTabBar = (props) => (
+    <>
+        <ToastSlot />
+        <BottomTabBar {...props} />
+    </>
+);
+
 export default function TabsLayout() {
     const {bottom} = useSafeAreaInsets();
     useReminderUpkeep();
     return (
-        <Tabs screenLayout={screenLayout} screenOptions={{...OPTIONS, tabBarStyle: {height: BAR_HEIGHT + bottom}}}>
+        <Tabs
+            tabBar={renderTabBar}
+            screenLayout={screenLayout}
+            screenOptions={{...OPTIONS, tabBarStyle: {height: BAR_HEIGHT + bottom}}}
+        >
             {TABS.map(({name, icon, ...options}) => (
                 <Tabs.Screen
                     key={name}
