@@ -1,3 +1,4 @@
+import {checkOlderTables} from "../lib/backup/check.js";
 import {eraseAll, loadGradebook} from "./gradebook.js";
 import {MIGRATIONS} from "./migrations.js";
 import {prepareConnection} from "./prepare.js";
@@ -41,21 +42,24 @@ export async function replaceTables(db, tables) {
     return loadGradebook(db);
 }
 
+async function columnsByTable(db) {
+    const tables = await db.getAllAsync(
+        `SELECT one.name, json_group_array(field.name) AS columns
+         FROM sqlite_schema AS one, pragma_table_info(one.name) AS field WHERE one.type = 'table' GROUP BY one.name`,
+    );
+    return Object.fromEntries(tables.map(({name, columns}) => [name, JSON.parse(columns)]));
+}
+
 /** Builds an empty `scratch` database up to an older `format`, fills it, and lets the remaining migrations run on it. */
 export async function migrateTables(scratch, {format, tables}) {
     await prepareConnection(scratch, MIGRATIONS.slice(0, format));
-    const schema = await scratch.getAllAsync(
-        `SELECT one.name AS "table", json_group_array(field.name) AS names
-         FROM sqlite_schema AS one, pragma_table_info(one.name) AS field WHERE one.type = 'table' GROUP BY one.name`,
-    );
+    const columns = await columnsByTable(scratch);
+    // SQLite's refusals name no record. So the app's checks come first, and those of the result stand in for CHECK.
+    const checked = checkOlderTables(columns, tables);
     await scratch.withTransactionAsync(async () => {
-        await scratch.execAsync("PRAGMA defer_foreign_keys = ON");
-        for (const {table, names} of schema) {
-            const columns = JSON.parse(names);
-            if (!tables[table].every((row) => columns.every((column) => column in row))) {
-                throw new Error(`A row of ${table} lacks a column`);
-            }
-            await insert(scratch, table, columns, tables[table]);
+        await scratch.execAsync("PRAGMA defer_foreign_keys = ON; PRAGMA ignore_check_constraints = ON");
+        for (const [table, rows] of Object.entries(checked)) {
+            await insert(scratch, table, columns[table], rows);
         }
     });
     await prepareConnection(scratch);

@@ -21,6 +21,8 @@ test("save, erase, restore gives the same rows", async ({student, page}) => {
     expect(download.suggestedFilename()).toMatch(/^gpa-planner-backup-2027-01-06-\d{6}\.json$/);
     const before = await student.stored();
 
+    // Scrolling brings the next button to the spot that was just tapped.
+    await expect(student.part("tap-shield")).toBeHidden();
     await student.tap("Erase all data");
     await student.fill({"Type ERASE to confirm": "ERASE"});
     await student.tap("Erase everything");
@@ -54,11 +56,16 @@ test("over existing data a restore asks, and the open screens follow", async ({s
 
 test("an older format goes through the migrations", async ({student}) => {
     const {tables, ...backup} = JSON.parse(readFileSync(FIXTURE, "utf8"));
+    const years = tables.years.map(({goal, ...rest}) => rest);
+    const settings = tables.settings.map(({semesterCount, ...rest}) => rest);
     const assessments = tables.assessments
         .filter(({weight}) => weight !== null)
         .map(({outOf, counts, categoryId, ...rest}) => rest);
     await student.page.goto("/");
-    await pick(student, fileOf(JSON.stringify({...backup, format: 1, tables: {...tables, assessments}})));
+    await pick(
+        student,
+        fileOf(JSON.stringify({...backup, format: 1, tables: {...tables, years, settings, assessments}})),
+    );
     await expect(student.text("Backup restored")).toBeVisible();
     expect(await student.stored()).toMatchObject({
         categories: [],
@@ -77,8 +84,23 @@ test("a cancelled picker and a bad file change nothing", async ({student, page})
     await expect(student.part("toast")).toBeHidden();
 
     await pick(student, "assets/icon.png");
-    await expect(student.text(REFUSALS.foreign)).toBeVisible();
+    await expect(student.text(REFUSALS.encoding)).toBeVisible();
     await pick(student, fileOf(readFileSync(FIXTURE, "utf8").slice(0, 900)));
     await expect(student.text(REFUSALS.cutOff)).toBeVisible();
     expect(await student.stored()).toEqual(before);
+});
+
+test("an older file's refusal names its cause, and goes with the next file", async ({student, page}) => {
+    await student.open("/settings", ...SAMPLE);
+    await pick(student, fileOf(readFileSync(FIXTURE, "utf8").replace('"mark": 42.5', '"mark": 51')));
+    await expect(student.part("toast")).toContainText("The assessment “Worksheet” has an invalid mark.");
+    await pick(student, FIXTURE);
+    await expect(page.getByRole("dialog")).toBeVisible();
+    expect(await student.part("toast").count()).toBe(0);
+});
+
+test("first run shows Restore without scrolling on a small phone", async ({student, page}) => {
+    await page.setViewportSize({width: 375, height: 667});
+    await page.goto("/");
+    await expect(student.button("Restore a backup")).toBeInViewport({ratio: 1});
 });

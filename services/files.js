@@ -26,7 +26,7 @@ export async function saveFile(name, type, bytes) {
     return true;
 }
 
-/** What `read` makes of the {size, text()} of a file that the student picks, or null if they cancel. */
+/** What `read` makes of the {size, arrayBuffer()} of a file that the student picks, or null if they cancel. */
 export async function openFile(read) {
     // No type is asked for: a file that came by mail or chat has often lost its own.
     const file = await File.pickFileAsync().catch(nullIfCancelled);

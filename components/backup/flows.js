@@ -5,7 +5,7 @@ import {countStored, openBackup, restoreBackup, saveBackup} from "@/store/backup
 export async function save() {
     const name = await saveBackup();
     if (name) {
-        showToast(`Backup saved as ${name}`);
+        showToast(`Backup saved as ${name}. Copy it off this device, to keep it safe.`);
     }
 }
 

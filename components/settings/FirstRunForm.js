@@ -13,7 +13,7 @@ import {firstRunSchema} from "@/lib/schemas/schoolYear";
 import {semesterOn, suggestYearName} from "@/lib/schoolYear/suggestions";
 import {CHOICES} from "./choices";
 
-export default function FirstRunForm({onSave, children}) {
+export default function FirstRunForm({aboveQuestion, onSave}) {
     const {semesterCount: countChoice, ...grading} = CHOICES;
     const form = useSchemaForm(firstRunSchema, {
         ...DEFAULT_SETTINGS,
@@ -29,7 +29,14 @@ export default function FirstRunForm({onSave, children}) {
     }
 
     return (
-        <FormScreen form={form} question="How does your school grade?" saveLabel="Start" replacesScreen onSave={onSave}>
+        <FormScreen
+            form={form}
+            aboveQuestion={aboveQuestion}
+            question="How does your school grade?"
+            saveLabel="Start"
+            replacesScreen
+            onSave={onSave}
+        >
             {Object.entries(grading).map(([name, choice]) => (
                 <FormField key={name} as={Choice} name={name} {...choice} />
             ))}
@@ -45,7 +52,6 @@ export default function FirstRunForm({onSave, children}) {
             <AppText variant="detail">
                 You can change all of this later. There is no account, and your marks stay on this device.
             </AppText>
-            {children}
         </FormScreen>
     );
 }

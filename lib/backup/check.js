@@ -1,5 +1,6 @@
 import {groupBy, uniqBy} from "es-toolkit/array";
-import {mapValues} from "es-toolkit/object";
+import {mapValues, pick} from "es-toolkit/object";
+import {z} from "zod";
 import {refuseIf} from "../common/errors.js";
 import {roomProblem, weightsProblem} from "../gradebook/rules.js";
 import {inconsistent} from "./refusals.js";
@@ -19,20 +20,20 @@ const TABLE_NAMED_BY = {
 const refuse = (cause) => refuseIf(cause && inconsistent(cause));
 
 /** Row by row, so that the first bad one ends the work. */
-function parseRows(table, rows) {
+function parseRows(table, schema, rows) {
     refuse(!rows && `Its ${table} are missing.`);
     return rows.map((row) => {
-        const {data, error} = ROW_SCHEMAS[table].safeParse(row);
+        const {data, error} = schema.safeParse(row);
         refuse(error && invalidValue(table, row, error.issues[0].path[0]));
         return data;
     });
 }
 
-function checkIds(tables) {
+function checkIds(schemas, tables) {
     const ids = mapValues(tables, (rows) => new Set(rows.map(({id}) => id)));
     for (const [table, rows] of Object.entries(tables)) {
         refuse(ids[table].size < rows.length && `One ${nounOf(table)} is in it twice.`);
-        for (const column of Object.keys(TABLE_NAMED_BY).filter((key) => key in ROW_SCHEMAS[table].shape)) {
+        for (const column of Object.keys(TABLE_NAMED_BY).filter((key) => key in schemas[table].shape)) {
             const parents = TABLE_NAMED_BY[column];
             const orphan = rows.find((row) => row[column] !== null && !ids[parents].has(row[column]));
             refuse(orphan && `${describeRow(table, orphan)} needs a ${nounOf(parents)} that is missing.`);
@@ -82,17 +83,29 @@ function checkSubject(subject) {
 
 const groupedBy = (column, rows) => groupBy(rows, (row) => row[column]);
 
+/** The checks that hold in every format: each value, the ids, and the subjects of a semester. */
+function checkRecords(schemas, unchecked) {
+    const tables = mapValues(schemas, (schema, table) => parseRows(table, schema, unchecked[table]));
+    refuse(tables.settings.length === 0 && "Its settings are missing.");
+    checkIds(schemas, tables);
+    Object.values(groupedBy("semesterId", tables.subjects)).forEach(checkSemesterSubjects);
+    return tables;
+}
+
+/** Gives an older format's tables, whose `columns` are listed by table, fit to migrate. Else refuses with the cause. */
+export function checkOlderTables(columns, unchecked) {
+    const schemas = mapValues(columns, (names, table) => z.strictObject(pick(ROW_SCHEMAS[table].shape, names)));
+    return checkRecords(schemas, unchecked);
+}
+
 /** Gives a backup's tables, in the latest format, fit to store and with clean note HTML. Else refuses with the cause. */
 export function checkTables(unchecked) {
-    const tables = mapValues(ROW_SCHEMAS, (_, table) => parseRows(table, unchecked[table]));
+    const tables = checkRecords(ROW_SCHEMAS, unchecked);
     const [settings] = tables.settings;
-    refuse(!settings && "Its settings are missing.");
     refuse(tables.semesters.length > 0 && !settings.currentSemesterId && "It has no current semester.");
-    checkIds(tables);
     checkScale(tables);
     checkOrder("years", tables.years);
     Object.values(groupedBy("yearId", tables.semesters)).forEach((semesters) => checkOrder("semesters", semesters));
-    Object.values(groupedBy("semesterId", tables.subjects)).forEach(checkSemesterSubjects);
     const categories = groupedBy("subjectId", tables.categories);
     const assessments = groupedBy("subjectId", tables.assessments);
     for (const subject of tables.subjects) {

@@ -4,7 +4,7 @@ import {z} from "zod";
 import {refuseIf} from "../common/errors.js";
 import {inconsistent, isOversized, REFUSALS} from "./refusals.js";
 
-// A backup is JSON: {app, format, savedAt, tables}. `format` is the database's, and `app` comes first, so that even a
+// A backup is JSON: {app, format, savedAt, tables}. `format` is the database's. `app` is written first, so that even a
 // cut-off file can be told from a foreign one.
 
 const APP = "gpa-planner";
@@ -26,20 +26,25 @@ export function encodeBackup({format, tables}, now) {
     return bytes;
 }
 
-export function readBackupText(file) {
+export async function readBackupText(file) {
     refuseIf(isOversized(file.size) && REFUSALS.oversized);
-    return file.text();
+    const bytes = await file.arrayBuffer();
+    // Hermes has Expo's decoder. With `stream`, a file that ends in mid-letter is only cut off.
+    const [error, text] = attempt(() => new TextDecoder("utf-8", {fatal: true}).decode(bytes, {stream: true}));
+    refuseIf(error && REFUSALS.encoding);
+    return text;
 }
+
+const opensLikeBackup = (json) => OPENING.startsWith(json.slice(0, 100).replace(/\s/g, "").slice(0, OPENING.length));
 
 /** Gives {format, savedAt, tables}, with the rows still unchecked. */
 export function decodeBackup(text, latestFormat) {
     const json = text.trim();
-    const opening = json.slice(0, 100).replace(/\s/g, "").slice(0, OPENING.length);
-    refuseIf(!OPENING.startsWith(opening) && REFUSALS.foreign);
     const [error, contents] = attempt(() => JSON.parse(json));
-    refuseIf(error && REFUSALS.cutOff);
-    refuseIf(contents.format > latestFormat && REFUSALS.newer);
+    refuseIf(error && opensLikeBackup(json) && REFUSALS.cutOff);
+    refuseIf(contents?.app !== APP && REFUSALS.foreign);
+    refuseIf(Number.isInteger(contents.format) && contents.format > latestFormat && REFUSALS.newer);
     const {data} = contentsSchema.safeParse(contents);
-    refuseIf(!data && inconsistent("Its date, its format or its data is missing."));
+    refuseIf(!data && inconsistent("Its date, its format or its data is missing or invalid."));
     return data;
 }

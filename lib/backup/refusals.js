@@ -8,6 +8,8 @@ export const REFUSALS = {
     unreadable: "This file could not be read. It may be cut off, or not a backup.",
     unwritable: "The backup could not be saved there. Check that there is free space, or pick another folder.",
     foreign: "This file is not a GPA Planner backup.",
+    encoding:
+        "This file is not UTF-8 text. It is not a backup, or an editor has changed it. Use the file that the app saved.",
     cutOff: "This backup is cut off or damaged. Copy the file again, or use another backup.",
     newer: "This backup is from a newer version of the app. Update the app, then try again.",
 };

@@ -21,6 +21,7 @@ const COLUMN_WORDS = {
     sessionMin: "session length",
     durationMin: "duration",
     reminderMin: "reminder",
+    moved: "record of being moved",
     bodyHtml: "text",
     url: "link",
 };

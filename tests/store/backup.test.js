@@ -6,19 +6,28 @@ import {prepareConnection} from "@/database/prepare";
 import {COLUMNS} from "@/database/tables";
 import {MAX_MEGABYTES, REFUSALS} from "@/lib/backup/refusals";
 import {ROW_SCHEMAS} from "@/lib/backup/rows";
+import {subjectMark} from "@/lib/grades/averages";
 import {openBackup, restoreBackup, saveBackup} from "@/store/backup";
 import {eraseAll} from "@/store/gradebook";
 import {syncReminders} from "@/store/reminders";
 import {anyStored} from "../support/anyStored";
-import {folderNames, offerFile, phone, resetPhone, textOf} from "../support/fakeFileSystem";
+import {folderNames, offerFile, phone, resetPhone} from "../support/fakeFileSystem";
 import {gradebook, note, session} from "../support/school";
 import {createConnection, dump} from "../support/sqlite";
 import {bookInMemory, startSchool, startStore} from "../support/startStore";
 
 jest.mock("../../node_modules/expo-file-system/src/ExpoFileSystem", () => require("../support/fakeFileSystem"));
 
-// It stands for the files that students keep, so it never changes.
+// They stand for the files that students keep, so they never change.
 const FIXTURE = readFileSync("tests/fixtures/backup-format-2.json", "utf8");
+const FORMAT_3 = readFileSync("tests/fixtures/backup-format-3.json", "utf8");
+const FIXTURES = [
+    [2, FIXTURE],
+    [3, FORMAT_3],
+];
+
+// Too deep for anything that walks it by recursion.
+const nested = (text) => text.replace('"NESTED"', "[".repeat(1e5) + "]".repeat(1e5));
 
 beforeEach(resetPhone);
 
@@ -79,10 +88,36 @@ test("every column of the database is saved and checked", async () => {
     }
 });
 
-test("a format-2 backup restores whole, in place of what was there", async () => {
+test.each(FIXTURES)("a format-%i backup restores whole, in place of what was there", async (_, text) => {
     const {stored} = await startSchool();
-    await restore(FIXTURE);
-    expect(portable(stored())).toMatchObject(portable(JSON.parse(FIXTURE).tables));
+    await restore(text);
+    expect(portable(stored())).toMatchObject(portable(JSON.parse(text).tables));
+});
+
+test("a restored subject keeps its report card's mark, or its counting by points", async () => {
+    await startSchool();
+    await restore(FORMAT_3);
+    const [[art], [, physics]] = bookInMemory().years.map(({semesters}) => semesters[0].subjects);
+    expect([subjectMark(art, 20), subjectMark(physics, 20)]).toEqual([14.5, expect.closeTo(12, 8)]);
+});
+
+const reordered = (order) => (text) =>
+    JSON.stringify(
+        JSON.parse(text),
+        (_, value) => (value?.constructor === Object ? Object.fromEntries(order(Object.entries(value))) : value),
+        4,
+    );
+
+test.each([
+    ["its keys sorted", reordered((entries) => entries.sort(([a], [b]) => a.localeCompare(b)))],
+    ["its keys in reverse", reordered((entries) => entries.reverse())],
+    ["a byte order mark and Windows line ends", (text) => `\ufeff${text.replaceAll("\n", "\r\n")}`],
+])("a backup with %s restores", async (_, rewrite) => {
+    const {stored} = await startSchool();
+    for (const [, text] of FIXTURES) {
+        await restore(rewrite(text));
+        expect(portable(stored())).toMatchObject(portable(JSON.parse(text).tables));
+    }
 });
 
 test("an older format's rows end up as its database's do", async () => {
@@ -95,11 +130,12 @@ test("an older format's rows end up as its database's do", async () => {
 
 test("what could be stored, though no form would take it today, restores", async () => {
     const {stored} = await startSchool();
-    const text = edited(({years, semesters, subjects}) => {
+    const text = edited(({years, semesters, subjects, notes}) => {
         years.forEach((year) => (year.name = `${"x".repeat(38)} 10`));
         Object.assign(semesters[1], {...semesters[0], id: "s1", order: 2});
         Object.assign(subjects[0], {name: "\u2060", targetMark: 16.12345678});
         Object.assign(subjects[1], {name: "\u3164", semesterId: "s2"});
+        notes[0].title = `x${"\u0301".repeat(500)}`;
     }, formatOne().text);
     await restore(text);
     expect(portable(stored())).toMatchObject(portable(JSON.parse(text).tables));
@@ -142,19 +178,22 @@ test("reminders follow the backup, and a new phone asks for permission", async (
     expect(dates(fresh)).toEqual(dates(old));
 });
 
-test("an odd value in any column is either refused with a cause, or stored as it is", async () => {
+test.each(FIXTURES)("an odd value in format %i is either refused with a cause, or stored as it is", async (_, file) => {
     const {stored} = await startSchool();
-    await restore(FIXTURE);
-    const latest = textOf(await saveBackup());
-    for (const [table, columns] of Object.entries(COLUMNS)) {
-        for (const column of columns) {
+    for (const [table, [row]] of Object.entries(JSON.parse(file).tables)) {
+        for (const column of Object.keys(row)) {
+            const deep = nested(edited((tables) => (tables[table][0][column] = "NESTED"), file));
+            await expect(open(deep)).rejects.toThrow("has an invalid");
             for (const value of [undefined, null, true, 0, -1, 1.5, 1e300, "", "x", "__proto__", [], {}]) {
-                const text = edited((tables) => (tables[table][0][column] = value), latest);
-                const outcome = await restore(text).then(
-                    () => portable(stored()),
-                    (error) => error.name,
+                const text = edited((tables) => (tables[table][0][column] = value), file);
+                await restore(text).then(
+                    () => expect(portable(stored())).toMatchObject(portable(JSON.parse(text).tables)),
+                    (error) =>
+                        expect(error).toMatchObject({
+                            name: "RuleError",
+                            message: expect.not.stringContaining("do not fit"),
+                        }),
                 );
-                expect(["RuleError", portable(JSON.parse(text).tables)]).toContainEqual(outcome);
             }
         }
     }
@@ -186,12 +225,21 @@ describe("a bad file is refused with its cause, before any statement", () => {
         expect(db.statements).toEqual([]);
     }
 
+    async function expectInEachFormat(edit, cause) {
+        for (const [, text] of FIXTURES) {
+            await expectRefusal(edited(edit, text), cause);
+        }
+    }
+
     test.each([
         ["text", "Dear diary", REFUSALS.foreign],
         ["other JSON", '{"app": "another", "format": 1}', REFUSALS.foreign],
         ["null", "null", REFUSALS.foreign],
         ["newer", edited((_, backup) => Object.assign(backup, {format: FORMAT + 1, tables: 0})), REFUSALS.newer],
         ["format 0", edited((_, backup) => (backup.format = 0)), "its format"],
+        ["a format of 100,000 nested arrays", nested(edited((_, backup) => (backup.format = "NESTED"))), "its format"],
+        ["Windows-1252", Buffer.from(FIXTURE.replace("–", "\x96").replace("🎨", "?"), "latin1"), REFUSALS.encoding],
+        ["UTF-16", Buffer.from(`\ufeff${FIXTURE}`, "utf16le"), REFUSALS.encoding],
         ["no date", edited((_, backup) => delete backup.savedAt), "Its date"],
     ])("%s", (_, contents, cause) => expectRefusal(contents, cause));
 
@@ -199,9 +247,10 @@ describe("a bad file is refused with its cause, before any statement", () => {
 
     test("cut off anywhere", async () => {
         await startSchool();
-        const characters = [...edited(() => {})];
-        for (let length = 0; length < characters.length; length += length < 30 ? 1 : 13) {
-            await expect(open(characters.slice(0, length).join(""))).rejects.toThrow(REFUSALS.cutOff);
+        const bytes = Buffer.from(edited(() => {}));
+        // The first 150 bytes hold a dash, so some cuts are in mid-letter.
+        for (let length = 0; length < bytes.length; length += length < 150 ? 1 : 13) {
+            await expect(open(bytes.subarray(0, length))).rejects.toThrow(REFUSALS.cutOff);
         }
     });
 
@@ -238,8 +287,19 @@ describe("a bad file is refused with its cause, before any statement", () => {
         ["notes", {bodyHtml: "a".repeat(20001)}, "invalid text"],
         ["references", {url: "javascript:a()"}, "invalid link"],
     ])("%s, case %#", (table, values, cause) =>
+        expectInEachFormat((tables) => Object.assign(tables[table][0], values), cause),
+    );
+
+    test.each([
+        ["settings", {lastByPoints: null}, "invalid way of counting"],
+        ["subjects", {byPoints: 2}, "The subject “Math” has an invalid way of counting"],
+        ["subjects", {byPoints: 1}, "It is counted by points, but a mark has no total"],
+        ["subjects", {reported: 20.5}, "The subject “Math” has an invalid report card mark"],
+        ["subjects", {reported: -1}, "invalid report card mark"],
+        ["sessions", {moved: 2}, "One study session has an invalid record of being moved"],
+    ])("%s in format 3, case %#", (table, values, cause) =>
         expectRefusal(
-            edited((tables) => Object.assign(tables[table][0], values)),
+            edited((tables) => Object.assign(tables[table][0], values), FORMAT_3),
             cause,
         ),
     );
@@ -256,12 +316,13 @@ describe("a bad file is refused with its cause, before any statement", () => {
         ["at most 25 subjects", ({subjects}) => subjects.push(...copies(subjects[0], 25))],
         ["at most 10 categories", ({categories}) => categories.push(...copies(categories[0], 10))],
         ["at most 30 assessments", ({assessments}) => assessments.push(...copies(assessments[0], 30))],
-    ])("%s", (cause, edit) => expectRefusal(edited(edit), cause));
+    ])("%s", (cause, edit) => expectInEachFormat(edit, cause));
 
     test.each([
-        ["do not fit together", ({assessments}) => assessments.push(assessments[0])],
-        ["do not fit together", ({subjects}) => subjects.pop()],
-        ["incomplete", ({assessments}) => delete assessments[0].mark],
+        ["One assessment is in it twice", ({assessments}) => assessments.push(assessments[0])],
+        ["needs a subject that is missing", ({subjects}) => subjects.pop()],
+        ["invalid mark", ({assessments}) => delete assessments[0].mark],
+        ["do not fit together", ({assessments}) => (assessments[0].weight = null)],
         ["invalid mark", ({assessments}) => (assessments[0].mark = 50)],
-    ])("in an older format, case %#", (cause, edit) => expectRefusal(edited(edit, formatOne().text), cause));
+    ])("in format 1, case %#", (cause, edit) => expectRefusal(edited(edit, formatOne().text), cause));
 });

@@ -17,13 +17,17 @@ function subjectOn(maxMark) {
     const assessment = fc
         .tuple(fc.oneof(fc.tuple(onScale, fc.constant(null)), outOfTotal), fc.option(decimal(1, 15, 6)), shared, text)
         .map(([[mark, outOf], weight, sharing, name]) => [mark, weight, {name, outOf, ...(!weight && sharing)}]);
-    return fc.record({
+    const values = fc.record({
         name: text,
         marks: fc.array(assessment, {maxLength: 4}),
         categories: fc.array(fc.record({name: fc.constant("Homework"), weight: decimal(1, 30, 6)}), {maxLength: 1}),
         coefficient: decimal(0.5, 10, 6),
         targetMark: onScale,
+        byPoints: fc.constantFrom(null, false, true),
+        reported: onScale,
     });
+    const withTotal = ([mark, weight, more]) => [mark, weight, {...more, outOf: more.outOf ?? maxMark}];
+    return values.map((one) => (one.byPoints ? {...one, marks: one.marks.map(withTotal)} : one));
 }
 
 const bodyHtml = fc
@@ -35,6 +39,7 @@ const sessionDetails = fc.record({
     reminderMin: fc.constantFrom(null, 5, 15, 30),
     durationMin: fc.integer({min: 10, max: 240}),
     planId: fc.constantFrom(null, "plan"),
+    moved: fc.constantFrom(0, 1),
 });
 
 function storedOn(maxMark) {
@@ -48,6 +53,7 @@ function storedOn(maxMark) {
             maxMark: fc.constant(maxMark),
             gpaDisplay: fc.constantFrom("percent", "four"),
             adConsent: fc.boolean(),
+            lastByPoints: fc.boolean(),
             semesterCount: fc.constantFrom(2, 3),
         }),
         sessions: fc.array(sessionDetails, {maxLength: 4}),

@@ -41,13 +41,8 @@ class FileSystemFile extends FileSystemPath {
         }
     }
 
-    /** Swift throws at bytes that are not text, and Kotlin replaces them. */
-    async text() {
-        const bytes = phone.files.get(this.uri);
-        if (isIos && !Buffer.from(bytes.toString()).equals(bytes)) {
-            throw coded("ERR_UNEXPECTED");
-        }
-        return bytes.toString();
+    async bytes() {
+        return new Uint8Array(phone.files.get(this.uri));
     }
 
     delete() {
