@@ -2,11 +2,14 @@ import {memoizeByIdentity} from "../common/memoize.js";
 import {searchKey} from "../common/text.js";
 import {subjectKeyOf} from "./subjects.js";
 
+// Spaces and punctuation, but not the signs that are part of a word, as in "50%", "x_1" and "C#".
+const BETWEEN_WORDS = /(?![%_#])[\s\p{P}]/u;
+
 const titleKey = memoizeByIdentity((note) => searchKey(note.title));
 
 /** Notes whose title holds each word of `search`, under any semester's subject whose name has the key `subject`. */
 export function filterNotes(notes, years, {subject, search = ""}) {
-    const words = searchKey(search).split(" ");
+    const words = searchKey(search).split(BETWEEN_WORDS).filter(Boolean);
     return notes.filter((note) => {
         const owner = subjectKeyOf(years, note.subjectId);
         return (

@@ -43,6 +43,10 @@ describe("a note", () => {
         ["causes war", 1],
         [" WAR  first ", 1],
         ["causes peace", 0],
+        ["war, causes", 1],
+        ["“first world” war?", 1],
+        ["world-war;causes.", 1],
+        ["war, peace", 0],
     ])("the search %j finds it %i times", (search, count) => {
         const notes = [note("war", "y1s1j1", "Causes of the First World War")];
         expect(filterNotes(notes, gradebook([[70]]).years, {search})).toHaveLength(count);
