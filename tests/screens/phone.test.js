@@ -1,9 +1,11 @@
+import {router} from "expo-router";
 import {act, fireEvent, renderRouter, screen} from "expo-router/testing-library";
 import * as SplashScreen from "expo-splash-screen";
 import {openDatabaseAsync} from "expo-sqlite";
-import {AccessibilityInfo, Appearance, Platform} from "react-native";
+import {AccessibilityInfo, Appearance, Platform, processColor, StyleSheet} from "react-native";
 import RangeSlider from "@/components/inputs/RangeSlider";
 import TextField from "@/components/inputs/TextField";
+import {useShield} from "@/components/overlays/doubleTap";
 import {keepLight} from "@/components/shell/keepLight";
 import {colours} from "@/components/theme";
 import {prepareDevice} from "../support/device";
@@ -139,4 +141,26 @@ test("a field's error and a toast are announced", async () => {
     await type("Type ERASE to confirm", "ERASE");
     await tap("Erase everything");
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith("Could not erase, try again");
+});
+
+// GestureHandlerOrchestrator.kt stops only at a view with a background, which BackgroundStyleApplicator.kt does not
+// create for the colour 0, "transparent".
+test("gesture-handler cannot look through the tap shield, and nobody can see it", async () => {
+    await openApp("/", SCHOOL);
+    act(() => useShield.setState({spot: {x: 200, y: 400}}));
+    const {style} = screen.getByTestId("tap-shield", {includeHiddenElements: true}).props;
+    const alpha = processColor(StyleSheet.flatten(style).backgroundColor) >>> 24;
+    expect(alpha).toBe(1);
+});
+
+// RNSScreen.mm: from iOS 26, a screen that does not say otherwise takes a swipe back from anywhere.
+test("a swipe back starts only at the edge, in every stack", async () => {
+    await openApp("/subject/y1s3j1/try", SCHOOL);
+    act(() => router.navigate("/plan/create"));
+    await settle();
+    const stacked = screen
+        .UNSAFE_getAllByType("RNSScreen")
+        .filter(({props}) => props.screenId && !props.screenId.startsWith("__root"));
+    expect(stacked.length).toBeGreaterThan(3);
+    expect(stacked.map(({props}) => props.fullScreenSwipeEnabled)).toEqual(stacked.map(() => "false"));
 });
