@@ -3,7 +3,7 @@ import {execSync} from "node:child_process";
 import {readdirSync, statSync} from "node:fs";
 import {join} from "node:path";
 
-const FOLDERS = ["app", "assets", "components", "database", "lib", "services", "store"];
+const FOLDERS = ["app", "assets", "components", "database", "lib", "plugins", "services", "store"];
 const FILES = [
     "app.json",
     "babel.config.cjs",

@@ -16,7 +16,7 @@ import {useLeaveGuard} from "./useLeaveGuard";
  * itself `replacesScreen`. A failed save keeps the form as it is, and says that it could not `verb`.
  */
 export default function FormScreen({form: {formControl, resolver}, question, replacesScreen, children, ...rest}) {
-    const {aboveQuestion, saveLabel = "Save", verb, beforeSave, onSave, onDelete} = rest;
+    const {aboveQuestion, saveLabel = "Save", destructive, verb, beforeSave, onSave, onDelete} = rest;
     const {bottom} = useSafeAreaInsets();
     const form = useForm({formControl, resolver});
     const leave = useLeaveGuard(form.formState.isDirty && !replacesScreen);
@@ -52,7 +52,7 @@ export default function FormScreen({form: {formControl, resolver}, question, rep
         <>
             <ToastSlot aboveKeyboard />
             <View style={[styles.footer, {paddingBottom: bottom + space.small}]}>
-                <Button label={saveLabel} onPress={submit} />
+                <Button destructive={destructive} label={saveLabel} onPress={submit} />
             </View>
         </>
     );

@@ -9,10 +9,11 @@ import {goTo} from "@/components/navigation/go";
 import {showToast} from "@/components/overlays/overlays";
 import Section from "@/components/ui/Section";
 import {memoizeByIdentity} from "@/lib/common/memoize";
+import {hasPileOfMarks} from "@/lib/common/text";
 import {findSubject, hasSubjects, subjectChoices} from "@/lib/gradebook/lookup";
 import {savedBetween} from "@/lib/notes/changes";
 import {filterNotes, widenFilter} from "@/lib/notes/filter";
-import {MARK_FLOOD, REFUSALS} from "@/lib/notes/size";
+import {REFUSALS} from "@/lib/notes/size";
 import {choiceFor, subjectKeyOf} from "@/lib/notes/subjects";
 import {useNotes} from "@/store/notes";
 import {useBook} from "@/store/state";
@@ -50,7 +51,7 @@ export default function NoteList({subjectId}) {
     }
 
     function handleSearch(search) {
-        return MARK_FLOOD.test(search) ? showToast(REFUSALS.marks) : setFilter({...filter, search});
+        return hasPileOfMarks(search) ? showToast(REFUSALS.marks) : setFilter({...filter, search});
     }
 
     const choice = choiceFor(book, filter.subject);

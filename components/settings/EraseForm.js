@@ -12,6 +12,7 @@ export default function EraseForm() {
             form={form}
             question="Do you want to erase everything?"
             saveLabel="Erase everything"
+            destructive
             verb="erase"
             replacesScreen
             onSave={eraseAll}

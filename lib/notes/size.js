@@ -1,8 +1,6 @@
 import {LIMITS} from "../common/limits.js";
 import {formatCount} from "../common/text.js";
 
-export {PILE_OF_MARKS as MARK_FLOOD} from "../common/text.js";
-
 /** Text with more code units than this is over the limit without counting: the longest emoji has 15. */
 export const MOST_CODE_UNITS = LIMITS.noteLength * 15;
 
