@@ -20,8 +20,8 @@ const FAILURES = {
     year: ["/year/create", "years", {Name: "Kept"}, ["Save"]],
     semester: ["/semester/create?yearId=y2", "settings", {Name: "Kept"}, ["Save"]],
     subject: ["/subject/create", "subjects", {Name: "Kept"}, ["Save"]],
-    assessment: ["/assessment/y2s2j1a1/edit", "assessments", {Mark: "12,5"}, ["Save"]],
-    "report card": ["/report-card", "assessments", {"Final mark 1": "70"}, ["Save"]],
+    assessment: ["/assessment/y2s2j1a1/edit", "assessments", {Mark: "62,5"}, ["Save"]],
+    "report card": ["/report-card", "subjects", {"Final mark 1": "70"}, ["Save"]],
     session: ["/session/create", "sessions", {"Start time": "9:15"}, ["Save"]],
     plan: ["/plan/create", "sessions", {}, ["Apply"]],
     note: ["/note/note/edit", "references", {Title: "Kept"}, ["Save"]],
@@ -64,7 +64,7 @@ test("a failed first run keeps the form", async ({student}) => {
 
 test("a double tap opens one form, and saves once", async ({student}) => {
     const doubleTap = (name) => student.button(name).evaluate((button) => [button.click(), button.click()]);
-    await student.open("/subject/y1s1j1", gradebook([[[subject("Math")]]]));
+    await student.open("/subject/y1s2j1", gradebook([[null, [subject("Math")]]]));
     await doubleTap("Add an assessment");
     await doubleTap("Save");
     await expect(student.button(/^Assessment \d/)).toHaveCount(1);
@@ -73,7 +73,7 @@ test("a double tap opens one form, and saves once", async ({student}) => {
 
 test("a browser that is killed during a run of saves keeps all that it showed as saved", async ({launch}) => {
     const student = await launch();
-    await student.open("/subject/y1s1j1", gradebook([[[subject("Math")]]]));
+    await student.open("/subject/y1s2j1", gradebook([[null, [subject("Math")]]]));
     const devtools = await student.page.context().browser().newBrowserCDPSession();
     const {processInfo} = await devtools.send("SystemInfo.getProcessInfo");
     const marks = [61, 62, 63, 64, 65, 66];
@@ -90,7 +90,7 @@ test("a browser that is killed during a run of saves keeps all that it showed as
     await closed;
 
     const again = await launch();
-    await again.page.goto("/subject/y1s1j1");
+    await again.page.goto("/subject/y1s2j1");
     await expect(again.part("current-mark")).toHaveText("Current mark63.50");
     const database = await readDatabase(again.page);
     expect(database.prepare("SELECT mark FROM assessments WHERE mark NOT NULL").pluck().all()).toEqual(marks);

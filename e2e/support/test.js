@@ -46,6 +46,7 @@ export const test = base.extend({
             });
             contexts.push(context);
             await watch(context);
+            await setClock(context.pages()[0]);
             return studentOn(context.pages()[0]);
         });
         await Promise.all(contexts.map((context) => context.close()));

@@ -107,7 +107,7 @@ function throughTheYear(check) {
                 check((maxMark, change) => screensOf(bookOn(year, day, maxMark, change), day), day);
             }
         }),
-        {numRuns: +process.env.RUNS || 15, endOnFailure: true},
+        {numRuns: 15},
     );
 }
 

@@ -28,6 +28,7 @@ test("Performance draws the dashed point with the phone's charts, and says the s
             name: /Semester 3: 80.00. Predicted average for next semester: 85.00, likely 68 to 86/,
         }),
     ).toBeOnTheScreen();
+    await tap(/^What if/);
     await type("What-if average, out of 100", "65");
     expect(
         screen.getByText(/If next semester ends on 65.00, the trend for the semester after it is 70.00./),
