@@ -31,7 +31,7 @@ async function expectClearToast(student) {
     expect(await student.part("toast-slot").evaluate(coveredControls)).toEqual([]);
 }
 
-const FULL = gradebook([[Array.from({length: 20}, (_, index) => subject(`Subject ${index}`, [[70], [80]]))]]);
+const FULL = gradebook([[null, Array.from({length: 20}, (_, index) => subject(`Subject ${index}`, [[70], [80]]))]]);
 const TOO_LONG = "x".repeat(5000);
 
 // The second is what a small phone has left above its keyboard.
@@ -71,7 +71,7 @@ const meet = (a, b) => a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y +
 const PLUS = /^Add a mark/;
 
 for (const [screen, url] of [
-    ["a subject", "/subject/y1s1j1"],
+    ["a subject", "/subject/y1s2j1"],
     ["Home", "/"],
 ]) {
     test(`on ${screen}, the spot of the plus takes the next mark, and Undo is at no plus and not at Save`, async ({

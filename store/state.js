@@ -1,6 +1,8 @@
+import {pick} from "es-toolkit/object";
 import {randomUUID} from "expo-crypto";
 import pLimit from "p-limit";
 import {create} from "zustand";
+import {useShallow} from "zustand/react/shallow";
 import {changedRecords} from "@/lib/gradebook/changes";
 import {notesUnder} from "@/lib/notes/subjects";
 import {changedSchedule, scheduleUnder} from "@/lib/plan/schedule";
@@ -26,6 +28,9 @@ export const useApp = create(() => ({
 
 export const useBook = () => useApp((state) => state.book);
 export const useSettings = () => useApp((state) => state.book.settings);
+export const useYears = () => useApp((state) => state.book.years);
+/** The two settings that figures follow. Hundreds of rows read them, and no other setting draws those again. */
+export const useGrading = () => useApp(useShallow(({book}) => pick(book.settings, ["maxMark", "gpaDisplay"])));
 export const useReminders = () => useApp((state) => state.reminders);
 
 const inTurn = pLimit(1);

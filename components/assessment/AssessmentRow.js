@@ -11,12 +11,12 @@ import AppText from "@/components/ui/AppText";
 import {formatDate} from "@/lib/common/dates";
 import {assessmentDisplay} from "@/lib/grades/display";
 import {isPending, scoreOf} from "@/lib/grades/parts";
-import {useSettings} from "@/store/state";
+import {useGrading} from "@/store/state";
 import {saveWithUndo} from "./saveWithUndo";
 
 /** `weighting` says what it counts for. */
 export default memo(function AssessmentRow({assessment, weighting}) {
-    const {maxMark} = useSettings();
+    const {maxMark} = useGrading();
     const {id, name, mark, counts, date} = assessment;
     const detail = [weighting, formatDate(date)].filter(Boolean).join(" · ");
     const clearLabel = counts > 0 ? "Set back to pending" : "Remove the mark";

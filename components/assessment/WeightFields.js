@@ -10,7 +10,7 @@ import {UNCHOSEN} from "@/lib/gradebook/defaults";
 import {WEIGHTING_FIELDS} from "@/lib/schemas/assessment";
 import {markSchema} from "@/lib/schemas/mark";
 import {previewWeighting} from "@/lib/schemas/weightingPreview";
-import {useSettings} from "@/store/state";
+import {useGrading} from "@/store/state";
 import CategoryChoice from "./CategoryChoice";
 import CountsFields from "./CountsFields";
 import RoomOffers from "./RoomOffers";
@@ -19,7 +19,7 @@ const WATCHED = ["id", ...WEIGHTING_FIELDS];
 
 /** All that decides what an assessment counts for, with the share that it will have. */
 export default function WeightFields({subject, assessment}) {
-    const {maxMark} = useSettings();
+    const {maxMark} = useGrading();
     const {setValue} = useFormContext();
     const {errors, dirtyFields} = useFormState({name: "weight"});
     const typed = zipObject(WATCHED, useWatch({name: WATCHED}));

@@ -3,7 +3,7 @@ import {colours} from "@/components/theme";
 import {gradeBand, subjectMark} from "@/lib/grades/averages";
 import {averageDisplay, markDisplay, nearMissNote, subjectDisplay, subjectNearMissNote} from "@/lib/grades/display";
 import {subjectBand} from "@/lib/grades/targets";
-import {useSettings} from "@/store/state";
+import {useGrading} from "@/store/state";
 import Figure from "./Figure";
 
 /**
@@ -11,7 +11,7 @@ import Figure from "./Figure";
  * a `subject` has that subject's band and letter, and says if it is the report card's.
  */
 export default function GradeRow({average, mark, subject, detail, ...props}) {
-    const settings = useSettings();
+    const settings = useGrading();
     const {maxMark} = settings;
     const isAverage = average !== undefined;
     const value = subject ? subjectMark(subject, maxMark) : isAverage ? average : mark;

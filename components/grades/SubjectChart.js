@@ -4,12 +4,12 @@ import {formatDate, formatShortDate} from "@/lib/common/dates";
 import {formatFigure} from "@/lib/common/numbers";
 import {assessmentsByDate} from "@/lib/grades/averages";
 import {isGraded, scoreOf} from "@/lib/grades/parts";
-import {useSettings} from "@/store/state";
+import {useGrading} from "@/store/state";
 
 const HEIGHT = 120;
 
 export default memo(function SubjectChart({subject}) {
-    const {maxMark} = useSettings();
+    const {maxMark} = useGrading();
     const stops = assessmentsByDate(subject)
         .filter(isGraded)
         .map((assessment, at) => {

@@ -6,12 +6,12 @@ import {subjectMark} from "@/lib/grades/averages";
 import {subjectDisplay, subjectNearMissNote} from "@/lib/grades/display";
 import {SCALES} from "@/lib/grades/scales";
 import {subjectBand} from "@/lib/grades/targets";
-import {useSettings} from "@/store/state";
+import {useGrading} from "@/store/state";
 import LargeFigure from "./LargeFigure";
 
 /** A subject's mark, large and with its band, beside the plus that takes the next one. */
 export default function SubjectSummary({subject, onAdd}) {
-    const settings = useSettings();
+    const settings = useGrading();
     const {maxMark} = settings;
     const mark = subjectMark(subject, maxMark);
     const nearMiss = subjectNearMissNote(subject, settings);

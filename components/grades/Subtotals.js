@@ -1,13 +1,13 @@
 import {View} from "react-native";
 import {formatShort} from "@/lib/common/numbers";
 import {partsOf} from "@/lib/grades/parts";
-import {useSettings} from "@/store/state";
+import {useGrading} from "@/store/state";
 import GradeRow from "./GradeRow";
 import ListCaption from "./ListCaption";
 
 /** Each category's own mark, and that of the marks outside them. Nothing for a subject without categories. */
 export default function Subtotals({subject}) {
-    const {maxMark} = useSettings();
+    const {maxMark} = useGrading();
     const parts = partsOf(subject, maxMark).filter(({shared, category, size}) => category || (shared && size > 0));
 
     return subject.categories.length > 0 ? (

@@ -4,11 +4,11 @@ import AppText from "@/components/ui/AppText";
 import Wrap from "@/components/ui/Wrap";
 import {formatFigure} from "@/lib/common/numbers";
 import {transcriptGpa} from "@/lib/grades/fourPoint";
-import {useSettings} from "@/store/state";
+import {useGrading} from "@/store/state";
 
 /** Only on the 4.0 display. */
 export default function TranscriptGpa({title, semesters}) {
-    const {maxMark, gpaDisplay} = useSettings();
+    const {maxMark, gpaDisplay} = useGrading();
     const gpa = gpaDisplay === "four" ? transcriptGpa(semesters, maxMark) : null;
 
     return gpa === null ? null : (

@@ -3,12 +3,12 @@ import {formatFigure} from "@/lib/common/numbers";
 import {annualAverage, gradeBand, semesterAverage} from "@/lib/grades/averages";
 import {averageDisplay, nearMissNote} from "@/lib/grades/display";
 import {transcriptGpa} from "@/lib/grades/fourPoint";
-import {useSettings} from "@/store/state";
+import {useGrading} from "@/store/state";
 import AverageCell from "./AverageCell";
 
 /** The annual average, and on the 4.0 display the semester's transcript-style GPA. */
 export default function HomeAverages({year, semester}) {
-    const settings = useSettings();
+    const settings = useGrading();
     const {maxMark} = settings;
     const annual = annualAverage(year, maxMark);
     const graded = year.semesters.filter((one) => semesterAverage(one, maxMark) !== null);

@@ -1,3 +1,4 @@
+import {memo} from "react";
 import {useNow} from "@/components/hooks/useNow";
 import Row from "@/components/lists/Row";
 import {goTo} from "@/components/navigation/go";
@@ -19,7 +20,7 @@ function openInSchedule({id, start}) {
     goTo("/plan")();
 }
 
-export default function NextSession() {
+export default memo(function NextSession() {
     const now = useNow();
     const {next, wrong} = usePlanStatus(now);
     return (
@@ -35,4 +36,4 @@ export default function NextSession() {
             ) : null}
         </>
     );
-}
+});

@@ -6,7 +6,7 @@ import AppText from "@/components/ui/AppText";
 import {formatFigure} from "@/lib/common/numbers";
 import {explanationOf} from "@/lib/prediction/explanation";
 import {placeName} from "@/lib/prediction/wording";
-import {useSettings} from "@/store/state";
+import {useGrading} from "@/store/state";
 
 function tableRow(key, [name, average, line], variant = "body") {
     return (
@@ -25,7 +25,7 @@ function tableRow(key, [name, average, line], variant = "body") {
 }
 
 export default function Explanation({forecast}) {
-    const settings = useSettings();
+    const settings = useGrading();
     const {points, index: next, lineAt} = forecast.prediction;
 
     function pointRow({index, average}) {

@@ -5,7 +5,7 @@ import LineChart from "@/components/charts/LineChart";
 import {LineSegment, Point} from "@/components/charts/marks";
 import {trendSegment} from "@/lib/prediction/trend";
 import {columnCaption, placeLabel} from "@/lib/prediction/wording";
-import {useSettings} from "@/store/state";
+import {useGrading} from "@/store/state";
 import PredictionLabels from "./PredictionLabels";
 
 const LEAST_DASHED_STEP = 32;
@@ -14,7 +14,7 @@ const lookOf = ({isInTrend, outlook} = {}) => (!isInTrend ? "apart" : outlook ? 
 
 /** `supposed` are the what-if's points ({index, value}). They are drawn over the real chart, which keeps its layout. */
 export default function PredictionChart({forecast, supposed}) {
-    const settings = useSettings();
+    const settings = useGrading();
     const {terms, prediction} = forecast;
     const {points, index, value, likely} = prediction;
     const first = points[0].index;

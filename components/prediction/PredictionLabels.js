@@ -2,13 +2,13 @@ import ChartText from "@/components/charts/ChartText";
 import {colours} from "@/components/theme";
 import {formatFigure} from "@/lib/common/numbers";
 import {unitText} from "@/lib/prediction/wording";
-import {useSettings} from "@/store/state";
+import {useGrading} from "@/store/state";
 
 const GAP = 12;
 
 /** Names the parts of the prediction's chart where they are. `spot` gives the place of an {index, value}. */
 export default function PredictionLabels({forecast, trendStart, spot}) {
-    const settings = useSettings();
+    const settings = useGrading();
     const {prediction, latest, hasTrend} = forecast;
     const {index, value, likely} = prediction;
     const predicted = spot(prediction);

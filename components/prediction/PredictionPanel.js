@@ -5,7 +5,7 @@ import Section from "@/components/ui/Section";
 import {averageDisplay, nearMissNote} from "@/lib/grades/display";
 import {readSupposed, whatIfScope, whatIfTrend} from "@/lib/prediction/whatIf";
 import {isForThePast, predictionLabel, predictionRemarks, rangeText} from "@/lib/prediction/wording";
-import {useSettings} from "@/store/state";
+import {useGrading} from "@/store/state";
 import {panelStyles} from "./panelStyles";
 import PredictionChart from "./PredictionChart";
 import Remarks from "./Remarks";
@@ -13,7 +13,7 @@ import WhatIf from "./WhatIf";
 
 /** Nothing above the what-if's slider changes size with it, so the slider stays under the finger. */
 export default function PredictionPanel({forecast}) {
-    const settings = useSettings();
+    const settings = useGrading();
     const {maxMark} = settings;
     const {value, likely} = forecast.prediction;
     const [text, setText] = useState("");

@@ -6,11 +6,11 @@ import {LineSegment} from "@/components/charts/marks";
 import {daysBetween, formatShortDate} from "@/lib/common/dates";
 import {lastDayOf} from "@/lib/prediction/runningAverage";
 import {dayCaption, endCaption} from "@/lib/prediction/semesterWording";
-import {useSettings} from "@/store/state";
+import {useGrading} from "@/store/state";
 
 /** A `term`'s average after each day's marks (`points`) up to `day`, and then its likely range, widening to its end. */
 export default function SemesterChart({term, points, day}) {
-    const settings = useSettings();
+    const settings = useGrading();
     const {semester, average, likelyEnd} = term;
     const at = (date) => daysBetween(semester.startDate, date);
     const [now, end] = [lastDayOf(semester, day), semester.endDate].map(at);

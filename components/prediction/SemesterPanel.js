@@ -3,7 +3,7 @@ import Section from "@/components/ui/Section";
 import {semesterPlaces} from "@/lib/prediction/places";
 import {runningAverages} from "@/lib/prediction/runningAverage";
 import {semesterRemarks} from "@/lib/prediction/semesterWording";
-import {useSettings} from "@/store/state";
+import {useGrading} from "@/store/state";
 import {panelStyles} from "./panelStyles";
 import Places from "./Places";
 import Remarks from "./Remarks";
@@ -11,7 +11,7 @@ import SemesterChart from "./SemesterChart";
 
 /** One semester, mark by mark, under its `picker`. */
 export default function SemesterPanel({term, picker}) {
-    const settings = useSettings();
+    const settings = useGrading();
     const day = useToday();
     const points = runningAverages(term.semester, day, settings.maxMark);
 

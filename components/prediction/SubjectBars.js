@@ -1,3 +1,4 @@
+import {memo} from "react";
 import {StyleSheet, View} from "react-native";
 import Svg from "react-native-svg";
 import {CHART_STYLES} from "@/components/charts/chartStyles";
@@ -7,18 +8,19 @@ import {colours, space} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
 import {linearScale} from "@/lib/charts/layout";
 import {formatFigure} from "@/lib/common/numbers";
+import {rankSubjects} from "@/lib/grades/averages";
 
 const THICKNESS = 14;
 const SHAPE = {horizontal: true, alignment: "middle", barWidth: THICKNESS, x0: 0, y: THICKNESS / 2, y0: THICKNESS / 2};
 
 /** The bars lie on their side, which leaves room for 25 long names on a narrow phone. */
-export default function SubjectBars({ranking, maxMark}) {
+export default memo(function SubjectBars({semester, maxMark}) {
     const [width, onLayout] = useChartWidth();
     const x = linearScale([0, maxMark], [0, width]);
 
     return (
         <View testID="bar-chart" style={styles.chart} onLayout={onLayout}>
-            {ranking.map(({subject, mark}) => (
+            {rankSubjects(semester, maxMark).map(({subject, mark}) => (
                 <View key={subject.id} accessible role="img" aria-label={`${subject.name}: ${formatFigure(mark)}`}>
                     <View style={styles.labels}>
                         <AppText style={styles.name}>{subject.name}</AppText>
@@ -40,7 +42,7 @@ export default function SubjectBars({ranking, maxMark}) {
             </View>
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     chart: {paddingTop: space.small, gap: space.small},

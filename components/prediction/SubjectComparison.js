@@ -5,11 +5,11 @@ import Section from "@/components/ui/Section";
 import {snap} from "@/lib/common/numbers";
 import {listOf} from "@/lib/common/text";
 import {rankSubjects} from "@/lib/grades/averages";
-import {useSettings} from "@/store/state";
+import {useGrading} from "@/store/state";
 import SubjectBars from "./SubjectBars";
 
 export default function SubjectComparison({semester, picker}) {
-    const {maxMark} = useSettings();
+    const {maxMark} = useGrading();
     const ranking = rankSubjects(semester, maxMark);
     const [best, weakest] = [ranking[0], ranking.at(-1)].map(({mark}) => snap(mark));
     const namesWith = (mark) =>
@@ -24,7 +24,7 @@ export default function SubjectComparison({semester, picker}) {
                     <AppText>Weakest subject: {namesWith(weakest)}</AppText>
                 </>
             ) : null}
-            <SubjectBars ranking={ranking} maxMark={maxMark} />
+            <SubjectBars semester={semester} maxMark={maxMark} />
         </Section>
     );
 }

@@ -5,12 +5,12 @@ import {colours, space} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
 import {SCALES} from "@/lib/grades/scales";
 import {placeName, whatIfText} from "@/lib/prediction/wording";
-import {useSettings} from "@/store/state";
+import {useGrading} from "@/store/state";
 import SupposedInput from "./SupposedInput";
 
 /** Supposes a semester's average. `trend` is what follows from it, once one is entered. */
 export default function WhatIf({forecast, scope, trend, entry, onChange}) {
-    const settings = useSettings();
+    const settings = useGrading();
     const {maxMark} = settings;
 
     return (

@@ -6,13 +6,13 @@ import Section from "@/components/ui/Section";
 import Wrap from "@/components/ui/Wrap";
 import {NO_FIGURE} from "@/lib/common/numbers";
 import {letterChoices} from "@/lib/gradebook/reportCardRows";
-import {useSettings} from "@/store/state";
+import {useGrading} from "@/store/state";
 
 const NONE = {label: "No mark", value: ""};
 
 /** All letters are in view at once. A mark that was typed as a number shows as that number. */
 export default function LetterField({label, subjectName, value, onChange}) {
-    const letters = letterChoices(useSettings().maxMark);
+    const letters = letterChoices(useGrading().maxMark);
     const text = letters.find((letter) => letter.value === value)?.label ?? (value || NO_FIGURE);
 
     return (

@@ -10,7 +10,7 @@ import Wrap from "@/components/ui/Wrap";
 import {formatFigure} from "@/lib/common/numbers";
 import {findNamed} from "@/lib/gradebook/rules";
 import {markedParts} from "@/lib/grades/averages";
-import {useSettings} from "@/store/state";
+import {useGrading} from "@/store/state";
 import LetterField from "./LetterField";
 
 /** `subjects` are those that the semester has. Its errors go underneath, where they have the row's whole width. */
@@ -20,7 +20,7 @@ export default memo(function ReportCardRow({index, subjects, inLetters, next, fo
         name: ["name", "coefficient", "mark"].map((field) => `${path}.${field}`),
         exact: true,
     });
-    const {maxMark} = useSettings();
+    const {maxMark} = useGrading();
     const name = useWatch({name: `${path}.name`, exact: true}) ?? "";
     const subject = findNamed(subjects, name);
     const assessed = subject ? markedParts(subject, maxMark).mean : null;

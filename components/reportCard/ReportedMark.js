@@ -6,11 +6,11 @@ import AppText from "@/components/ui/AppText";
 import {formatFigure} from "@/lib/common/numbers";
 import {markedParts} from "@/lib/grades/averages";
 import {removeReportedMark} from "@/store/gradebook";
-import {useSettings} from "@/store/state";
+import {useGrading} from "@/store/state";
 
 /** Says that a subject's mark is its report card's, if it is. */
 export default function ReportedMark({subject}) {
-    const {maxMark} = useSettings();
+    const {maxMark} = useGrading();
     if (subject.reported === null) {
         return null;
     }

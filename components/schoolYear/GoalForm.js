@@ -6,10 +6,10 @@ import {formatPlain} from "@/lib/common/numbers";
 import {averageText} from "@/lib/grades/display";
 import {goalInForm, goalSchema} from "@/lib/schemas/schoolYear";
 import {saveGoal} from "@/store/gradebook";
-import {useSettings} from "@/store/state";
+import {useGrading} from "@/store/state";
 
 export default function GoalForm({year}) {
-    const settings = useSettings();
+    const settings = useGrading();
     const schema = goalSchema(year, settings);
     const form = useSchemaForm(schema, {goal: formatPlain(goalInForm(year, settings))});
     const takesGpa = settings.gpaDisplay === "four";

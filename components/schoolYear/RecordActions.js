@@ -1,10 +1,11 @@
+import {memo} from "react";
 import {confirmDelete} from "@/components/deletion/confirmDelete";
 import IconButton from "@/components/inputs/IconButton";
 import {goTo} from "@/components/navigation/go";
 import {showSheet} from "@/components/overlays/overlays";
 
 /** The button at the end of a year's or a semester's (`what`) row. */
-export default function RecordActions({what, record}) {
+export default memo(function RecordActions({what, record}) {
     function handlePress() {
         showSheet({
             title: record.name,
@@ -16,4 +17,4 @@ export default function RecordActions({what, record}) {
     }
 
     return <IconButton icon="ellipsis-vertical" label={`Actions for ${record.name}`} onPress={handlePress} />;
-}
+});

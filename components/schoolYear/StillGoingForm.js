@@ -7,10 +7,10 @@ import {formatDate, today} from "@/lib/common/dates";
 import {semesterTitle} from "@/lib/gradebook/lookup";
 import {placesMovedByEnd, suggestLaterEnd} from "@/lib/schoolYear/ending";
 import {extendSemester} from "@/store/gradebook";
-import {useBook} from "@/store/state";
+import {useYears} from "@/store/state";
 
 export default function StillGoingForm({semester: {id, name, startDate}}) {
-    const {years} = useBook();
+    const years = useYears();
     const earliest = [today(), startDate].sort().at(-1);
     const form = useSchemaForm(null, {endDate: suggestLaterEnd(earliest)});
     const [, ...later] = placesMovedByEnd(years, id, useWatch({control: form.control, name: "endDate"}));

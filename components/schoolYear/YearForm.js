@@ -9,12 +9,12 @@ import {yearSchema} from "@/lib/schemas/schoolYear";
 import {orderForName, yearsMovedByName} from "@/lib/schoolYear/names";
 import {suggestYearName} from "@/lib/schoolYear/suggestions";
 import {saveYear} from "@/store/gradebook";
-import {useBook} from "@/store/state";
+import {useYears} from "@/store/state";
 import PositionField from "./PositionField";
 
 /** The name and the position follow each other until the student sets them. */
 export default function YearForm({year}) {
-    const {years} = useBook();
+    const years = useYears();
     const others = without(years, year?.id);
     const nameAt = (order) => year?.name ?? suggestYearName(years, order, today());
     const order = year?.order ?? years.length + 1;

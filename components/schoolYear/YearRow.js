@@ -1,3 +1,4 @@
+import {memo} from "react";
 import Figure from "@/components/grades/Figure";
 import GradeRow from "@/components/grades/GradeRow";
 import {goTo} from "@/components/navigation/go";
@@ -6,12 +7,12 @@ import {countOf} from "@/lib/common/text";
 import {annualAverage} from "@/lib/grades/averages";
 import {averageText} from "@/lib/grades/display";
 import {transcriptGpa} from "@/lib/grades/fourPoint";
-import {useSettings} from "@/store/state";
+import {useGrading} from "@/store/state";
 import RecordActions from "./RecordActions";
 
 /** On the 4.0 display, its figure is the same kind of GPA as the total under the list. */
-export default function YearRow({year}) {
-    const settings = useSettings();
+export default memo(function YearRow({year}) {
+    const settings = useGrading();
     const average = annualAverage(year, settings.maxMark);
     const gpa = settings.gpaDisplay === "four" ? transcriptGpa(year.semesters, settings.maxMark) : null;
     const asTranscript = gpa !== null && {
@@ -29,4 +30,4 @@ export default function YearRow({year}) {
             {...asTranscript}
         />
     );
-}
+});

@@ -5,11 +5,11 @@ import Missing from "@/components/ui/Missing";
 import {today} from "@/lib/common/dates";
 import {suggestPending} from "@/lib/gradebook/defaults";
 import {findSubject} from "@/lib/gradebook/lookup";
-import {useBook} from "@/store/state";
+import {useYears} from "@/store/state";
 
 export default function CreateAssessment() {
     const {subjectId, orPending} = useLocalSearchParams();
-    const subject = findSubject(useBook().years, subjectId)?.subject;
+    const subject = findSubject(useYears(), subjectId)?.subject;
     const [choice] = useState(() => subject && suggestPending(subject, today(), orPending));
     return subject && choice ? <AssessmentForm subject={subject} {...choice} /> : <Missing what="subject" />;
 }

@@ -6,10 +6,10 @@ import {goTo} from "@/components/navigation/go";
 import ReportCardButton from "@/components/reportCard/ReportCardButton";
 import YearRow from "@/components/schoolYear/YearRow";
 import Section from "@/components/ui/Section";
-import {useBook} from "@/store/state";
+import {useYears} from "@/store/state";
 
 export default function YearList() {
-    const {years} = useBook();
+    const years = useYears();
 
     const footer = (
         <Section>

@@ -2,9 +2,9 @@ import {useLocalSearchParams} from "expo-router";
 import AssessmentForm from "@/components/assessment/AssessmentForm";
 import Missing from "@/components/ui/Missing";
 import {findAssessment} from "@/lib/gradebook/lookup";
-import {useBook} from "@/store/state";
+import {useYears} from "@/store/state";
 
 export default function EditAssessment() {
-    const place = findAssessment(useBook().years, useLocalSearchParams().id);
+    const place = findAssessment(useYears(), useLocalSearchParams().id);
     return place ? <AssessmentForm {...place} /> : <Missing what="assessment" />;
 }

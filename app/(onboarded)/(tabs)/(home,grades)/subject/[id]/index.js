@@ -19,10 +19,10 @@ import Section from "@/components/ui/Section";
 import {findSubject, semesterTitle} from "@/lib/gradebook/lookup";
 import {assessmentsByDate} from "@/lib/grades/averages";
 import {unassignedText, weightSummary} from "@/lib/grades/weightWording";
-import {useBook} from "@/store/state";
+import {useYears} from "@/store/state";
 
 export default function SubjectDetail() {
-    const {years} = useBook();
+    const years = useYears();
     const place = findSubject(years, useLocalSearchParams().id);
     if (!place) {
         return <Missing what="subject" />;
