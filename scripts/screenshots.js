@@ -4,6 +4,7 @@ import {LAUNCH, PHONE} from "../e2e/support/browser.js";
 import {SAMPLE} from "../e2e/support/sample.js";
 import {serveBuild} from "../e2e/support/server.js";
 import {studentOn} from "../e2e/support/student.js";
+import {addDays} from "../lib/common/dates.js";
 
 const SHOTS = {
     home: ["/", "session"],
@@ -11,6 +12,15 @@ const SHOTS = {
     subject: ["/subject/y2s2j1", "line-chart"],
     plan: ["/plan", "session"],
 };
+
+// The sample's semester is a week old. Here it is ten weeks in, with its marks spread over them.
+const semester = SAMPLE[0].years.at(-1).semesters.at(-1);
+Object.assign(semester, {startDate: "2026-10-26", endDate: "2027-02-19"});
+semester.subjects.forEach(({assessments}, row) =>
+    assessments.forEach(
+        (one, at) => (one.date = addDays(semester.startDate, one.mark === null ? 110 : 4 + 6 * row + 27 * at)),
+    ),
+);
 
 const browser = await chromium.launch(LAUNCH);
 const page = await browser.newPage({...PHONE, deviceScaleFactor: 1.5, baseURL: await serveBuild()});

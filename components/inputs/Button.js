@@ -1,6 +1,7 @@
 import {StyleSheet} from "react-native";
 import {colours, radius, space} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
+import SecondLine from "./SecondLine";
 import Touchable from "./Touchable";
 
 /** A `detail` is a second, smaller line. */
@@ -18,11 +19,7 @@ export default function Button({label, detail, secondary, destructive, style, ..
             {...props}
         >
             <AppText style={[styles.label, destructive && styles.warning]}>{label}</AppText>
-            {detail ? (
-                <AppText variant="detail" style={styles.detail}>
-                    {detail}
-                </AppText>
-            ) : null}
+            <SecondLine text={detail} />
         </Touchable>
     );
 }
@@ -34,5 +31,4 @@ const styles = StyleSheet.create({
     destructive: {borderWidth: 1, borderColor: colours.error, backgroundColor: colours.surface},
     warning: {color: colours.error},
     label: {color: colours.onPrimary, textAlign: "center", fontWeight: "500"},
-    detail: {color: colours.onPrimary, textAlign: "center"},
 });

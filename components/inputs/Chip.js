@@ -1,6 +1,7 @@
 import {StyleSheet} from "react-native";
 import {colours, radius, space} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
+import SecondLine from "./SecondLine";
 import Touchable from "./Touchable";
 
 /** A radio or a toggle. Being on shows in its weight and border as well as its colour. */
@@ -14,11 +15,7 @@ export default function Chip({label, detail, checked, ...props}) {
             <AppText variant={checked ? "strong" : "body"} style={styles.label}>
                 {label}
             </AppText>
-            {detail ? (
-                <AppText variant="detail" style={styles.detail}>
-                    {detail}
-                </AppText>
-            ) : null}
+            <SecondLine text={detail} />
         </Touchable>
     );
 }
@@ -35,5 +32,4 @@ const styles = StyleSheet.create({
     twoLines: {paddingVertical: space.tiny},
     checked: {borderWidth: 2, borderColor: colours.text, backgroundColor: colours.secondary},
     label: {textAlign: "center"},
-    detail: {color: colours.text, textAlign: "center"},
 });

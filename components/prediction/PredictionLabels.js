@@ -1,5 +1,5 @@
 import ChartText from "@/components/charts/ChartText";
-import {colours} from "@/components/theme";
+import {colours, type} from "@/components/theme";
 import {formatFigure} from "@/lib/common/numbers";
 import {unitText} from "@/lib/prediction/wording";
 import {useGrading} from "@/store/state";
@@ -22,17 +22,23 @@ export default function PredictionLabels({forecast, trendStart, spot}) {
 
     return (
         <>
-            <ChartText x={predicted.x + GAP} y={predicted.y - 7} fontSize={12} fontWeight="bold" fill={colours.text}>
+            <ChartText
+                x={predicted.x + GAP}
+                y={predicted.y - 7}
+                fontSize={type.note.fontSize}
+                fontWeight="bold"
+                fill={colours.text}
+            >
                 {formatFigure(value) + (isPercent ? unitText(settings) : "")}
             </ChartText>
-            <ChartText x={predicted.x + GAP} y={predicted.y + 8} fontSize={10}>
+            <ChartText x={predicted.x + GAP} y={predicted.y + 8}>
                 predicted
             </ChartText>
             <ChartText x={rangeEnd.x + 6} y={rangeEnd.y + (isHigh ? 8 : -9)} textAnchor="middle">
                 likely
             </ChartText>
             {hasTrend ? (
-                <ChartText x={start.x - 7} y={start.y} fontSize={10} textAnchor="end">
+                <ChartText x={start.x - 7} y={start.y} textAnchor="end">
                     trend
                 </ChartText>
             ) : null}

@@ -3,7 +3,7 @@ import {Tabs} from "expo-router";
 import {useSafeAreaInsets} from "react-native-safe-area-context";
 import ToastSlot from "@/components/overlays/ToastSlot";
 import {screenLayout} from "@/components/shell/screenLayout";
-import {colours, headerOptions} from "@/components/theme";
+import {colours, headerOptions, type} from "@/components/theme";
 import Icon from "@/components/ui/Icon";
 import {useReminderUpkeep} from "@/store/reminders";
 
@@ -23,7 +23,7 @@ const OPTIONS = {
     ...headerOptions,
     tabBarActiveTintColor: colours.accent,
     tabBarInactiveTintColor: colours.quiet,
-    tabBarLabelStyle: {fontSize: 12},
+    tabBarLabelStyle: {fontSize: type.note.fontSize},
     tabBarLabelPosition: "below-icon",
     // The bar has a fixed height on both platforms, so larger labels would be clipped.
     tabBarAllowFontScaling: false,
