@@ -272,3 +272,23 @@ test("the bars, and the best and weakest subject, follow the chosen semester", a
     await expect(student.part("bar-chart")).toContainText("Math60.00");
     await expect(student.page.getByText(/(Best|Weakest) subject/)).toHaveCount(0);
 });
+
+test("Home draws its picture without running the chart library", async ({student, page}) => {
+    await student.open("/metadata.json", ...SAMPLE);
+    async function runsVictory(url, part) {
+        await page.coverage.startJSCoverage();
+        await page.goto(url);
+        await expect(student.part(part)).toBeVisible();
+        // Only Victory's modules name this prop. A script's first function is the script itself.
+        return (await page.coverage.stopJSCoverage()).some(({source = "", functions}) =>
+            functions
+                .slice(1)
+                .some(
+                    ({ranges: [{count, startOffset, endOffset}]}) =>
+                        count > 0 && source.slice(startOffset, endOffset).includes("pathComponent"),
+                ),
+        );
+    }
+
+    expect([await runsVictory("/", "sketch"), await runsVictory("/performance", "line-chart")]).toEqual([false, true]);
+});

@@ -14,7 +14,8 @@ const SHOTS = {
 };
 
 // The sample's semester is a week old. Here it is ten weeks in, with its marks spread over them.
-const semester = SAMPLE[0].years.at(-1).semesters.at(-1);
+const [previous, semester] = SAMPLE[0].years.at(-1).semesters;
+previous.endDate = "2026-10-25";
 Object.assign(semester, {startDate: "2026-10-26", endDate: "2027-02-19"});
 semester.subjects.forEach(({assessments}, row) =>
     assessments.forEach(

@@ -16,7 +16,7 @@ import {useChartWidth} from "./useChartWidth";
 const MARGIN = 20;
 const AXIS_WIDTH = 28;
 // Room outside the first and last columns, for labels and for the predicted figure.
-const EDGE = 62;
+const EDGE = 60;
 const DOTS = {large: 14, small: 40};
 
 /**

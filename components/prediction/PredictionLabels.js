@@ -14,7 +14,9 @@ export default function PredictionLabels({forecast, trendStart, spot}) {
     const predicted = spot(prediction);
     const start = spot(trendStart);
     const last = spot({index: latest.index, value: latest.average});
-    // Each label goes on the side that the dashed point is not on.
+    // Each label goes on the side that the lines and the dashed point are not on.
+    const previous = prediction.points.findLast((point) => point.index < latest.index) ?? latest;
+    const isPeak = latest.average >= (previous.average + value) / 2;
     const isHigh = value > (likely.low + likely.high) / 2;
     const rangeEnd = spot({index, value: isHigh ? likely.low : likely.high});
     const lastLabel = latest.isInTrend ? latest.outlook && "so far" : "too few marks";
@@ -43,7 +45,7 @@ export default function PredictionLabels({forecast, trendStart, spot}) {
                 </ChartText>
             ) : null}
             {lastLabel ? (
-                <ChartText x={last.x + GAP} y={last.y + (value > latest.average ? GAP : -GAP - 1)} textAnchor="end">
+                <ChartText x={last.x + GAP} y={last.y + (isPeak ? -GAP - 1 : GAP)} textAnchor="end">
                     {lastLabel}
                 </ChartText>
             ) : null}
