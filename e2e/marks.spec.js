@@ -303,13 +303,29 @@ test("an excused test without a mark is not pending, and an ordinary row says on
     await expect(student.button(/^Test \d/)).toHaveText(["Test 16 Jan 202780.00", "Test 2Does not count · 9 Jan 2027"]);
 });
 
-test("a mark after the semester's end can start the next", async ({student}) => {
-    await student.open("/", gradebook([[[subject("Math", [[70]])]]]));
+test("a mark after the semester's end asks which is meant, whatever the old weights leave", async ({student}) => {
+    await student.open("/", gradebook([[[subject("Math", [[70, 95]])]]]));
     await student.tap("Add a mark to Math");
-    await student.fill({Mark: 90});
-    await student.saveAnswering(/^Semester 2/);
+    await student.tap(/^Semester 1/);
+    await expect(student.text("What did you get in Math, in 2026–27 · Semester 1?")).toBeVisible();
+    await student.tap("Back");
+    await student.tap(/^Math/);
+    await student.tap("Add a mark");
+    await student.tap(/^Semester 2/);
+    await expect(student.field("Weight (%)")).toHaveValue("");
+    await student.save({Mark: 90});
 
-    await expect(student.part("toast")).toHaveText("You are now in Semester 2. Math starts at 90.00");
+    await expect(student.part("place-now")).toContainText("90.00");
     const {subjects, assessments, settings} = await student.stored();
     expect([assessments[1].subjectId, settings[0].currentSemesterId]).toEqual([subjects[1].id, subjects[1].semesterId]);
+});
+
+test("a mark that starts the next semester from Grades ends on Home too", async ({student}) => {
+    await student.open("/grades", gradebook([[[subject("Math", [[70]])]]]));
+    for (const name of [/^2026–27/, /^Semester 1/, "Add a mark to Math", /^Semester 2/]) {
+        await student.tap(name);
+    }
+    await student.save({Mark: 90});
+
+    await expect(student.part("place-now")).toContainText("90.00");
 });

@@ -113,7 +113,7 @@ test("a tapped point is named, and a screen reader gets the same facts", async (
 test("Home's three places keep their meaning while the prediction is an early estimate", async ({student}) => {
     await student.open("/", STATES["an early estimate"][0]);
     await expect(student.part("forecast-card")).toContainText(
-        "Now50.00this semesterHeading forabout 6655 to 78Predicted40.67Next semesterearly estimate",
+        "Now50.00this semesterHeading forabout 6655 to 78Predicted40.67Next semester(early estimate)",
     );
     await expect(student.part("remarks")).toHaveCount(0);
     await student.tap(/See your performance/);
@@ -129,7 +129,7 @@ test("a first semester has its own chart first, which says what each day's marks
     const on = (mark, date) => [mark, null, {date}];
     const math = subject("Math", [on(80, "2026-12-30"), on(66, "2027-01-04")]);
     await student.open("/", gradebook([[null, [math, subject("Art", [on(77, "2027-01-02")])]]]));
-    await expect(student.part("forecast-card")).toContainText("Predicted75.00Next semesterbased on one semester");
+    await expect(student.part("forecast-card")).toContainText("Predicted75.00Next semester(based on one semester)");
     await expect(student.part("sketch").locator("circle[stroke-dasharray]")).toHaveCount(1);
     await expect(student.part("pinned")).toHaveText("Annual averageSame as now");
     await student.tap(/See your performance/);

@@ -1,5 +1,6 @@
 import * as assessments from "@/lib/gradebook/assessmentEdits";
 import * as edits from "@/lib/gradebook/edits";
+import * as nextSemester from "@/lib/gradebook/nextSemester";
 import * as reportCard from "@/lib/gradebook/reportCard";
 import * as subjects from "@/lib/gradebook/subjectEdits";
 import {withoutSessions} from "@/lib/plan/schedule";
@@ -15,6 +16,7 @@ export const saveGoal = editing(schoolYear.saveGoal);
 export const saveSemester = editing(schoolYear.saveSemester);
 export const extendSemester = editing(ending.extendSemester);
 export const startNextSemester = editing(movingOn.startNextSemester);
+export const moveOnWithSubject = editing(nextSemester.moveOnWithSubject);
 export const saveSubject = editing(subjects.saveSubject);
 export const copySubjects = editing(subjects.copySubjects);
 export const saveAssessment = editing(assessments.saveAssessment);

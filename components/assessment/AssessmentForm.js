@@ -12,7 +12,9 @@ import DateField from "@/components/inputs/DateField";
 import {today} from "@/lib/common/dates";
 import {formatPlain} from "@/lib/common/numbers";
 import {suggestAssessment} from "@/lib/gradebook/defaults";
+import {semesterTitle} from "@/lib/gradebook/lookup";
 import {markQuestions} from "@/lib/gradebook/markQuestions";
+import {termOf} from "@/lib/gradebook/terms";
 import {assessmentFormSchema, WEIGHTING_FIELDS} from "@/lib/schemas/assessment";
 import {namesTotal} from "@/lib/schemas/mark";
 import {useBook} from "@/store/state";
@@ -41,6 +43,8 @@ function typedValues({name, weight, mark, outOf, counts, categoryId, date}, maxM
 export default function AssessmentForm({subject, assessment, pending = [], firstId = assessment.id}) {
     const book = useBook();
     const {maxMark} = book.settings;
+    const term = termOf(book, today(), subject.semesterId);
+    const where = term.isCurrent && !term.finished ? "" : `, in ${semesterTitle(term)}`;
     const storedAs = (id) => subject.assessments.find((one) => one.id === id);
     const valuesOf = (id) => typedValues(storedAs(id) ?? suggestAssessment(subject, today()), maxMark);
     const form = useSchemaForm(assessmentFormSchema(subject, maxMark), {...valuesOf(firstId), id: firstId, room: null});
@@ -72,7 +76,7 @@ export default function AssessmentForm({subject, assessment, pending = [], first
     return (
         <FormScreen
             form={form}
-            question={`What did you get in ${subject.name}?`}
+            question={`What did you get in ${subject.name}${where}?`}
             onSave={handleSave}
             onDelete={assessment && (() => confirmDelete("assessments", assessment))}
         >

@@ -8,7 +8,7 @@ import {roomProblem} from "@/lib/gradebook/rules";
 import {restWeight, isWeighable} from "@/lib/grades/parts";
 import {NEW_CATEGORY} from "@/lib/schemas/assessment";
 
-/** Where categories have all the weight, none is picked at first: a wrong guess would be a wrong average. */
+/** Where categories have most of the weight, none is picked at first: a wrong guess would be a wrong average. */
 export default function CategoryChoice({subject}) {
     const {setValue} = useFormContext();
     const [categoryId, weight] = useWatch({name: ["categoryId", "weight"]});

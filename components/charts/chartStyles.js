@@ -9,6 +9,8 @@ export const CHART_STYLES = {
     apart: {fill: colours.surface, stroke: colours.outline, strokeWidth: 2},
     range: {stroke: colours.secondary, strokeWidth: 18},
     fan: {fill: colours.secondary},
+    // On its last day, a semester's fan has no width of its own.
+    closedFan: {stroke: colours.secondary, strokeWidth: 8, strokeLinejoin: "bevel"},
     trend: {stroke: colours.outline, strokeWidth: 1},
     // Keeps the trend from filling the gaps between the dashes.
     gaps: {stroke: colours.ground, strokeWidth: 3},

@@ -1,3 +1,4 @@
+import {uniqBy} from "es-toolkit/array";
 import {memo} from "react";
 import LineChart from "@/components/charts/LineChart";
 import {formatDate, formatShortDate} from "@/lib/common/dates";
@@ -27,7 +28,7 @@ export default memo(function SubjectChart({subject}) {
             description={`Your marks by date. ${stops.map(({caption}) => caption).join(". ")}.`}
             count={stops.length}
             stops={stops}
-            labels={stops}
+            labels={uniqBy(stops, ({texts}) => texts[0])}
             maxMark={maxMark}
             height={HEIGHT}
         />

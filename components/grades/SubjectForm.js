@@ -5,7 +5,7 @@ import FormText from "@/components/forms/FormText";
 import {useQuestions} from "@/components/forms/useQuestions";
 import {useSchemaForm} from "@/components/forms/useSchemaForm";
 import Toggle from "@/components/inputs/Toggle";
-import {formatPlain} from "@/lib/common/numbers";
+import {formatPlain, formatShort} from "@/lib/common/numbers";
 import {cleanLine, countOf} from "@/lib/common/text";
 import {leastUsedColour} from "@/lib/gradebook/defaults";
 import {namesakesToRename} from "@/lib/gradebook/subjectEdits";
@@ -23,7 +23,7 @@ export default function SubjectForm({semester, subject}) {
     const form = useSchemaForm(subjectSchema(siblings, subject, settings), {
         name: subject?.name ?? "",
         coefficient: formatPlain(subject?.coefficient ?? 1),
-        targetMark: formatPlain(subject?.targetMark ?? null),
+        targetMark: formatShort(subject?.targetMark ?? null),
         colour: subject?.colour ?? leastUsedColour(siblings),
         categories: (subject?.categories ?? []).map(({id, name, weight}) => ({id, name, weight: formatPlain(weight)})),
         byPoints: subject?.byPoints ?? null,

@@ -8,9 +8,10 @@ import Choice from "@/components/inputs/Choice";
 import DateField from "@/components/inputs/DateField";
 import {showToast} from "@/components/overlays/overlays";
 import Notice from "@/components/ui/Notice";
-import {formatWeekday} from "@/lib/common/dates";
+import {formatWeekday, toDay} from "@/lib/common/dates";
 import {SESSION_LENGTHS} from "@/lib/common/limits";
 import {countOf} from "@/lib/common/text";
+import {semesterTitle} from "@/lib/gradebook/lookup";
 import {draftPlan, earliestStart, habitsOf, PLAN_DEFAULTS, planProblem} from "@/lib/plan/draft";
 import {leavingText} from "@/lib/plan/wording";
 import {applyPlan} from "@/store/sessions";
@@ -26,7 +27,8 @@ async function handleApply(inputs) {
 }
 
 /** It opens with the last plan's hours and length, and before the first plan with those of the school level. */
-export default function PlanForm({subjects}) {
+export default function PlanForm({place}) {
+    const {subjects, endDate} = place.semester;
     const now = useNow();
     // As they were on opening: while the form closes, it would offer to replace the sessions that it just wrote.
     const [{plans, sessions: stored}] = useState(useApp.getState);
@@ -44,6 +46,11 @@ export default function PlanForm({subjects}) {
             saveLabel={replaced.length > 0 ? `Apply (replaces ${leavingText(replaced)})` : "Apply"}
             onSave={handleApply}
         >
+            {endDate < toDay(now) ? (
+                <Notice
+                    text={`This plan is for the subjects of ${semesterTitle(place)}, which has ended. Home can change the semester.`}
+                />
+            ) : null}
             <FormField as={HoursSliders} name="hoursPerWeekday" />
             <FormField as={Choice} name="sessionMin" label="Session length" options={LENGTHS} />
             <FormField as={DateField} name="startDate" label="Start date" earliest={earliestStart(now)} />

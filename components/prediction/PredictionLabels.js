@@ -16,7 +16,7 @@ export default function PredictionLabels({forecast, trendStart, spot}) {
     const last = spot({index: latest.index, value: latest.average});
     // Each label goes on the side that the lines and the dashed point are not on.
     const previous = prediction.points.findLast((point) => point.index < latest.index) ?? latest;
-    const isPeak = latest.average >= (previous.average + value) / 2;
+    const aside = latest.isInTrend ? (latest.average >= previous.average ? -GAP : GAP) : 0;
     const isHigh = value > (likely.low + likely.high) / 2;
     const rangeEnd = spot({index, value: isHigh ? likely.low : likely.high});
     const lastLabel = latest.isInTrend ? latest.outlook && "so far" : "too few marks";
@@ -45,7 +45,7 @@ export default function PredictionLabels({forecast, trendStart, spot}) {
                 </ChartText>
             ) : null}
             {lastLabel ? (
-                <ChartText x={last.x + GAP} y={last.y + (isPeak ? -GAP - 1 : GAP)} textAnchor="end">
+                <ChartText x={last.x + (aside ? 4 : -8)} y={last.y + aside} textAnchor="end">
                     {lastLabel}
                 </ChartText>
             ) : null}

@@ -25,7 +25,9 @@ export default function SemesterChart({term, points, day}) {
         const fan = likelyEnd && `${x(now)},${y(average)} ${x(end)},${y(likelyEnd.high)} ${x(end)},${y(likelyEnd.low)}`;
         return (
             <>
-                <G testID="outlook-range">{fan ? <Polygon points={fan} {...STYLES.fan} /> : null}</G>
+                <G testID="outlook-range">
+                    {fan ? <Polygon points={fan} {...STYLES.fan} {...(now === end && STYLES.closedFan)} /> : null}
+                </G>
                 <LineSegment x1={x(stops.at(-1).at)} x2={x(now)} y1={y(average)} y2={y(average)} style={STYLES.line} />
             </>
         );

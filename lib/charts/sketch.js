@@ -28,9 +28,9 @@ function trendSoFar({points}) {
 
 /**
  * Home's small picture, in points of {at, value}, with `at` from 0 to 1: a `line`, a `fan`, and a dashed step `from`
- * there to the `predicted` point. Until the current semester has a mark, the line is that of the earlier averages.
+ * there to the `predicted` point. Unless the current semester is the last with a mark, the line is the trend's averages.
  */
-export function sketchOf({current, prediction}, day, maxMark) {
-    const past = current.average === null ? trendSoFar(prediction) : semesterSoFar(current, day, maxMark);
+export function sketchOf({current, latest, prediction}, day, maxMark) {
+    const past = current === latest ? semesterSoFar(current, day, maxMark) : trendSoFar(prediction);
     return {...past, predicted: {at: PREDICTED_AT, value: prediction.value}};
 }

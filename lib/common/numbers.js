@@ -23,7 +23,7 @@ export function formatFigure(value, round = roundHalfUp) {
 }
 
 /** A target or a goal, which a change of scale can give many decimals: 13.3333334 → "13.33", 85 → "85". */
-export const formatShort = (value) => formatPlain(roundHalfUp(value));
+export const formatShort = (value) => formatPlain(value && roundHalfUp(value));
 
 /** A number as it was typed, never with an exponent: 85.5 → "85.5", null → "". */
 export function formatPlain(value) {

@@ -6,7 +6,6 @@ import {isInRest, isTyped} from "../grades/parts.js";
 import {changeSettings, existing, put, withSubject} from "./edits.js";
 import {findSubject} from "./lookup.js";
 import {withRoomFor, withSharedWeights} from "./makingRoom.js";
-import {intoNextSemester} from "./nextSemester.js";
 import {nameProblem, weightsProblem} from "./rules.js";
 
 /** Only a subject made of typed weights alone keeps its mark when they become counts. */
@@ -36,7 +35,7 @@ export function placeAssessment(subject, {shareWeights, makeRoom, ...values}, ne
         date,
         outOf,
         counts,
-        categoryId: added?.id ?? categoryId,
+        categoryId: added?.id ?? (categoryId || null),
     };
     const next = {
         ...subject,
@@ -49,15 +48,11 @@ export function placeAssessment(subject, {shareWeights, makeRoom, ...values}, ne
     return roomier ? placeAssessment(roomier, values, newId) : {subject: next, assessment, problem};
 }
 
-/** `toNextSemester` and `byPoints` are answers to the questions of markQuestions.js. It needs neither. */
-export function saveAssessment(book, {subjectId, toNextSemester, ...values}, context) {
+/** `byPoints` is the answer to a question of markQuestions.js, if that was asked. */
+export function saveAssessment(book, {subjectId, ...values}, context) {
     const stored = existing(findSubject(book.years, subjectId)).subject;
     existing(!values.id || stored.assessments.some(({id}) => id === values.id));
     existing(!values.categoryId || stored.categories.some(({id}) => id === values.categoryId));
-    if (toNextSemester) {
-        const moved = intoNextSemester(book, stored, values, context);
-        return saveAssessment(moved.book, moved.values, context);
-    }
     refuseIf(values.newCategory && nameProblem("categories", stored.categories, values.newCategory.name));
     const {subject, problem} = placeAssessment(stored, values, context.newId);
     refuseIf(problem);

@@ -1,6 +1,8 @@
 import {minBy, uniqBy} from "es-toolkit/array";
+import {sumBy} from "es-toolkit/math";
+import {FULL_WEIGHT} from "../common/limits.js";
 import {assessmentsByDate} from "../grades/averages.js";
-import {isPending, isTyped, restWeight, isWeighable} from "../grades/parts.js";
+import {isInRest, isPending, isTyped, restWeight, isWeighable} from "../grades/parts.js";
 import {recordKey} from "./lookup.js";
 import {roomProblem} from "./rules.js";
 
@@ -57,10 +59,21 @@ function suggestWeight(subject) {
     return subject.categories.length > 0 ? null : last;
 }
 
+/** In place of the id of an assessment or a category that the student has yet to pick. Null is a new one, or none. */
+export const UNCHOSEN = "";
+
+/** What categories leave of most of the weight may be kept for a final, so no mark is the first to take it unasked. */
+function suggestCategory({categories, assessments}) {
+    const takeMost = sumBy(categories, ({weight}) => weight) > FULL_WEIGHT / 2;
+    return takeMost && !assessments.some(isInRest) ? UNCHOSEN : null;
+}
+
 export function suggestAssessment(subject, day) {
     const numbers = subject.assessments.map(({name}) => Number(/^Assessment (\d{1,3})$/i.exec(name)?.[1] ?? 0));
     const name = `Assessment ${Math.max(numbers.length, ...numbers) + 1}`;
-    return {name, weight: suggestWeight(subject), mark: null, outOf: null, counts: 1, categoryId: null, date: day};
+    const weight = suggestWeight(subject);
+    const categoryId = weight === null ? suggestCategory(subject) : null;
+    return {name, weight, mark: null, outOf: null, counts: 1, categoryId, date: day};
 }
 
 /** Whether a further assessment fits beside those that a subject lists. */
@@ -70,9 +83,6 @@ function hasRoomForMore(subject) {
         (subject.categories.length > 0 || isWeighable(restWeight(subject)))
     );
 }
-
-/** In place of an assessment's id: the student has yet to say which one a mark is for. Null is a new one. */
-export const UNCHOSEN = "";
 
 /**
  * The `pending` assessments that a new mark could be for, and the `firstId` that its form starts at. They are offered if

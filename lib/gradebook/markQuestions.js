@@ -1,13 +1,10 @@
 import {uniq} from "es-toolkit/array";
-import {formatDate} from "../common/dates.js";
 import {formatPlain} from "../common/numbers.js";
 import {percentText} from "../grades/display.js";
 import {toPercent} from "../grades/scales.js";
-import {nextSemesterOffer} from "../schoolYear/movingOn.js";
 import {saveAssessment} from "./assessmentEdits.js";
 import {draftIds, existing} from "./edits.js";
-import {findSubject, semesterTitle} from "./lookup.js";
-import {currentNamesake} from "./nextSemester.js";
+import {findSubject} from "./lookup.js";
 import {isUnasked, pointsQuestion} from "./pointsQuestion.js";
 
 // A question is {title, text, options, cancelLabel}, and an option {label, detail, answer}. The answer joins the values.
@@ -38,37 +35,18 @@ function whichTotal({book, subject, totalWasTyped}, {id, mark, outOf}) {
     };
 }
 
-/** A date within the semester has answered it already. */
-function whichSemester({book, year, semester, now}, {id, date}) {
-    const isLate = !id && semester.id === book.settings.currentSemesterId && date > semester.endDate;
-    const next = isLate && nextSemesterOffer(book, now);
-    if (!next) {
-        return null;
-    }
-    const nameOf = (place) => (next.year.id === year.id ? place.semester.name : semesterTitle(place));
-    return {
-        title: "Which semester is it for?",
-        options: [
-            {label: nameOf({year, semester}), detail: `It ended on ${formatDate(semester.endDate)}`, answer: {}},
-            {label: nameOf(next), detail: "Move on to it now", answer: {toNextSemester: true}},
-        ],
-    };
-}
-
 function whetherByPoints({book, subject, now}, values) {
     const draft = saveAssessment(book, values, {now, newId: draftIds()});
-    const saved = values.toNextSemester
-        ? currentNamesake(draft, subject)
-        : findSubject(draft.years, subject.id).subject;
+    const saved = findSubject(draft.years, subject.id).subject;
     return isUnasked(saved, book.settings.maxMark) ? pointsQuestion(saved, book.settings) : null;
 }
 
 /**
- * What the save of an assessment may have to ask, in order: what the mark is, where it goes, and then how it counts
- * there. Each takes the values as the earlier answers left them, and gives a question or null.
+ * What the save of an assessment may have to ask, in order: what the mark is, and then how it counts.
+ * Each takes the values as the earlier answers left them, and gives a question or null.
  */
 export const markQuestions = (book, {now, totalWasTyped}) =>
-    [whichTotal, whichSemester, whetherByPoints].map(
+    [whichTotal, whetherByPoints].map(
         (question) => (values) =>
             question({...existing(findSubject(book.years, values.subjectId)), book, now, totalWasTyped}, values),
     );

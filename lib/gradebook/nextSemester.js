@@ -1,31 +1,31 @@
-import {pick} from "es-toolkit/object";
-import {startNextSemester} from "../schoolYear/movingOn.js";
-import {suggestAssessment} from "./defaults.js";
-import {currentPlace} from "./lookup.js";
+import {formatDate} from "../common/dates.js";
+import {nextSemesterOffer, startNextSemester} from "../schoolYear/movingOn.js";
+import {existing} from "./edits.js";
+import {currentPlace, findSubject, semesterTitle} from "./lookup.js";
 import {findNamed} from "./rules.js";
 import {copySubject} from "./subjectEdits.js";
 
 /** The subject of this one's name in the current semester. */
 export const currentNamesake = (book, {name}) => findNamed(currentPlace(book).semester.subjects, name);
 
-/** The `book` with the semester after the `subject`'s started, and a new assessment's `values` for the same subject there. */
-export function intoNextSemester(stored, subject, {name, categoryId, newCategory, ...values}, context) {
-    const started = startNextSemester(stored, {fromId: subject.semesterId}, context);
-    const book = currentNamesake(started, subject)
+/** Where a new mark in the current semester could belong once that has ended: the `ended` one or the `next`. Else null. */
+export function semestersForMark(book, {year, semester}, now) {
+    const next = semester.id === book.settings.currentSemesterId && nextSemesterOffer(book, now);
+    if (!next) {
+        return null;
+    }
+    const nameOf = (place) => (next.year.id === year.id ? place.semester.name : semesterTitle(place));
+    return {
+        ended: {label: nameOf({year, semester}), detail: `It ended on ${formatDate(semester.endDate)}`},
+        next: {label: nameOf(next), detail: "Move on to it now"},
+    };
+}
+
+/** Moves on to the semester after a subject's, and sees that the subject is there too. */
+export function moveOnWithSubject(book, {subjectId}, context) {
+    const {subject} = existing(findSubject(book.years, subjectId));
+    const started = startNextSemester(book, {fromId: subject.semesterId}, context);
+    return currentNamesake(started, subject)
         ? started
         : copySubject(started, subject, started.settings.currentSemesterId, context);
-    const there = currentNamesake(book, subject);
-
-    const wanted = newCategory ?? subject.categories.find(({id}) => id === categoryId);
-    const category = wanted && findNamed(there.categories, wanted.name);
-    return {
-        book,
-        values: {
-            ...values,
-            subjectId: there.id,
-            name: name === suggestAssessment(subject).name ? suggestAssessment(there).name : name,
-            categoryId: category?.id ?? null,
-            newCategory: wanted && !category ? pick(wanted, ["name", "weight"]) : undefined,
-        },
-    };
 }

@@ -1,11 +1,10 @@
 import {formatFigure} from "../common/numbers.js";
 import {subjectMark} from "../grades/averages.js";
-import {currentPlace, findSubject} from "./lookup.js";
-import {currentNamesake} from "./nextSemester.js";
+import {findSubject} from "./lookup.js";
 
-/** "Math 69.80 → 73.17". A subject that the save made has no `before`. */
+/** "Math 69.80 → 73.17". */
 function changeText(before, after, maxMark) {
-    const [from, to] = [before, after].map((subject) => (subject ? subjectMark(subject, maxMark) : null));
+    const [from, to] = [before, after].map((subject) => subjectMark(subject, maxMark));
     const figure = formatFigure(to);
     if (after.reported !== null) {
         return `${after.name} stays at ${figure}: the report card’s mark stands`;
@@ -18,16 +17,7 @@ function changeText(before, after, maxMark) {
 
 /** What a save in a subject did, from the gradebooks `before` and `after` it, and what undoing it does. */
 export function saveTexts({before, after}, subjectId) {
-    const {maxMark, currentSemesterId} = after.settings;
-    const subjectIn = ({years}, id) => findSubject(years, id)?.subject;
-    const [from, to] = [before, after].map((book) => subjectIn(book, subjectId));
-    if (currentSemesterId === before.settings.currentSemesterId) {
-        return {done: changeText(from, to, maxMark), undone: `Undone. ${changeText(to, from, maxMark)}`};
-    }
-    const there = currentNamesake(after, from);
-    const [ended, next] = [before, after].map((book) => currentPlace(book).semester.name);
-    return {
-        done: `You are now in ${next}. ${changeText(subjectIn(before, there.id), there, maxMark)}`,
-        undone: `Undone. You are back in ${ended}`,
-    };
+    const {maxMark} = after.settings;
+    const [from, to] = [before, after].map(({years}) => findSubject(years, subjectId).subject);
+    return {done: changeText(from, to, maxMark), undone: `Undone. ${changeText(to, from, maxMark)}`};
 }

@@ -32,36 +32,51 @@ const bestText = ({best}) => formatFigure(best, roundDown);
 const remainingText = (result) =>
     isRough(result) ? "all that is still to come" : `the remaining ${formatShort(result.pending)}%`;
 
+/** The one assessment that a required mark is for, such as a final, if there is no other. */
+function lastPending(subject, {pending}, maxMark) {
+    const [last, another] = subject.assessments.filter(isPending);
+    return last && !another && !isWeighable(pending - shareOf(subject, last, maxMark)) ? last : null;
+}
+
+/** The formula finds such a target reachable, which promises more than a semester that is over can keep. */
+const endedEmpty = (subject, {isOver}) =>
+    isOver && subject.reported === null && !subject.assessments.some(({counts}) => counts > 0);
+
 /** The coarse status that lists show. */
 export function targetSummary(subject, term, maxMark) {
     const result = targetStatus(subject, term, maxMark);
     if (result.status === "no-target") {
         return "No target";
     }
+    const target = `Target ${formatShort(subject.targetMark)}`;
+    if (endedEmpty(subject, result)) {
+        return `${target}: no marks`;
+    }
     const mark = subjectMark(subject, maxMark);
     return [
-        `Target ${formatShort(subject.targetMark)}: ${result.isGuess ? "looks " : ""}${LIST_STATUS[result.status]}`,
+        `${target}: ${result.isGuess ? "looks " : ""}${LIST_STATUS[result.status]}`,
         result.status === "reachable" && ` with ${requiredText(result, maxMark)}`,
+        result.isOnListed &&
+            result.isGuess &&
+            ` on ${lastPending(subject, result, maxMark)?.name ?? remainingText(result)}`,
         mark !== null && roundsUpTo(mark, subject.targetMark) && ` · Behind ${BARELY}`,
     ]
         .filter(Boolean)
         .join("");
 }
 
-/** The one assessment that the required mark is for, such as a final, with that mark out of its own total. */
-function lastAssessmentText(subject, {required, pending}, maxMark) {
-    const [last, another] = subject.assessments.filter(isPending);
-    if (!last || another || isWeighable(pending - shareOf(subject, last, maxMark))) {
-        return null;
-    }
+/** "Final", or with the required mark out of its own total: "Final (182 / 200)". */
+function pendingText(last, {required}, maxMark) {
     const outOf = last.outOf ?? maxMark;
     const points = `${formatPlain(roundUp((required * outOf) / maxMark))}\u00a0/\u00a0${formatPlain(outOf)}`;
     return outOf === maxMark ? last.name : `${last.name} (${points})`;
 }
 
 function reachableText(subject, result, target, maxMark) {
-    const last = result.isOnListed && lastAssessmentText(subject, result, maxMark);
-    const step = last ? `Get this on ${last}` : `Average this on ${remainingText(result)}`;
+    const last = result.isOnListed && lastPending(subject, result, maxMark);
+    const step = last
+        ? `Get this on ${pendingText(last, result, maxMark)}`
+        : `Average this on ${remainingText(result)}`;
     const proviso = result.isOnListed && result.isGuess ? ", if your other marks stay as they are" : "";
     return `${step} to reach your target of ${target}${proviso}.`;
 }
@@ -82,6 +97,9 @@ export function targetReport(subject, term, maxMark) {
     const aside = result.ifMore && ifMoreText(result.ifMore, maxMark);
     const why = result.isOver ? "The semester is over" : "Nothing is left to grade";
 
+    if (endedEmpty(subject, result)) {
+        return {heading: "No marks", detail: `${why}. Its report card would show whether you reached ${target}.`};
+    }
     switch (result.status) {
         case "reachable":
             return {

@@ -46,5 +46,10 @@ export function targetStatus(subject, term, maxMark) {
         return {status: isOffTarget(subject, maxMark) ? "missed" : "met", isOver: tally.isOver, ifMore: onListed};
     }
     const isOnListed = onListed?.status === "reachable";
-    return {...(isOnListed ? onListed : requirement(target, tally, maxMark)), isOnListed, isGuess: tally.isGuess};
+    return {
+        ...(isOnListed ? onListed : requirement(target, tally, maxMark)),
+        isOnListed,
+        isGuess: tally.isGuess,
+        isOver: tally.isOver,
+    };
 }

@@ -50,15 +50,18 @@ export function timeSpanText({start, durationMin}) {
 
 /**
  * The session that a form's `values` make of the `stored` one, if any. Moving a skipped session plans it again, as does
- * moving a done one into the future.
+ * moving a done one into the future. A plan's session counts as `moved` once its time, length or subject has changed.
  */
 export function withValues(stored, values, now) {
     const session = {status: "planned", planId: null, moved: 0, ...stored, ...values};
-    if (!stored || session.start === stored.start) {
-        return session;
-    }
-    const staysDone = stored.status === "done" && session.start <= toMinute(now);
-    return {...session, status: staysDone ? "done" : "planned", moved: stored.planId === null ? 0 : 1};
+    const isEdited =
+        stored?.planId && ["start", "durationMin", "subjectId"].some((key) => session[key] !== stored[key]);
+    const staysDone = stored?.status === "done" && session.start <= toMinute(now);
+    return {
+        ...session,
+        ...(isEdited && {moved: 1}),
+        ...(stored && session.start !== stored.start && {status: staysDone ? "done" : "planned"}),
+    };
 }
 
 /** A skipped session was planned too. */

@@ -12,7 +12,7 @@ function isOver(plans, today) {
 
 /**
  * The session that is under way or `next`, and what is `wrong` with the plan, if anything: it has "run-out", or all that
- * it has left is from the "last-semester" or an "earlier-semester". Such a plan's sessions are not offered as the next.
+ * it has left is from the "last-semester" or an "earlier-semester". No earlier semester's plan offers the next session.
  */
 export function planStatus({book: {years, settings}, plans, sessions}, now) {
     const ahead = stillOn(sessions, now);
@@ -21,9 +21,11 @@ export function planStatus({book: {years, settings}, plans, sessions}, now) {
     if (running.length === 0) {
         return {next: ahead[0], wrong: plans.length > 0 && isOver(plans, toDay(now)) ? "run-out" : null};
     }
-    const latest = Math.max(...running.map(({semesterId}) => semesterIndex(years, semesterId)));
-    const behind = semesterIndex(years, settings.currentSemesterId) - latest;
-    return behind > 0
-        ? {next: ahead.find(({planId}) => planId === null), wrong: behind === 1 ? "last-semester" : "earlier-semester"}
-        : {next: ahead[0], wrong: null};
+    const current = semesterIndex(years, settings.currentSemesterId);
+    const behind = new Map(running.map(({id, semesterId}) => [id, current - semesterIndex(years, semesterId)]));
+    const least = Math.min(...behind.values());
+    return {
+        next: ahead.find(({planId}) => planId === null || behind.get(planId) <= 0),
+        wrong: least > 0 ? (least === 1 ? "last-semester" : "earlier-semester") : null,
+    };
 }

@@ -11,7 +11,7 @@ export const PLAN_NOTICES = {
 const datesText = (first, last) =>
     first === last ? `on ${formatShortDate(first)}` : `from ${formatShortDate(first)} to ${formatShortDate(last)}`;
 
-/** Sessions in order that are about to go: "8 sessions from 11 Jan to 1 Feb, including 1 that you moved". */
+/** Sessions in order that are about to go: "8 sessions from 11 Jan to 1 Feb, including 1 that you moved or changed". */
 export function leavingText(sessions) {
     const moved = sessions.filter((session) => session.moved).length;
     const dates = datesText(dayOf(sessions[0].start), dayOf(sessions.at(-1).start));
@@ -19,7 +19,7 @@ export function leavingText(sessions) {
     if (moved === 0) {
         return text;
     }
-    return `${text}, ${moved === sessions.length ? "which" : `including ${formatCount(moved)} that`} you moved`;
+    return `${text}, ${moved === sessions.length ? "which" : `including ${formatCount(moved)} that`} you moved or changed`;
 }
 
 /** For a draft's `gaps`: "No session for Art and Music from 6 Jan to 12 Jan." */

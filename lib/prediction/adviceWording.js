@@ -4,7 +4,7 @@ import {subjectMark} from "../grades/averages.js";
 import {toFourPoint} from "../grades/fourPoint.js";
 import {MAX_MARKS, SCALES} from "../grades/scales.js";
 import {shortfallText} from "../grades/targetWording.js";
-import {roughly} from "./range.js";
+import {isOutside, roughly} from "./range.js";
 import {changeText, changeUnit, rangeText, unitText} from "./wording.js";
 
 const COARSEST_STEP = Math.max(...MAX_MARKS.map((maxMark) => SCALES[maxMark].roughStep / maxMark));
@@ -42,8 +42,14 @@ export function subjectOutlookText(subject, term, maxMark) {
     }
     const shown = roughly(outlook, maxMark);
     const chance = chanceText(outlook, maxMark);
-    const heading = `Heading for about ${formatPlain(shown.value)}, likely ${rangeText(shown, {maxMark})}.`;
-    return chance ? `${heading} Reaching ${formatShort(subject.targetMark)} ${chance}.` : heading;
+    return [
+        `Heading for about ${formatPlain(shown.value)}, likely ${rangeText(shown, {maxMark})}`,
+        isOutside(subjectMark(subject, maxMark), outlook) && ", going by your other marks too",
+        chance && `. Reaching ${formatShort(subject.targetMark)} ${chance}`,
+        ".",
+    ]
+        .filter(Boolean)
+        .join("");
 }
 
 /** What one assessment alone needs, from `needOnOne`. */

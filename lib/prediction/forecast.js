@@ -1,13 +1,12 @@
 import {sumBy} from "es-toolkit/math";
 import {memoizeOnDay} from "../common/memoize.js";
-import {snap} from "../common/numbers.js";
 import {termsOf} from "../gradebook/terms.js";
 import {semesterAverage, subjectMark} from "../grades/averages.js";
 import {isGraded} from "../grades/parts.js";
 import {memoizeOnScale} from "../grades/scales.js";
 import {isUnderHalfGraded, semesterTally} from "../grades/tally.js";
 import {outlookOf} from "./outlook.js";
-import {likelyRange, roughly, stretchedTo} from "./range.js";
+import {isOutside, likelyRange, roughly, stretchedTo} from "./range.js";
 import {predict} from "./trend.js";
 
 // With no earlier semester to go by, an outlook is shown from either of these on.
@@ -59,7 +58,7 @@ function predictionFrom(graded, maxMark) {
         ...range,
         likely: roughly({...range, value: trend.value}, maxMark),
         early: isYoung && latest.isInTrend,
-        isOutsideRange: snap(trend.value) < snap(range.low) || snap(trend.value) > snap(range.high),
+        isOutsideRange: isOutside(trend.value, range),
         withEverySemester: predict(graded, maxMark).value,
     };
 }

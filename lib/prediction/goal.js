@@ -76,7 +76,9 @@ function termsOfYear(book, year, day) {
         })),
         ...toCome
             .filter((number) => number > lastTaken)
-            .map((number) => termToCome(suggestSemester(book, year, day, number).name)),
+            .map((number) => suggestSemester(book, year, day, number))
+            .filter(({endDate}) => endDate >= day)
+            .map(({name}) => termToCome(name)),
     ];
 }
 

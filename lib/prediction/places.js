@@ -1,8 +1,9 @@
+import {upperFirst} from "es-toolkit/string";
 import {formatPlain} from "../common/numbers.js";
 import {countOf} from "../common/text.js";
 import {averageDisplay, nearMissNote} from "../grades/display.js";
 import {goalText} from "./adviceWording.js";
-import {clampText, directionText, isForThePast, placeLabel, rangeText, unitText, waitingText} from "./wording.js";
+import {directionText, isForThePast, placeName, rangeText, unitText, waitingText} from "./wording.js";
 
 // Home's three places, which never change their meaning. Each is {id, title, main, before, unit, notes}.
 
@@ -39,16 +40,20 @@ export const semesterPlaces = (term, settings) =>
         ? [{...nowPlace(term, settings), title: "Ended on"}]
         : [nowPlace(term, settings), headingPlace(term, settings)];
 
-function cautionNote({prediction: {basis, early}, latest}) {
-    if (basis === "one-semester") {
-        return "based on one semester";
-    }
-    return latest.isInTrend ? early && "early estimate" : `without ${latest.semester.name}`;
+function cautionNote({prediction: {basis, early, clamped}, latest}) {
+    const cautions = [
+        basis === "one-semester"
+            ? "based on one semester"
+            : !latest.isInTrend && `not counting ${latest.semester.name}`,
+        early && "early estimate",
+        clamped && `at the ${clamped === "max" ? "maximum" : "minimum"}`,
+    ].filter(Boolean);
+    return cautions.length > 0 && `(${cautions.join(", ")})`;
 }
 
 function predictedPlace(forecast, settings) {
     const {value, index} = forecast.prediction;
-    const name = placeLabel(forecast, index) + (isForThePast(forecast) ? ", now over" : "");
+    const name = upperFirst(placeName(forecast, index)) + (isForThePast(forecast) ? ", now over" : "");
     return {
         id: "predicted",
         title: "Predicted",
@@ -73,5 +78,5 @@ export function homeSentence(forecast, [goal], settings) {
         return "Tap the plus beside a subject to add a mark";
     }
     const direction = forecast.hasTrend ? directionText(forecast, settings) : null;
-    return waitingText(forecast) ?? clampText(forecast, settings) ?? direction;
+    return waitingText(forecast) ?? direction;
 }

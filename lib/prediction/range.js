@@ -1,5 +1,5 @@
 import {clamp} from "es-toolkit/math";
-import {roundDown, roundHalfUp, roundUp} from "../common/numbers.js";
+import {roundDown, roundHalfUp, roundUp, snap} from "../common/numbers.js";
 import {SCALES} from "../grades/scales.js";
 
 const SMOOTHING = 0.6;
@@ -39,6 +39,8 @@ export function likelyRange(averages, maxMark, lastDeviation = 0) {
     const unknownEnd = ((averages.length > 1 ? SMOOTHING : 1) * lastDeviation) ** 2;
     return {level, ...fourInFive(level, Math.sqrt(swing + unknownEnd), {min: 0, max: maxMark})};
 }
+
+export const isOutside = (value, {low, high}) => snap(value) < snap(low) || snap(value) > snap(high);
 
 export const stretchedTo = (range, value) => ({
     ...range,

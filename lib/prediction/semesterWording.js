@@ -1,6 +1,7 @@
 import {formatShortDate} from "../common/dates.js";
-import {formatFigure, formatPlain, formatShort, snap} from "../common/numbers.js";
+import {formatFigure, formatPlain, formatShort} from "../common/numbers.js";
 import {listOf} from "../common/text.js";
+import {isOutside} from "./range.js";
 import {lastDayOf, recentChange} from "./runningAverage.js";
 import {steadyLimit} from "./trend.js";
 import {changeText, rangeText, unitText} from "./wording.js";
@@ -34,7 +35,8 @@ function recentText({semester, finished}, points, day, settings) {
         return null;
     }
     const {change, isRecent} = recentChange(points, lastDayOf(semester, day));
-    const when = isRecent ? "since your first mark" : `in ${finished ? "its" : "the"} last four weeks`;
+    const span = isRecent ? "since your first mark" : `in ${finished ? "its" : "the"} last four weeks`;
+    const when = points.at(-1).marks.every(({assessment}) => assessment) ? span : `${span}, with the report card`;
     if (change === null) {
         return `No new marks ${when}`;
     }
@@ -46,9 +48,9 @@ function recentText({semester, finished}, points, day, settings) {
 /** The sentences over a semester's chart: its last four weeks, and why its range leaves its average behind, if it does. */
 export function semesterRemarks(term, points, day, settings) {
     const {average, likelyEnd} = term;
-    const isApart = likelyEnd && (snap(average) < likelyEnd.low || snap(average) > likelyEnd.high);
+    const isApart = likelyEnd && isOutside(average, likelyEnd);
     return [
         recentText(term, points, day, settings),
-        isApart && "Much is still to come, so your other subjects and semesters weigh in on where it is heading",
+        isApart && "Much is still to come, so where it is heading goes by your other subjects and semesters too",
     ].filter(Boolean);
 }

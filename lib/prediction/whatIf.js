@@ -53,7 +53,7 @@ function nextAssessments(subject, day) {
         label: `A next mark in ${name}`,
         values: {...next, weight: null, categoryId: id, outOf: totalIn(id)},
     }));
-    const outside = {label: "A next mark", values: {...next, outOf: totalIn(null)}};
+    const outside = {label: "A next mark", values: {...next, categoryId: null, outOf: totalIn(null)}};
     return isWeighable(restWeight(subject)) ? [...inCategories, outside] : inCategories;
 }
 

@@ -10,7 +10,9 @@ export const placeLabel = ({terms}, index) => terms[index]?.semester.name ?? "Ne
 /** A semester's name inside a sentence, with its year unless that is the current one. */
 export function placeName({terms, current}, index) {
     if (!terms[index]) {
-        return index === terms.length ? "next semester" : "the semester after it";
+        const next =
+            terms.at(-1) === current ? "next semester" : `the semester after ${placeName({terms, current}, index - 1)}`;
+        return index === terms.length ? next : "the semester after it";
     }
     const {year, semester} = terms[index];
     return year === current?.year ? semester.name : `${semester.name} of ${year.name}`;

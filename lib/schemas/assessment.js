@@ -59,7 +59,13 @@ export function tryWeighting(subject, stored, weighting) {
     }
 
     const placed = placeAssessment(subject, {...weighting, id: stored?.id, mark: null}, draftIds());
-    if (placed.problem && weighting.weight === null && !weighting.newCategory && subject.categories.length > 0) {
+    const isUnchosen = weighting.categoryId === UNCHOSEN && weighting.counts > 0;
+    if (
+        (placed.problem || isUnchosen) &&
+        weighting.weight === null &&
+        !weighting.newCategory &&
+        subject.categories.length > 0
+    ) {
         return {problem: "Choose its category.", field: "categoryId"};
     }
     return {...placed, field: weighting.newCategory ? "newCategory.weight" : "weight"};

@@ -1,5 +1,5 @@
 import {RANGES} from "../common/limits.js";
-import {formatPlain} from "../common/numbers.js";
+import {formatPlain, roundHalfUp} from "../common/numbers.js";
 import {isBlank} from "../common/typed.js";
 import {markField, numberField, obeys} from "./fields.js";
 import {dependentFields} from "./reading.js";
@@ -45,8 +45,10 @@ export function gpaMixUpProblem(value, {maxMark, gpaDisplay}) {
         : null;
 }
 
-/** A target that is `stored` is always accepted. */
-export const aimField = (label, settings, stored) =>
-    markField(label, settings.maxMark, stored).superRefine(
-        obeys((value) => value !== stored && gpaMixUpProblem(value, settings)),
-    );
+/** A target. The form shows a `stored` one rounded, and left like that it stays as it is stored. */
+export function aimField(label, settings, stored) {
+    const shown = stored && roundHalfUp(stored);
+    return markField(label, settings.maxMark)
+        .superRefine(obeys((value) => value !== shown && gpaMixUpProblem(value, settings)))
+        .transform((value) => (value === shown ? stored : value));
+}

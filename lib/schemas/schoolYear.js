@@ -1,6 +1,6 @@
 import {z} from "zod";
 import {SEMESTER_COUNTS} from "../common/limits.js";
-import {formatPlain, snap} from "../common/numbers.js";
+import {formatPlain, roundHalfUp, snap} from "../common/numbers.js";
 import {fromFourPoint, GPA_RANGE, toFourPoint} from "../grades/fourPoint.js";
 import {MAX_MARKS} from "../grades/scales.js";
 import {dayField, markField, obeys, textField} from "./fields.js";
@@ -23,7 +23,8 @@ const HIGHEST_WEIGHTED_GPA = 5;
 /** A stored goal as its form shows it. On the 4.0 display that is its GPA, if the GPA leads back to it. */
 export function goalInForm({goal}, {maxMark, gpaDisplay}) {
     const gpa = gpaDisplay === "four" && goal !== null ? snap(toFourPoint(goal, maxMark)) : 0;
-    return gpa > 0 && goal <= fromFourPoint(GPA_RANGE.max, maxMark) ? gpa : goal;
+    const shown = gpa > 0 && goal <= fromFourPoint(GPA_RANGE.max, maxMark) ? gpa : goal;
+    return shown && roundHalfUp(shown);
 }
 
 /** On the 4.0 display, a small number is a GPA. A goal that is left as the form showed it stays as it is stored. */
@@ -39,7 +40,7 @@ export function goalSchema(year, settings) {
     }
 
     const toGoal = (value) => (value === shown ? year.goal : isGpa(value) ? fromFourPoint(value, maxMark) : value);
-    return z.object({goal: markField("The goal", maxMark, shown).superRefine(obeys(problemWith)).transform(toGoal)});
+    return z.object({goal: markField("The goal", maxMark).superRefine(obeys(problemWith)).transform(toGoal)});
 }
 
 export const semesterSchema = (year, semester) =>

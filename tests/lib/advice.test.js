@@ -61,6 +61,10 @@ describe("a year's goal", () => {
         expect(read([year, [[subject("Math", [[12]])]]], 14, "2026-09-02")).toEqual([]);
     });
 
+    test("asks nothing of semesters whose time has passed unused", () => {
+        expect(read([[15]], 14, "2027-09-10")).toEqual(["You reached your goal of 14 for 2026–27"]);
+    });
+
     test("is named as a GPA on the 4.0 display", () => {
         expect(read([[85, null]], 87, DAY, {maxMark: 100, gpaDisplay: "four", semesterCount: 2})).toEqual([
             "For 3.70 (87%) this year you need 89.00% in Semester 2",

@@ -1,5 +1,6 @@
 import {UNCHOSEN} from "@/lib/gradebook/defaults";
 import {assessmentFormSchema, assessmentSchema, NEW_CATEGORY} from "@/lib/schemas/assessment";
+import {aimField} from "@/lib/schemas/mark";
 import {subjectSchema} from "@/lib/schemas/subject";
 import {outcome} from "../support/outcome";
 import {gradebook, subject} from "../support/school";
@@ -156,4 +157,9 @@ test.each([
         renameOthers: false,
     };
     expect(outcome(subjectSchema(subjects, undefined, {maxMark: 20}), valid, field, typed)).toEqual(result);
+});
+
+test("a rescaled target that is left as the form rounds it stays as it is stored", () => {
+    const target = aimField("Target", {maxMark: 20}, 13.3333334);
+    expect(["13.33", "13.3", ""].map((typed) => target.parse(typed))).toEqual([13.3333334, 13.3, null]);
 });

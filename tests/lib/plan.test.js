@@ -175,9 +175,9 @@ test.each([
             ["04-01", 0],
             ["04-01", 1],
         ],
-        "2 sessions on 1 Apr, including 1 that you moved",
+        "2 sessions on 1 Apr, including 1 that you moved or changed",
     ],
-    [[["04-01", 1]], "1 session on 1 Apr, which you moved"],
+    [[["04-01", 1]], "1 session on 1 Apr, which you moved or changed"],
 ])("sessions %j that are about to go read %j", (sessions, text) => {
     expect(leavingText(sessions.map(([day, moved]) => ({start: `2027-${day}T16:00`, moved})))).toBe(text);
 });

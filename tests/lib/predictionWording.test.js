@@ -115,7 +115,7 @@ describe("a semester with too few marks", () => {
         expect(placesText(forecast, settings)).toEqual([
             "Now | – | this semester",
             "Heading for | – | after 1 mark",
-            "Predicted | 15.15 / 20 | 75.75% | Semester 1 | without Semester 3",
+            "Predicted | 15.15 / 20 | 75.75% | Semester 1 | (not counting Semester 3)",
         ]);
         expect(wording.waitingText(forecast)).toMatch(/^Semester 3 of 2025–26 has too few marks/);
     });
@@ -128,7 +128,7 @@ test("beside a GPA, estimates and changes are in percent, with their unit", () =
     expect(placesText(forecast, settings)).toEqual([
         "Now | 0.00 | 30.00% | this semester",
         "Heading for | about 57% | 45 to 69%",
-        "Predicted | 3.20 | 82.00% | Next semester | without Semester 3",
+        "Predicted | 3.20 | 82.00% | Next semester | (not counting Semester 3)",
     ]);
     expect(wording.directionText(forecast, settings)).toBe("Rising by 1.00 percentage points a semester");
 });
@@ -140,7 +140,7 @@ test.each([
         [
             "Now | 60.00 | this semester",
             "Heading for | – | after 2 more marks",
-            "Predicted | 60.00 | Next semester | based on one semester",
+            "Predicted | 60.00 | Next semester | (based on one semester)",
         ],
     ],
     [
@@ -148,7 +148,7 @@ test.each([
         [
             "Now | 60.00 | this semester",
             "Heading for | about 60 | 48 to 72",
-            "Predicted | 60.00 | Next semester | based on one semester",
+            "Predicted | 60.00 | Next semester | (based on one semester)",
         ],
     ],
     [
@@ -156,11 +156,19 @@ test.each([
         [
             "Now | 60.00 | this semester",
             "Heading for | – | all is graded",
-            "Predicted | 60.00 | Next semester | based on one semester",
+            "Predicted | 60.00 | Next semester | (based on one semester)",
         ],
     ],
 ])("Home's places in a first semester with %j", (marks, places) => {
     expect(placesText(...forecastFor([[null, [subject("Math", marks)]]]))).toEqual(places);
+});
+
+test("looking back, Home names the semester that is predicted, and says when it is clamped", () => {
+    const lookingBack = (years) => placesText(...forecastFor(years, {currentSemesterId: "y1s1"})).at(-1);
+    expect([lookingBack([[80, 70]]), lookingBack([[90, 98], [null]])]).toEqual([
+        "Predicted | 60.00 | The semester after Semester 2",
+        "Predicted | 100.00 | Semester 1 of 2026–27, now over | (at the maximum)",
+    ]);
 });
 
 test("a semester before the current one is finished, whatever it lacks", () => {

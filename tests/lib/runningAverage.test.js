@@ -99,3 +99,9 @@ test("an average outside its own range says why", () => {
         expect.stringMatching(/still to come/),
     ]);
 });
+
+test("a change that the report card made says so", () => {
+    expect(read([subject("Math", marked([70, 1], [90, 9]), {reported: 65})], 200).remarks).toEqual([
+        "Down 15.00 in its last four weeks, with the report card",
+    ]);
+});

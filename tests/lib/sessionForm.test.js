@@ -1,4 +1,5 @@
 import {reminderText} from "@/lib/plan/reminders";
+import {withValues} from "@/lib/plan/sessions";
 import {sessionSubjects} from "@/lib/plan/subjects";
 import {sessionWarnings} from "@/lib/plan/warnings";
 import {sessionSchema} from "@/lib/schemas/session";
@@ -75,4 +76,20 @@ test("subjects say their year once there are two years", () => {
     const labels = (years) => sessionSubjects(gradebook(years)).map(({label}) => label);
     expect(labels([[[subject("Maths")]]])).toEqual(["Maths"]);
     expect(labels([[[subject("Maths")]], [[subject("Math")]]])).toEqual(["Math · 2026–27", "Maths · 2025–26"]);
+});
+
+test.each([
+    [{durationMin: 120}, 1],
+    [{subjectId: "art"}, 1],
+    [{status: "done"}, 0],
+])("a plan's session with %j has moved: %d", (values, moved) => {
+    const stored = {
+        start: "2027-01-07T16:00",
+        durationMin: 45,
+        subjectId: "math",
+        status: "planned",
+        planId: "plan",
+        moved: 0,
+    };
+    expect(withValues(stored, values, new Date(2027, 0, 6)).moved).toBe(moved);
 });

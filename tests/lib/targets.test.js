@@ -76,6 +76,14 @@ test("the end date settles a subject, unless it has only typed weights", () => {
     ]);
 });
 
+test("a semester that ended without a mark promises nothing", () => {
+    expect(read([], 85, {day: DAYS.after})).toMatchObject({heading: "No marks", inList: "Target 85: no marks"});
+});
+
+test("a mark outside its own range says why", () => {
+    expect(read([[40]], null, {before: 90, day: DAYS.early}).outlook).toMatch(/, going by your other marks too\.$/);
+});
+
 test("a report card's mark is final, whatever is pending", () => {
     const categories = [{name: "Tests", weight: 50}];
     expect(read([[null, 20]], 85, {categories, reported: 90})).toMatchObject({
@@ -100,6 +108,7 @@ describe("a final on top of categories", () => {
         expect(read(marks(null), 88, {categories})).toMatchObject({
             heading: "Required mark: 91.00",
             detail: "Get this on Final (182\u00a0/\u00a0200) to reach your target of 88, if your other marks stay as they are.",
+            inList: "Target 88: looks reachable with 91.00 on Final",
             outlook: expect.not.stringContaining("Reaching"),
         });
     });

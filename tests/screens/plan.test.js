@@ -97,6 +97,21 @@ test("under a new semester, Home and Plan say that the plan is last semester's, 
     expect(screen.queryByText(/last semester’s/, {includeHiddenElements: true})).toBeNull();
 });
 
+test("Home offers none of last semester's sessions before the new plan starts", async () => {
+    await openApp("/", gradebook([[[subject("History")], [subject("Math")]]], {currentSemesterId: "y1s1"}));
+    await run(() => applyPlan(MONDAYS));
+    await run(() => changeSettings({currentSemesterId: "y1s2"}));
+    await run(() => applyPlan({...MONDAYS, startDate: "2027-01-18"}));
+    expect(screen.getByTestId("session")).toHaveTextContent(/Math.*18 January/);
+});
+
+test("the generator says when it is planning a semester that has ended", async () => {
+    await openApp("/plan/create", gradebook([[70, 75]], {currentSemesterId: "y1s1"}));
+    expect(
+        screen.getByText(/^This plan is for the subjects of 2026–27 · Semester 1, which has ended/),
+    ).toBeOnTheScreen();
+});
+
 test("a plan is stopped by one action, which gives its count", async () => {
     const {stored} = await openApp("/plan", SCHOOL);
     await run(() => applyPlan(MONDAYS));
@@ -123,7 +138,7 @@ test("Apply says which dates go, and that a moved session does", async () => {
     await run(() => applyPlan({...MONDAYS, startDate: "2027-04-01"}));
     await run(() => saveSession({id: stored().sessions[0].id, start: "2027-04-04T10:00"}));
     await tap("Make a study plan");
-    const name = "Apply (replaces 8 sessions from 4 Apr to 26 Apr, including 1 that you moved)";
+    const name = "Apply (replaces 8 sessions from 4 Apr to 26 Apr, including 1 that you moved or changed)";
     expect(screen.getByRole("button", {name})).toBeOnTheScreen();
 });
 

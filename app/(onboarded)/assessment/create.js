@@ -1,15 +1,24 @@
 import {useLocalSearchParams} from "expo-router";
 import {useState} from "react";
-import AssessmentForm from "@/components/assessment/AssessmentForm";
+import NewAssessment from "@/components/assessment/NewAssessment";
+import WhichSemester from "@/components/assessment/WhichSemester";
 import Missing from "@/components/ui/Missing";
-import {today} from "@/lib/common/dates";
-import {suggestPending} from "@/lib/gradebook/defaults";
 import {findSubject} from "@/lib/gradebook/lookup";
-import {useYears} from "@/store/state";
+import {semestersForMark} from "@/lib/gradebook/nextSemester";
+import {useBook} from "@/store/state";
 
 export default function CreateAssessment() {
     const {subjectId, orPending} = useLocalSearchParams();
-    const subject = findSubject(useYears(), subjectId)?.subject;
-    const [choice] = useState(() => subject && suggestPending(subject, today(), orPending));
-    return subject && choice ? <AssessmentForm subject={subject} {...choice} /> : <Missing what="subject" />;
+    const book = useBook();
+    const place = findSubject(book.years, subjectId);
+    const [semesters, setSemesters] = useState(() => place && semestersForMark(book, place, new Date()));
+    if (!place) {
+        return <Missing what="subject" />;
+    }
+
+    return semesters ? (
+        <WhichSemester subject={place.subject} semesters={semesters} onStay={() => setSemesters(null)} />
+    ) : (
+        <NewAssessment subject={place.subject} orPending={orPending} />
+    );
 }

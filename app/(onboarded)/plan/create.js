@@ -5,9 +5,9 @@ import {currentPlace} from "@/lib/gradebook/lookup";
 import {useBook} from "@/store/state";
 
 export default function PlanGenerator() {
-    const subjects = currentPlace(useBook())?.semester.subjects ?? [];
-    return subjects.length > 0 ? (
-        <PlanForm subjects={subjects} />
+    const place = currentPlace(useBook());
+    return place?.semester.subjects.length > 0 ? (
+        <PlanForm place={place} />
     ) : (
         <ScrollView>
             <NeedsSubjects text="A plan shares your time among the subjects of your current semester." />
