@@ -1,7 +1,6 @@
 import ChartText from "@/components/charts/ChartText";
 import {colours, type} from "@/components/theme";
 import {formatFigure} from "@/lib/common/numbers";
-import {unitText} from "@/lib/prediction/wording";
 import {useGrading} from "@/store/state";
 
 const GAP = 12;
@@ -31,7 +30,7 @@ export default function PredictionLabels({forecast, trendStart, spot}) {
                 fontWeight="bold"
                 fill={colours.text}
             >
-                {formatFigure(value) + (isPercent ? unitText(settings) : "")}
+                {formatFigure(value) + (isPercent ? "%" : "")}
             </ChartText>
             <ChartText x={predicted.x + GAP} y={predicted.y + 8}>
                 predicted

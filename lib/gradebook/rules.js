@@ -40,7 +40,7 @@ export function nameProblem(kind, siblings, name, ownId) {
 }
 
 /** The most that a further typed weight or category can take. Marks without a weight keep 1%. */
-export function weightLeft(subject) {
+function weightLeft(subject) {
     return restWeight(subject) - (subject.assessments.some(isInRest) ? RANGES.weight.min : 0);
 }
 

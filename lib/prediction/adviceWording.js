@@ -5,7 +5,7 @@ import {toFourPoint} from "../grades/fourPoint.js";
 import {MAX_MARKS, SCALES} from "../grades/scales.js";
 import {shortfallText} from "../grades/targetWording.js";
 import {isOutside, roughly} from "./range.js";
-import {changeText, changeUnit, rangeText, unitText} from "./wording.js";
+import {changeText, changeUnit, rangeText, unitBesideGpa} from "./wording.js";
 
 const COARSEST_STEP = Math.max(...MAX_MARKS.map((maxMark) => SCALES[maxMark].roughStep / maxMark));
 
@@ -68,17 +68,15 @@ function goalName({goal}, settings) {
     if (settings.gpaDisplay !== "four") {
         return formatShort(goal);
     }
-    const [gpa, mark] = [toFourPoint(goal, settings.maxMark), formatShort(goal) + unitText(settings)];
+    const [gpa, mark] = [toFourPoint(goal, settings.maxMark), formatShort(goal) + unitBesideGpa(settings)];
     return gpa > 0 ? `${formatFigure(gpa)} (${mark})` : mark;
 }
 
 export function goalText({year, status, needed, names, average, isGuess}, settings) {
     const goal = goalName(year, settings);
     switch (status) {
-        case "reachable": {
-            const unit = settings.gpaDisplay === "four" ? unitText(settings) : "";
-            return `For ${goal} this year you need ${formatFigure(needed, roundUp)}${unit} ${names.length > 1 ? "on average " : ""}in ${listOf(names)}`;
-        }
+        case "reachable":
+            return `For ${goal} this year you need ${formatFigure(needed, roundUp)}${unitBesideGpa(settings)} ${names.length > 1 ? "on average " : ""}in ${listOf(names)}`;
         case "too-soon":
             return `It is too soon to say what your goal of ${goal} this year needs`;
         case "reached":

@@ -3,7 +3,7 @@ import {formatPlain} from "../common/numbers.js";
 import {countOf} from "../common/text.js";
 import {averageDisplay, nearMissNote} from "../grades/display.js";
 import {goalText} from "./adviceWording.js";
-import {directionText, isForThePast, placeName, rangeText, unitText, waitingText} from "./wording.js";
+import {directionText, isForThePast, placeName, rangeText, unitBesideGpa, waitingText} from "./wording.js";
 
 // Home's three places, which never change their meaning. Each is {id, title, main, before, unit, notes}.
 
@@ -25,7 +25,7 @@ function headingPlace(term, settings) {
         ? {
               before: "about\u00a0",
               main: formatPlain(likelyEnd.value),
-              unit: settings.gpaDisplay === "four" ? unitText(settings) : undefined,
+              unit: unitBesideGpa(settings),
               notes: likelyEnd.low < likelyEnd.high ? [rangeText(likelyEnd, settings)] : [],
           }
         : exactPlace(null, settings, waitText(term));

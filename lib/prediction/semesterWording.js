@@ -4,7 +4,7 @@ import {listOf} from "../common/text.js";
 import {isOutside} from "./range.js";
 import {lastDayOf, recentChange} from "./runningAverage.js";
 import {steadyLimit} from "./trend.js";
-import {changeText, rangeText, unitText} from "./wording.js";
+import {changeText, rangeText, unitBesideGpa} from "./wording.js";
 
 const MOST_NAMED = 3;
 
@@ -22,9 +22,8 @@ export function dayCaption({day, marks, average}, previous, settings) {
     const named = marks.length > MOST_NAMED + 1 ? marks.slice(0, MOST_NAMED) : marks;
     const rest = named === marks ? [] : [`${marks.length - named.length} more`];
     const averages = new Set([previous?.average ?? average, average].map((one) => formatFigure(one)));
-    const unit = settings.gpaDisplay === "four" ? unitText(settings) : "";
     const names = listOf([...named.map((mark) => markText(mark, day)), ...rest]);
-    return `${formatShortDate(day)}: ${names}, average ${[...averages].join(" → ")}${unit}`;
+    return `${formatShortDate(day)}: ${names}, average ${[...averages].join(" → ")}${unitBesideGpa(settings)}`;
 }
 
 export const endCaption = ({semester, likelyEnd}, settings) =>

@@ -21,8 +21,10 @@ export function placeName({terms, current}, index) {
 // Estimates, ranges and changes stay on the student's scale, as the 4.0 mapping is flat at both ends. Beside a GPA, even
 // the 100 scale needs a unit.
 
-export const unitText = ({maxMark, gpaDisplay}) =>
+const unitText = ({maxMark, gpaDisplay}) =>
     SCALES[maxMark].unit.replaceAll(" ", "\u00a0") || (gpaDisplay === "four" ? "%" : "");
+
+export const unitBesideGpa = (settings) => (settings.gpaDisplay === "four" ? unitText(settings) : "");
 
 export const changeUnit = ({maxMark, gpaDisplay}) =>
     SCALES[maxMark].outOf || (gpaDisplay === "four" ? " percentage points" : "");
@@ -31,8 +33,7 @@ export const changeText = (change, settings) => formatFigure(Math.abs(change)) +
 
 /** "72 to 86", from an estimate as it is shown. It has its unit only beside a GPA. */
 export function rangeText({low, high}, settings) {
-    const unit = settings.gpaDisplay === "four" ? unitText(settings) : "";
-    return [...new Set([low, high])].map(formatPlain).join(" to ") + unit;
+    return [...new Set([low, high])].map(formatPlain).join(" to ") + unitBesideGpa(settings);
 }
 
 /** An empty semester that is over is not offered as the future. */
