@@ -84,6 +84,18 @@ test("only a day's first session has a reminder, and a kept session pushes the o
     ]);
 });
 
+test.each([
+    [["done", "skipped"], null],
+    [["skipped", "done"], null],
+    [["skipped", "skipped"], 15],
+])("applying again after %j leaves the next session's reminder at %s", (statuses, reminderMin) => {
+    const kept = statuses.map((status, place) =>
+        session(`k${place}`, "s", `2027-01-11T${16 + place}:00`, {planId: "p", durationMin: 60, status}),
+    );
+    const {sessions} = draft({...MONDAYS, hoursPerWeekday: [3, 0, 0, 0, 0, 0, 0]}, undefined, kept);
+    expect(sessions[0]).toMatchObject({start: "2027-01-11T18:00", reminderMin});
+});
+
 test("what no longer fits before midnight is counted", () => {
     const kept = [
         session("a", "s", "2027-01-11T16:30", {durationMin: 30}),
