@@ -140,6 +140,22 @@ test("on a full day, the session that Home names and one that is saved come into
     await expect(student.button(/^Math 20:00–20:45/)).toBeInViewport({ratio: 1});
 });
 
+test("a session that lies beyond the drawn rows comes into view too", async ({student, page}) => {
+    await page.setViewportSize({width: 320, height: 568});
+    const sessions = Array.from({length: 60}, (_, place) =>
+        session(`s${place}`, "y1s1j1", `2027-01-06T${clockTime(720 + 10 * place)}`, {
+            durationMin: 10,
+            status: place < 54 ? "done" : "planned",
+        }),
+    );
+    await student.open("/plan", gradebook([[70]]), {sessions});
+    await expect(student.button(/^Math 14:00/)).toBeVisible();
+    await expect(student.button(/^Math 21:00/)).toBeHidden();
+    await student.tab("Home");
+    await student.tap(/Next session: today · 21:00/);
+    await expect(student.button(/^Math 21:00/)).toBeInViewport({ratio: 1});
+});
+
 for (const timezoneId of ["Europe/Paris", "America/Los_Angeles", "Pacific/Auckland"]) {
     test.describe(timezoneId, () => {
         test.use({timezoneId});

@@ -3,6 +3,9 @@ import {colours} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
 import Section from "@/components/ui/Section";
 
+// In screens. The default of 21 draws all 133 sessions of a full week.
+const DRAWN_HEIGHT = 5;
+
 /** A list that scrolls with its `header` and `footer`, above a `pinned` row that never covers it. */
 export default function ListScreen({header, records, renderRow, emptyText, footer, pinned, ...props}) {
     const empty = emptyText ? (
@@ -16,6 +19,7 @@ export default function ListScreen({header, records, renderRow, emptyText, foote
             <FlatList
                 testID="list"
                 data={records}
+                windowSize={DRAWN_HEIGHT}
                 keyboardShouldPersistTaps="handled"
                 keyExtractor={(record) => record.id}
                 renderItem={({item}) => renderRow(item)}

@@ -33,7 +33,8 @@ export default function Schedule() {
     const {planned, done} = weekMinutes(sessions);
     const hasEarlier = sessions.some(({start}) => start < shownDay);
     const nextDay = nextStudyDay(shownDay, data ?? [], today);
-    const [listProps, scrollToRow] = useScrollToPick(pick, today);
+    const agenda = data ? agendaFrom(shownDay, week) : [];
+    const [listProps, scrollToRow] = useScrollToPick(agenda, pick, today);
 
     const freeText =
         sessions.length > 0 || nextDay
@@ -73,7 +74,7 @@ export default function Schedule() {
         <ListScreen
             {...listProps}
             header={<ScheduleHeader week={week} shownDay={shownDay} now={now} />}
-            records={data ? agendaFrom(shownDay, week) : []}
+            records={agenda}
             renderRow={renderRow}
             footer={failed ? <ReadFailure what="schedule" /> : otherDays}
             pinned={<Row strong title={`Planned ${formatCount(planned)} min`} figure={minutes} />}

@@ -2,12 +2,13 @@ import {useLayoutEffect, useRef} from "react";
 
 // For the reminders' banner, which can still appear above the row.
 const ROOM_BELOW = 140;
+const FIRST_ROWS = 10;
 
 /**
  * Each pick, and a new day, take the list to its top. Gives the list's props, and a function that goes on from there to
  * a row that is out of view, once per pick. Rows differ in height, so the list itself cannot tell where one is.
  */
-export function useScrollToPick(pick, today) {
+export function useScrollToPick(records, pick, today) {
     const ref = useRef(null);
     const view = useRef({height: 0, shownPick: null}).current;
 
@@ -30,5 +31,7 @@ export function useScrollToPick(pick, today) {
         }
     }
 
-    return [{ref, onLayout: handleLayout}, scrollToRow];
+    // The row has to be drawn before it can be measured, however far down it is.
+    const initialNumToRender = Math.max(FIRST_ROWS, records.findIndex(({id}) => id === pick?.sessionId) + 1);
+    return [{ref, initialNumToRender, onLayout: handleLayout}, scrollToRow];
 }
