@@ -9,7 +9,7 @@ import {space} from "@/components/theme";
 import Notice from "@/components/ui/Notice";
 import Wrap from "@/components/ui/Wrap";
 import {formatDate, toDay} from "@/lib/common/dates";
-import {currentPlace, hasSubjects, semesterTitle} from "@/lib/gradebook/lookup";
+import {currentPlace, hasSubjects, semesterNameBeside} from "@/lib/gradebook/lookup";
 import {roomProblem} from "@/lib/gradebook/rules";
 import {awaitedCard} from "@/lib/schoolYear/ending";
 import {endingChoices} from "@/lib/schoolYear/movingOn";
@@ -21,8 +21,8 @@ export default function MovingOn() {
     const book = useBook();
     const now = useNow();
     const choices = endingChoices(book, now);
-    const {year, semester} = currentPlace(book) ?? {};
-    const nameOf = (place) => (place.year.id === year.id ? place.semester.name : semesterTitle(place));
+    const current = currentPlace(book);
+    const nameOf = (place) => semesterNameBeside(place, current);
 
     if (!choices) {
         const ended = awaitedCard(book, toDay(now));
@@ -35,6 +35,7 @@ export default function MovingOn() {
         ) : null;
     }
     const {next, isReturn, mayGoOn} = choices;
+    const {semester} = current;
 
     async function handleNext() {
         if ((await tryWrite(() => startNextSemester({fromId: semester.id}))) && !isReturn) {

@@ -14,6 +14,7 @@ import {countOf} from "@/lib/common/text";
 import {semesterTitle} from "@/lib/gradebook/lookup";
 import {draftPlan, earliestStart, habitsOf, PLAN_DEFAULTS, planProblem} from "@/lib/plan/draft";
 import {leavingText} from "@/lib/plan/wording";
+import {hasEnded} from "@/lib/schoolYear/spans";
 import {applyPlan} from "@/store/sessions";
 import {useApp, useSettings} from "@/store/state";
 import HoursSliders from "./HoursSliders";
@@ -28,7 +29,7 @@ async function handleApply(inputs) {
 
 /** It opens with the last plan's hours and length, and before the first plan with those of the school level. */
 export default function PlanForm({place}) {
-    const {subjects, endDate} = place.semester;
+    const {subjects} = place.semester;
     const now = useNow();
     // As they were on opening: while the form closes, it would offer to replace the sessions that it just wrote.
     const [{plans, sessions: stored}] = useState(useApp.getState);
@@ -46,7 +47,7 @@ export default function PlanForm({place}) {
             saveLabel={replaced.length > 0 ? `Apply (replaces ${leavingText(replaced)})` : "Apply"}
             onSave={handleApply}
         >
-            {endDate < toDay(now) ? (
+            {hasEnded(place.semester, toDay(now)) ? (
                 <Notice
                     text={`This plan is for the subjects of ${semesterTitle(place)}, which has ended. Home can change the semester.`}
                 />

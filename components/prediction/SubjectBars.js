@@ -8,19 +8,18 @@ import {colours, space} from "@/components/theme";
 import AppText from "@/components/ui/AppText";
 import {linearScale} from "@/lib/charts/layout";
 import {formatFigure} from "@/lib/common/numbers";
-import {rankSubjects} from "@/lib/grades/averages";
 
 const THICKNESS = 14;
 const SHAPE = {horizontal: true, alignment: "middle", barWidth: THICKNESS, x0: 0, y: THICKNESS / 2, y0: THICKNESS / 2};
 
 /** The bars lie on their side, which leaves room for 25 long names on a narrow phone. */
-export default memo(function SubjectBars({semester, maxMark}) {
+export default memo(function SubjectBars({ranking, maxMark}) {
     const [width, onLayout] = useChartWidth();
     const x = linearScale([0, maxMark], [0, width]);
 
     return (
         <View testID="bar-chart" style={styles.chart} onLayout={onLayout}>
-            {rankSubjects(semester, maxMark).map(({subject, mark}) => (
+            {ranking.map(({subject, mark}) => (
                 <View key={subject.id} accessible role="img" aria-label={`${subject.name}: ${formatFigure(mark)}`}>
                     <View style={styles.labels}>
                         <AppText style={styles.name}>{subject.name}</AppText>

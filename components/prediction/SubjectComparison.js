@@ -24,7 +24,7 @@ export default function SubjectComparison({semester, picker}) {
                     <AppText>Weakest subject: {namesWith(weakest)}</AppText>
                 </>
             ) : null}
-            <SubjectBars semester={semester} maxMark={maxMark} />
+            <SubjectBars ranking={ranking} maxMark={maxMark} />
         </Section>
     );
 }

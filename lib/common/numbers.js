@@ -22,8 +22,9 @@ export function formatFigure(value, round = roundHalfUp) {
     return value === null ? NO_FIGURE : round(value).toFixed(2);
 }
 
-/** A target or a goal, which a change of scale can give many decimals: 13.3333334 → "13.33", 85 → "85". */
-export const formatShort = (value) => formatPlain(value && roundHalfUp(value));
+/** A target or a goal, which a change of scale can give many decimals: 13.3333334 → 13.33. None stays none. */
+export const roundShort = (value) => value && roundHalfUp(value);
+export const formatShort = (value) => formatPlain(roundShort(value));
 
 /** A number as it was typed, never with an exponent: 85.5 → "85.5", null → "". */
 export function formatPlain(value) {

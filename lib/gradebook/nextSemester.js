@@ -1,7 +1,7 @@
 import {formatDate} from "../common/dates.js";
 import {nextSemesterOffer, startNextSemester} from "../schoolYear/movingOn.js";
 import {existing} from "./edits.js";
-import {currentPlace, findSubject, semesterTitle} from "./lookup.js";
+import {currentPlace, findSubject, semesterNameBeside} from "./lookup.js";
 import {findNamed} from "./rules.js";
 import {copySubject} from "./subjectEdits.js";
 
@@ -9,15 +9,15 @@ import {copySubject} from "./subjectEdits.js";
 export const currentNamesake = (book, {name}) => findNamed(currentPlace(book).semester.subjects, name);
 
 /** Where a new mark in the current semester could belong once that has ended: the `ended` one or the `next`. Else null. */
-export function semestersForMark(book, {year, semester}, now) {
+export function semestersForMark(book, place, now) {
+    const {semester} = place;
     const next = semester.id === book.settings.currentSemesterId && nextSemesterOffer(book, now);
     if (!next) {
         return null;
     }
-    const nameOf = (place) => (next.year.id === year.id ? place.semester.name : semesterTitle(place));
     return {
-        ended: {label: nameOf({year, semester}), detail: `It ended on ${formatDate(semester.endDate)}`},
-        next: {label: nameOf(next), detail: "Move on to it now"},
+        ended: {label: semesterNameBeside(place, next), detail: `It ended on ${formatDate(semester.endDate)}`},
+        next: {label: semesterNameBeside(next, place), detail: "Move on to it now"},
     };
 }
 

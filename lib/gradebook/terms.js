@@ -1,5 +1,5 @@
 import {memoizeOnDay} from "../common/memoize.js";
-import {elapsedShare} from "../schoolYear/spans.js";
+import {elapsedShare, hasEnded} from "../schoolYear/spans.js";
 import {semesterIndex, timeline} from "./lookup.js";
 
 /**
@@ -9,7 +9,7 @@ import {semesterIndex, timeline} from "./lookup.js";
 export const termsOf = memoizeOnDay(({years, settings}, day) => {
     const current = semesterIndex(years, settings.currentSemesterId);
     return timeline(years).map((place, index) => {
-        const isLingering = index >= current && place.semester.endDate < day;
+        const isLingering = index >= current && hasEnded(place.semester, day);
         const finished = index < current || isLingering;
         const elapsed = finished ? 1 : elapsedShare(place.semester, day);
         return {...place, isCurrent: index === current, finished, isLingering, elapsed};

@@ -43,12 +43,12 @@ export function gradeBand(mark, maxMark) {
 }
 
 /** The graded subjects of a semester, best first. */
-export function rankSubjects(semester, maxMark) {
-    return semester.subjects
+export const rankSubjects = memoizeOnScale((semester, maxMark) =>
+    semester.subjects
         .map((subject) => ({subject, mark: subjectMark(subject, maxMark)}))
         .filter(({mark}) => mark !== null)
-        .sort((a, b) => snap(b.mark) - snap(a.mark));
-}
+        .sort((a, b) => snap(b.mark) - snap(a.mark)),
+);
 
 /** Assessments of one day keep their order of entry. */
 export const assessmentsByDate = memoizeByIdentity((subject) =>

@@ -3,6 +3,7 @@ import {snap} from "../common/numbers.js";
 import {termsOf} from "../gradebook/terms.js";
 import {annualAverage, gradedSubjects, meanOfSemesters} from "../grades/averages.js";
 import {isUnderHalfGraded, semesterTally} from "../grades/tally.js";
+import {hasEnded} from "../schoolYear/spans.js";
 import {missingNumbers, suggestSemester, takenNumbers} from "../schoolYear/suggestions.js";
 
 /** A semester that does not exist yet. */
@@ -77,7 +78,7 @@ function termsOfYear(book, year, day) {
         ...toCome
             .filter((number) => number > lastTaken)
             .map((number) => suggestSemester(book, year, day, number))
-            .filter(({endDate}) => endDate >= day)
+            .filter((semester) => !hasEnded(semester, day))
             .map(({name}) => termToCome(name)),
     ];
 }

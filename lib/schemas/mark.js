@@ -1,5 +1,5 @@
 import {RANGES} from "../common/limits.js";
-import {formatPlain, roundHalfUp} from "../common/numbers.js";
+import {formatPlain, roundShort} from "../common/numbers.js";
 import {isBlank} from "../common/typed.js";
 import {markField, numberField, obeys} from "./fields.js";
 import {dependentFields} from "./reading.js";
@@ -47,7 +47,7 @@ export function gpaMixUpProblem(value, {maxMark, gpaDisplay}) {
 
 /** A target. The form shows a `stored` one rounded, and left like that it stays as it is stored. */
 export function aimField(label, settings, stored) {
-    const shown = stored && roundHalfUp(stored);
+    const shown = roundShort(stored);
     return markField(label, settings.maxMark)
         .superRefine(obeys((value) => value !== shown && gpaMixUpProblem(value, settings)))
         .transform((value) => (value === shown ? stored : value));

@@ -1,6 +1,6 @@
 import {z} from "zod";
 import {SEMESTER_COUNTS} from "../common/limits.js";
-import {formatPlain, roundHalfUp, snap} from "../common/numbers.js";
+import {formatPlain, roundShort, snap} from "../common/numbers.js";
 import {fromFourPoint, GPA_RANGE, toFourPoint} from "../grades/fourPoint.js";
 import {MAX_MARKS} from "../grades/scales.js";
 import {dayField, markField, obeys, textField} from "./fields.js";
@@ -23,8 +23,7 @@ const HIGHEST_WEIGHTED_GPA = 5;
 /** A stored goal as its form shows it. On the 4.0 display that is its GPA, if the GPA leads back to it. */
 export function goalInForm({goal}, {maxMark, gpaDisplay}) {
     const gpa = gpaDisplay === "four" && goal !== null ? snap(toFourPoint(goal, maxMark)) : 0;
-    const shown = gpa > 0 && goal <= fromFourPoint(GPA_RANGE.max, maxMark) ? gpa : goal;
-    return shown && roundHalfUp(shown);
+    return roundShort(gpa > 0 && goal <= fromFourPoint(GPA_RANGE.max, maxMark) ? gpa : goal);
 }
 
 /** On the 4.0 display, a small number is a GPA. A goal that is left as the form showed it stays as it is stored. */

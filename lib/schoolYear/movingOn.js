@@ -6,6 +6,7 @@ import {roomProblem} from "../gradebook/rules.js";
 import {copySubjects, subjectsToCopy} from "../gradebook/subjectEdits.js";
 import {semesterAverage} from "../grades/averages.js";
 import {addSuggestedSemester, addSuggestedYear} from "./edits.js";
+import {hasEnded} from "./spans.js";
 import {missingNumbers, takenNumbers} from "./suggestions.js";
 
 /** The gradebook with a semester straight after the current one, or null where the limit of years leaves no room. */
@@ -29,19 +30,19 @@ function withNextSemester(book, context) {
     return missingNumbers(next, nextYear, day).includes(1) ? addSuggestedSemester(next, nextYear.id, 1, context) : next;
 }
 
-const hasEnded = (place, now) => place?.semester.endDate < toDay(now);
+const isPast = (place, now) => place !== undefined && hasEnded(place.semester, toDay(now));
 const placesAfterCurrent = ({years, settings}) =>
     timeline(years).slice(semesterIndex(years, settings.currentSemesterId) + 1);
 
 /** Where a student who is only looking back at the current semester has got to. Else undefined. */
 function placeReached(book, now) {
     const later = placesAfterCurrent(book);
-    const latest = later.findLast((_, index) => index === 0 || hasEnded(later[index - 1], now));
+    const latest = later.findLast((_, index) => index === 0 || isPast(later[index - 1], now));
     return latest !== later[0] || latest?.semester.subjects.length > 0 ? latest : undefined;
 }
 
 function nextStep(book, context) {
-    if (!hasEnded(currentPlace(book), context.now)) {
+    if (!isPast(currentPlace(book), context.now)) {
         return null;
     }
     const reached = placeReached(book, context.now);
@@ -59,12 +60,12 @@ export function nextSemesterOffer(book, now) {
  * is room for one, which `isReturn` if they were only looking back; or say that it `mayGoOn`.
  */
 export function endingChoices(book, now) {
-    if (!hasEnded(currentPlace(book), now)) {
+    if (!isPast(currentPlace(book), now)) {
         return null;
     }
     const {place = null, isReturn = false} = nextStep(book, {now, newId: draftIds()}) ?? {};
     const later = placesAfterCurrent(book);
-    const isOver = (one) => hasEnded(one, now) || semesterAverage(one.semester, book.settings.maxMark) !== null;
+    const isOver = (one) => isPast(one, now) || semesterAverage(one.semester, book.settings.maxMark) !== null;
     return {next: place, isReturn, mayGoOn: !later.some(isOver)};
 }
 

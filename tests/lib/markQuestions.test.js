@@ -1,6 +1,6 @@
 import {saveAssessment, undoSave} from "@/lib/gradebook/assessmentEdits";
 import {categorySources, suggestAssessment, suggestPending, UNCHOSEN} from "@/lib/gradebook/defaults";
-import {currentPlace} from "@/lib/gradebook/lookup";
+import {currentPlace, findSemester} from "@/lib/gradebook/lookup";
 import {markQuestions} from "@/lib/gradebook/markQuestions";
 import {moveOnWithSubject, semestersForMark} from "@/lib/gradebook/nextSemester";
 import {saveTexts} from "@/lib/gradebook/saveWording";
@@ -155,12 +155,7 @@ describe("a small mark on the 100 scale", () => {
 
 describe("after the semester's end", () => {
     const categories = [{name: "Tests", weight: 100}];
-    const offered = (book, day) =>
-        semestersForMark(
-            book,
-            book.years[0].semesters.map((semester) => ({year: book.years[0], semester}))[0],
-            contextOn(day).now,
-        );
+    const offered = (book, day) => semestersForMark(book, findSemester(book.years, "y1s1"), contextOn(day).now);
     const moveOn = (book) => moveOnWithSubject(book, {subjectId: "y1s1j1"}, contextOn(AFTER_TERM));
 
     test("a new mark can go to the one that ended or to the next, but only from the current semester", () => {
